@@ -1,0 +1,21 @@
+import { defineConfig } from "vitest/config";
+
+// Vitest runs `*.test.ts`; `*.test.tsx` files need React Native and belong to jest-expo.
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: "shared", include: ["packages/shared/src/**/*.test.ts"] } },
+      { extends: true, test: { name: "mobile", include: ["apps/mobile/src/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "api",
+          include: ["apps/backend/src/**/*.test.ts", "tests/integration/**/*.test.ts"],
+          globalSetup: "apps/backend/src/testing/global-setup.ts",
+        },
+      },
+    ],
+  },
+});
