@@ -6,6 +6,8 @@ export const LIMITS = {
   photoPixels: 100_000_000,
   photosPerPost: 4,
   postLength: 500,
+  replyLength: 280,
+  repliesPerPost: 300,
   noteLength: 280,
   importBytes: 50 * MB,
   setsPerFestival: 20_000,
