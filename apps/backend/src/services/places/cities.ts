@@ -75,6 +75,14 @@ const places = lazy(() => {
   return all;
 });
 
+const zoneNames = new Map<string, string>();
+
+/** One string for each zone: V8 keeps a whole line alive for as long as a slice of it is held. */
+function sharedZoneName(name: string): string {
+  if (!zoneNames.has(name)) zoneNames.set(name, name);
+  return zoneNames.get(name) ?? name;
+}
+
 function parsePlace(line: string): Place {
   const cells = line.split("\t");
   const cell = (column: number) => cells[column] ?? "";
@@ -85,7 +93,7 @@ function parsePlace(line: string): Place {
       country: cell(COLUMN.country),
       lat: Number(cell(COLUMN.lat)),
       lng: Number(cell(COLUMN.lng)),
-      timezone: cell(COLUMN.timezone),
+      timezone: sharedZoneName(cell(COLUMN.timezone)),
       population,
     },
     otherNames: population >= OTHER_NAMES_MIN_POPULATION ? cell(COLUMN.otherNames) : "",
