@@ -13,7 +13,6 @@ export default defineConfig({
         test: {
           name: "api",
           include: ["apps/backend/src/**/*.test.ts", "tests/integration/**/*.test.ts"],
-          globalSetup: "apps/backend/src/testing/global-setup.ts",
         },
       },
     ],

@@ -1,0 +1,229 @@
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"handle" text NOT NULL,
+	"display_name" text NOT NULL,
+	"avatar_url" text,
+	"genres" text[] DEFAULT '{}' NOT NULL,
+	"is_editor" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"discoverable" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "users_handle_form" CHECK ("users"."handle" ~ '^[a-z0-9_]{3,20}$')
+);
+--> statement-breakpoint
+CREATE TABLE "artists" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"mbid" text,
+	"genres" text[] DEFAULT '{}' NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"popularity" integer DEFAULT 0 NOT NULL,
+	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "artists_mbid_unique" UNIQUE("mbid")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"festival_id" bigint NOT NULL,
+	"artist_id" bigint NOT NULL,
+	"day" date,
+	"announced" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bookings_festival_id_artist_id_pk" PRIMARY KEY("festival_id","artist_id")
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_revision" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "festival_sources" (
+	"source" text NOT NULL,
+	"source_id" text NOT NULL,
+	"festival_id" bigint NOT NULL,
+	CONSTRAINT "festival_sources_source_source_id_festival_id_pk" PRIMARY KEY("source","source_id","festival_id")
+);
+--> statement-breakpoint
+CREATE TABLE "festivals" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"series_id" bigint NOT NULL,
+	"name" text NOT NULL,
+	"start_date" date,
+	"end_date" date,
+	"dates_confirmed" boolean DEFAULT true NOT NULL,
+	"usual_month" smallint,
+	"timezone" text NOT NULL,
+	"day_start_hour" smallint DEFAULT 6 NOT NULL,
+	"venue_name" text,
+	"city" text NOT NULL,
+	"country" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"genres" text[] DEFAULT '{}' NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"website" text,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"popularity" integer DEFAULT 0 NOT NULL,
+	"source" text NOT NULL,
+	"sourced_at" timestamp with time zone NOT NULL,
+	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	"lineup_version" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"state" text DEFAULT 'undated' NOT NULL,
+	"starts_at" timestamp with time zone,
+	"ends_at" timestamp with time zone,
+	CONSTRAINT "festivals_dates" CHECK (("festivals"."start_date" is null) = ("festivals"."end_date" is null) and "festivals"."start_date" <= "festivals"."end_date"),
+	CONSTRAINT "festivals_place" CHECK ("festivals"."lat" between -90 and 90 and "festivals"."lng" between -180 and 180)
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sets" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"festival_id" bigint NOT NULL,
+	"stage_id" bigint NOT NULL,
+	"billing" text NOT NULL,
+	"artist_ids" bigint[] DEFAULT '{}' NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "sets_end_after_start" CHECK ("sets"."ends_at" > "sets"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "stages" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"festival_id" bigint NOT NULL,
+	"name" text NOT NULL,
+	"color_hex" text NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"edited_fields" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "artist_follows" (
+	"user_id" uuid NOT NULL,
+	"artist_id" bigint NOT NULL,
+	"following" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "artist_follows_user_id_artist_id_pk" PRIMARY KEY("user_id","artist_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attendance" (
+	"user_id" uuid NOT NULL,
+	"festival_id" bigint NOT NULL,
+	"status" text,
+	"added_manually" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "attendance_user_id_festival_id_pk" PRIMARY KEY("user_id","festival_id")
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_items" (
+	"user_id" uuid NOT NULL,
+	"set_id" bigint NOT NULL,
+	"festival_id" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"alert_minutes" smallint DEFAULT 15 NOT NULL,
+	"attended" boolean,
+	"note" text,
+	"companions" uuid[] DEFAULT '{}' NOT NULL,
+	"shared_with_friends" boolean DEFAULT false NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "schedule_items_user_id_set_id_pk" PRIMARY KEY("user_id","set_id"),
+	CONSTRAINT "schedule_items_alert" CHECK ("schedule_items"."alert_minutes" in (0, 5, 10, 15, 30))
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friend_links" (
+	"user_id" uuid NOT NULL,
+	"friend_id" uuid NOT NULL,
+	"friendship_id" uuid NOT NULL,
+	CONSTRAINT "friend_links_user_id_friend_id_pk" PRIMARY KEY("user_id","friend_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"responded_at" timestamp with time zone,
+	CONSTRAINT "friendships_two_people" CHECK ("friendships"."requester_id" <> "friendships"."addressee_id")
+);
+--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festival_sources" ADD CONSTRAINT "festival_sources_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festivals" ADD CONSTRAINT "festivals_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sets" ADD CONSTRAINT "sets_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sets" ADD CONSTRAINT "sets_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stages" ADD CONSTRAINT "stages_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_set_id_sets_id_fk" FOREIGN KEY ("set_id") REFERENCES "public"."sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friend_links" ADD CONSTRAINT "friend_links_friendship_id_friendships_id_fk" FOREIGN KEY ("friendship_id") REFERENCES "public"."friendships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "artists_name_key_index" ON "artists" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "bookings_artist_id_festival_id_index" ON "bookings" USING btree ("artist_id","festival_id");--> statement-breakpoint
+CREATE INDEX "festival_sources_festival_id_index" ON "festival_sources" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "festivals_series_id_index" ON "festivals" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "festivals_ends_at_index" ON "festivals" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "sets_festival_id_starts_at_index" ON "sets" USING btree ("festival_id","starts_at");--> statement-breakpoint
+CREATE INDEX "sets_stage_id_index" ON "sets" USING btree ("stage_id");--> statement-breakpoint
+CREATE INDEX "sets_artist_ids_index" ON "sets" USING gin ("artist_ids");--> statement-breakpoint
+CREATE INDEX "stages_festival_id_index" ON "stages" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "artist_follows_artist_id_index" ON "artist_follows" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "attendance_festival_id_index" ON "attendance" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "schedule_items_festival_id_user_id_index" ON "schedule_items" USING btree ("festival_id","user_id");--> statement-breakpoint
+CREATE INDEX "schedule_items_set_id_index" ON "schedule_items" USING btree ("set_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "friend_links_friendship_id_index" ON "friend_links" USING btree ("friendship_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
+CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
+CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");

@@ -1,0 +1,67 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { idOf, instant } from "../columns";
+import { userRef } from "./accounts";
+import { artistRef, festivalRef, sets } from "./catalog";
+
+// Removal is a stamped write, so rows stay, and an old edit cannot bring them back.
+
+export const attendance = pgTable(
+  "attendance",
+  {
+    userId: userRef(),
+    festivalId: festivalRef(),
+    /** "going" reads as Went once the festival has ended. Null once cleared. */
+    status: text().$type<"going" | "interested" | "went">(),
+    addedManually: boolean().notNull().default(false),
+    updatedAt: instant().notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.userId, row.festivalId] }), index().on(row.festivalId)],
+);
+
+export const scheduleItems = pgTable(
+  "schedule_items",
+  {
+    userId: userRef(),
+    setId: idOf()
+      .notNull()
+      .references(() => sets.id, { onDelete: "cascade" }),
+    festivalId: festivalRef(),
+    /** The first id that a device gave it. */
+    id: uuid().notNull(),
+    alertMinutes: smallint().notNull().default(15),
+    attended: boolean(),
+    note: text(),
+    companions: uuid().array().notNull().default(sql`'{}'`),
+    sharedWithFriends: boolean().notNull().default(false),
+    removed: boolean().notNull().default(false),
+    updatedAt: instant().notNull(),
+  },
+  (item) => [
+    primaryKey({ columns: [item.userId, item.setId] }),
+    index().on(item.festivalId, item.userId),
+    index().on(item.setId),
+    check("schedule_items_alert", sql`${item.alertMinutes} in (0, 5, 10, 15, 30)`),
+  ],
+);
+
+export const artistFollows = pgTable(
+  "artist_follows",
+  {
+    userId: userRef(),
+    artistId: artistRef(),
+    following: boolean().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.userId, row.artistId] }), index().on(row.artistId)],
+);

@@ -1,0 +1,10 @@
+// Runs the API tests on a throwaway PostgreSQL. Arguments go to Vitest.
+import { spawnSync } from "node:child_process";
+import { startPostgresCluster } from "./lib/postgres-cluster";
+
+const cluster = await startPostgresCluster({ fsync: "off", max_connections: "200" });
+const { status } = spawnSync("npx", ["vitest", "run", "--project=api", ...process.argv.slice(2)], {
+  stdio: "inherit",
+  env: { ...process.env, TEST_DATABASE_URL: cluster.url },
+});
+process.exitCode = status ?? 1;
