@@ -1,5 +1,14 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { userRef } from "./accounts";
 
@@ -33,8 +42,14 @@ export const friendLinks = pgTable(
     friendshipId: uuid()
       .notNull()
       .references(() => friendships.id, { onDelete: "cascade" }),
+    /** Whether `userId` keeps this friend's cards out of their feed. */
+    muted: boolean().notNull().default(false),
   },
-  (link) => [primaryKey({ columns: [link.userId, link.friendId] }), index().on(link.friendshipId)],
+  (link) => [
+    primaryKey({ columns: [link.userId, link.friendId] }),
+    index("friend_links_feed").on(link.userId, link.friendId).where(sql`not ${link.muted}`),
+    index().on(link.friendshipId),
+  ],
 );
 
 export const blocks = pgTable(
@@ -44,4 +59,15 @@ export const blocks = pgTable(
     primaryKey({ columns: [block.blockerId, block.blockedId] }),
     index().on(block.blockedId),
   ],
+);
+
+export const devices = pgTable(
+  "devices",
+  {
+    pushToken: text().primaryKey(),
+    userId: userRef(),
+    platform: text().notNull(),
+    registeredAt: instant().notNull(),
+  },
+  (device) => [index().on(device.userId)],
 );

@@ -1,0 +1,77 @@
+import { LIMITS } from "@festival/shared/limits";
+import { encode as blurhashOf } from "blurhash";
+import sharp, { type Sharp } from "sharp";
+import { Refusal } from "../../errors";
+
+export interface EncodedPhoto {
+  full: Buffer;
+  thumbnail: Buffer;
+  width: number;
+  height: number;
+  placeholder: string;
+}
+
+const EDGE_PIXELS = { full: 2048, thumbnail: 720, placeholder: 24 };
+
+// Only the decoders that photos need ever see an upload; SVG, for one, is a whole language.
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({
+  operation: ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((name) => `VipsForeignLoad${name}Buffer`),
+});
+
+const notAPhoto = (): Refusal =>
+  new Refusal(
+    "unsupported_file",
+    "This file is not a readable JPEG, PNG, WebP, AVIF or GIF photo",
+    {
+      field: "file",
+    },
+  );
+
+const within = (image: Sharp, edge: number): Sharp =>
+  image.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
+
+async function decode(bytes: Buffer): Promise<() => Sharp> {
+  // Cameras write many harmless oddities, so only real damage is refused.
+  const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
+  const { width, height } = await image.metadata();
+  if (width * height > LIMITS.photoPixels) {
+    const message = `This photo is larger than ${LIMITS.photoPixels / 1e6} megapixels`;
+    throw new Refusal("too_large", message, { field: "file" });
+  }
+  const { data, info } = await within(image, EDGE_PIXELS.full)
+    .flatten({ background: "white" })
+    .toColourspace("srgb")
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return () => sharp(data, { raw: { width: info.width, height: info.height, channels: 3 } });
+}
+
+/** Made again from the pixels alone, so that no location or other metadata survives. */
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  if (bytes.length === 0) throw notAPhoto();
+  const pixels = await decode(bytes).catch((error) => {
+    throw error instanceof Refusal ? error : notAPhoto();
+  });
+  const [full, thumbnail, tiny] = await Promise.all([
+    pixels().jpeg({ quality: 82 }).toBuffer({ resolveWithObject: true }),
+    within(pixels(), EDGE_PIXELS.thumbnail).jpeg({ quality: 76 }).toBuffer(),
+    within(pixels(), EDGE_PIXELS.placeholder)
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  ]);
+  return {
+    full: full.data,
+    thumbnail,
+    width: full.info.width,
+    height: full.info.height,
+    placeholder: blurhashOf(
+      new Uint8ClampedArray(tiny.data),
+      tiny.info.width,
+      tiny.info.height,
+      4,
+      3,
+    ),
+  };
+}
