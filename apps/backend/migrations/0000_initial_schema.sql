@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."feed_positions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "password_resets" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -129,6 +130,48 @@ CREATE TABLE "stages" (
 	"edited_fields" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activity" (
+	"position" bigint PRIMARY KEY DEFAULT nextval('feed_positions') NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"festival_id" bigint,
+	"post_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"status" text,
+	"away_from" bigint,
+	"away_until" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "feed_reads" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "festival_news" (
+	"position" bigint PRIMARY KEY DEFAULT nextval('feed_positions') NOT NULL,
+	"festival_id" bigint NOT NULL,
+	"topic" text NOT NULL,
+	"artist_ids" bigint[] DEFAULT '{}' NOT NULL,
+	"for_followers" boolean NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"post_id" uuid,
+	"reply_id" uuid,
+	"festival_id" bigint,
+	"moved_set_ids" bigint[] DEFAULT '{}' NOT NULL,
+	"cancelled_set_ids" bigint[] DEFAULT '{}' NOT NULL,
+	"lineup_version" bigint,
+	"created_at" timestamp with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notices_once" UNIQUE NULLS NOT DISTINCT("user_id","kind","actor_id","post_id","reply_id","festival_id","lineup_version")
+);
+--> statement-breakpoint
 CREATE TABLE "artist_follows" (
 	"user_id" uuid NOT NULL,
 	"artist_id" bigint NOT NULL,
@@ -163,6 +206,63 @@ CREATE TABLE "schedule_items" (
 	CONSTRAINT "schedule_items_alert" CHECK ("schedule_items"."alert_minutes" in (0, 5, 10, 15, 30))
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"placeholder" text NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_photos" (
+	"post_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"photo_id" uuid NOT NULL,
+	CONSTRAINT "post_photos_post_id_position_pk" PRIMARY KEY("post_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"festival_id" bigint,
+	"stage_id" bigint,
+	"created_at" timestamp with time zone NOT NULL,
+	"arrived_at" timestamp with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reacted" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reactions_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "replies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"arrival_order" bigserial,
+	"deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"person_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"outcome" text
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -170,10 +270,18 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"push_token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"registered_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "friend_links" (
 	"user_id" uuid NOT NULL,
 	"friend_id" uuid NOT NULL,
 	"friendship_id" uuid NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "friend_links_user_id_friend_id_pk" PRIMARY KEY("user_id","friend_id")
 );
 --> statement-breakpoint
@@ -196,6 +304,16 @@ ALTER TABLE "festivals" ADD CONSTRAINT "festivals_series_id_series_id_fk" FOREIG
 ALTER TABLE "sets" ADD CONSTRAINT "sets_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sets" ADD CONSTRAINT "sets_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_reads" ADD CONSTRAINT "feed_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festival_news" ADD CONSTRAINT "festival_news_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_reply_id_replies_id_fk" FOREIGN KEY ("reply_id") REFERENCES "public"."replies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -203,8 +321,21 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_festival_id_festivals_id_fk"
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_set_id_sets_id_fk" FOREIGN KEY ("set_id") REFERENCES "public"."sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_photos" ADD CONSTRAINT "post_photos_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_photos" ADD CONSTRAINT "post_photos_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_links" ADD CONSTRAINT "friend_links_friendship_id_friendships_id_fk" FOREIGN KEY ("friendship_id") REFERENCES "public"."friendships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,11 +349,35 @@ CREATE INDEX "sets_festival_id_starts_at_index" ON "sets" USING btree ("festival
 CREATE INDEX "sets_stage_id_index" ON "sets" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "sets_artist_ids_index" ON "sets" USING gin ("artist_ids");--> statement-breakpoint
 CREATE INDEX "stages_festival_id_index" ON "stages" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "activity_actor_id_kind_position_index" ON "activity" USING btree ("actor_id","kind","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_once" ON "activity" USING btree ("actor_id","kind",coalesce("festival_id", 0)) WHERE "activity"."kind" <> 'post';--> statement-breakpoint
+CREATE INDEX "activity_going" ON "activity" USING btree ("festival_id","position","actor_id","status","away_from","away_until") WHERE "activity"."kind" = 'going';--> statement-breakpoint
+CREATE INDEX "activity_festival_id_kind_index" ON "activity" USING btree ("festival_id","kind");--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_post_id_index" ON "activity" USING btree ("post_id") WHERE "activity"."post_id" is not null;--> statement-breakpoint
+CREATE INDEX "festival_news_festival_id_position_index" ON "festival_news" USING btree ("festival_id","position");--> statement-breakpoint
+CREATE INDEX "notices_user_id_id_index" ON "notices" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notices_actor_id_index" ON "notices" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notices_post_id_index" ON "notices" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "notices_reply_id_index" ON "notices" USING btree ("reply_id");--> statement-breakpoint
+CREATE INDEX "notices_festival_id_index" ON "notices" USING btree ("festival_id");--> statement-breakpoint
 CREATE INDEX "artist_follows_artist_id_index" ON "artist_follows" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "attendance_festival_id_index" ON "attendance" USING btree ("festival_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_festival_id_user_id_index" ON "schedule_items" USING btree ("festival_id","user_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_set_id_index" ON "schedule_items" USING btree ("set_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "post_photos_photo_id_index" ON "post_photos" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_festival_id_index" ON "posts" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "posts_stage_id_index" ON "posts" USING btree ("stage_id");--> statement-breakpoint
+CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "replies_post_id_index" ON "replies" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "replies_author_id_index" ON "replies" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open" ON "reports" USING btree ("subject_id","reporter_id") WHERE "reports"."outcome" is null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_person_id_index" ON "reports" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "friend_links_feed" ON "friend_links" USING btree ("user_id","friend_id") WHERE not "friend_links"."muted";--> statement-breakpoint
 CREATE INDEX "friend_links_friendship_id_index" ON "friend_links" USING btree ("friendship_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
