@@ -263,6 +263,26 @@ CREATE TABLE "reports" (
 	"outcome" text
 );
 --> statement-breakpoint
+CREATE TABLE "festival_suggestions" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"place" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "festival_suggestions_once" UNIQUE("user_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "search_keys" (
+	"kind" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"key" text COLLATE "C" NOT NULL,
+	"depth" smallint NOT NULL,
+	"standing" integer NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"entry" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -333,6 +353,7 @@ ALTER TABLE "replies" ADD CONSTRAINT "replies_post_id_posts_id_fk" FOREIGN KEY (
 ALTER TABLE "replies" ADD CONSTRAINT "replies_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festival_suggestions" ADD CONSTRAINT "festival_suggestions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -375,6 +396,17 @@ CREATE INDEX "replies_author_id_index" ON "replies" USING btree ("author_id");--
 CREATE UNIQUE INDEX "reports_open" ON "reports" USING btree ("subject_id","reporter_id") WHERE "reports"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_person_id_index" ON "reports" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "search_keys_by_key" ON "search_keys" USING btree ("kind","key","depth","standing","id");--> statement-breakpoint
+CREATE INDEX "search_keys_by_owner" ON "search_keys" USING btree ("id","kind","key");--> statement-breakpoint
+CREATE INDEX "search_keys_by_stem_2" ON "search_keys" USING btree ("kind",left(key, 2),"depth","standing","key");--> statement-breakpoint
+CREATE INDEX "search_keys_by_stem_3" ON "search_keys" USING btree ("kind",left(key, 3),"depth","standing","key");--> statement-breakpoint
+CREATE INDEX "search_keys_by_stem_4" ON "search_keys" USING btree ("kind",left(key, 4),"depth","standing","key");--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_0" ON "search_keys" USING btree ((left(key, 0) || substr(key, 3)),"depth","standing") WHERE length(key) > 2;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_2" ON "search_keys" USING btree ((left(key, 2) || substr(key, 5)),"depth","standing") WHERE length(key) > 4;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_4" ON "search_keys" USING btree ((left(key, 4) || substr(key, 7)),"depth","standing") WHERE length(key) > 6;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_6" ON "search_keys" USING btree ((left(key, 6) || substr(key, 9)),"depth","standing") WHERE length(key) > 8;--> statement-breakpoint
+CREATE INDEX "search_keys_by_ending" ON "search_keys" USING btree (reverse(key)) WHERE depth = 0;--> statement-breakpoint
+CREATE INDEX "search_keys_by_words" ON "search_keys" USING gin ("words") WITH (fastupdate=off) WHERE depth = 0;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "friend_links_feed" ON "friend_links" USING btree ("user_id","friend_id") WHERE not "friend_links"."muted";--> statement-breakpoint

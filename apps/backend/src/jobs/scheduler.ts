@@ -5,6 +5,7 @@ import { withoutQuery } from "../db/errors";
 import { passwordResets, rateLimits, sessions } from "../db/schema/accounts";
 import { type Services, transact } from "../services";
 import type { Job } from "./job";
+import { refreshSearch } from "./search";
 import { socialJobs } from "./social";
 
 const dropExpired: Job = {
@@ -17,7 +18,7 @@ const dropExpired: Job = {
   },
 };
 
-const JOBS: Job[] = [dropExpired, ...socialJobs];
+const JOBS: Job[] = [dropExpired, refreshSearch, ...socialJobs];
 const VACUUM_EVERY_MS = 30 * MINUTE_MS;
 
 const runJob = (services: Services, job: Job): Promise<void> =>

@@ -5,7 +5,7 @@ import { uuid } from "./fields";
 import { personSchema } from "./people";
 
 /** `requested`: I asked them. `incoming`: they asked me. */
-const relationshipSchema = z.enum(["self", "friend", "requested", "incoming", "none"]);
+export const relationshipSchema = z.enum(["self", "friend", "requested", "incoming", "none"]);
 export type Relationship = z.infer<typeof relationshipSchema>;
 
 const historyEntrySchema = z

@@ -23,6 +23,7 @@ const RESPELLINGS: Spelling["respell"][] = [
       .replace(/\$(?=\p{L})|(\p{L})\$/gu, "$1s")
       .replace(/(\p{L})!(?=\p{L})/gu, "$1i")
       .replace(/ \+ /g, " & "),
+  (name) => withHiddenWords(name).replace(/(\S) ?& ?(?=\S)/g, "$1 "),
   // Marks that change a letter's sound in other scripts: Цой is Tsoy as well as Tsoi.
   (name) => withHiddenWords(name).replace(/[\u0370-\u1dff\u3040-\ud7af]+/g, anyAscii),
 ];

@@ -1,0 +1,158 @@
+import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
+import { opaque } from "./key-rows";
+import type { Searcher } from "./searcher";
+
+/** Festivals can overlap, so the next set may not be at the one that starts first. */
+const SHOWS_CONSIDERED = 3;
+
+const ME = opaque(1, "uuid");
+const NOW = opaque(3, "timestamptz");
+const MY_FRIENDS = `select friend_id from friend_links where user_id = ${ME}`;
+const isComing = (festival: string): string =>
+  `(${festival}.ends_at > ${NOW}) is not false and not ${festival}.cancelled`;
+const isoOf = (instant: string): string =>
+  `to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** Each id in the order given, as `found`. `offset 0` keeps every lookup on its index. */
+const eachOf = (table: string, idType: string): string => `
+  unnest(${opaque(2, `${idType}[]`)}) wanted,
+  lateral (select * from ${table} where id = wanted offset 0) found`;
+
+const FESTIVALS = `
+  with going as materialized (
+    select festival_id from (${MY_FRIENDS}) friends, lateral (
+      select festival_id from attendance
+      where user_id = friend_id and status = 'going'
+        and (festival_id = any(${opaque(2, "bigint[]")}::bigint[])) is true
+      offset 0
+    ) theirs
+  )
+  select id, series_id as "seriesId", name, aliases, start_date as "startDate",
+    end_date as "endDate", dates_confirmed as "datesConfirmed", usual_month as "usualMonth",
+    starts_at as "startsAt", ends_at as "endsAt", timezone, day_start_hour as "dayStartHour",
+    venue_name as "venueName", city, country, genres, state, cancelled, is_sample as "isSample",
+    null as featuring,
+    case when ${isComing("found")} and exists (select from attendance where festival_id = found.id)
+      then (select count(*)::int from going where festival_id = found.id) else 0
+    end as "friendsGoing"
+  from ${eachOf("festivals", "bigint")}`;
+
+const ARTISTS = `
+  select id, name, mbid, genres, aliases, is_sample as "isSample",
+    coalesce(
+      (select following from artist_follows where user_id = ${ME} and artist_id = found.id), false
+    ) as following,
+    array(
+      select festival.id::text from bookings, lateral (
+        select * from festivals where id = festival_id offset 0
+      ) festival
+      where artist_id = found.id and ${isComing("festival")}
+      order by festival.starts_at, festival.id
+    ) as "festivalIds"
+  from ${eachOf("artists", "bigint")}`;
+
+// A festival that is under way counts only while the artist still has a set to play there.
+const NEXT_SHOWS = `
+  select distinct on (artist) artist::text as id, json_build_object(
+    'festival', json_build_object(
+      'id', festival.id::text, 'name', name, 'timezone', timezone, 'dayStartHour', day_start_hour
+    ),
+    'day', day,
+    'set', case when slot.id is not null then json_build_object(
+      'id', slot.id::text,
+      'startsAt', ${isoOf("slot.starts_at")},
+      'stageName', (select name from stages where id = slot.stage_id)
+    ) end
+  ) as next
+  from unnest(${opaque(1, "bigint[]")}, ${opaque(2, "bigint[]")}) show(artist, place)
+  cross join lateral (select * from festivals where id = place offset 0) festival
+  cross join lateral (
+    select day from bookings where festival_id = place and artist_id = artist offset 0
+  ) booking
+  left join lateral (
+    select id, stage_id, starts_at, ends_at from sets
+    where state = 'timetable' and artist_ids @> array[artist]
+      and (festival_id = place and not sets.cancelled) is true
+    order by sets.ends_at <= ${NOW}, sets.starts_at limit 1
+  ) slot on true
+  where (slot.ends_at > ${NOW}) is not false
+  order by artist, coalesce(slot.starts_at, festival.starts_at), festival.id`;
+
+const PEOPLE = `
+  select found.id, handle, display_name as "displayName", is_sample as "isSample",
+    case when status = 'accepted' or found.id = ${ME} then avatar_url end as "avatarUrl",
+    case
+      when found.id = ${ME} then 'self'
+      when status = 'accepted' then 'friend'
+      when requester_id = ${ME} then 'requested'
+      when status = 'pending' then 'incoming'
+      else 'none'
+    end as relationship,
+    case when status <> 'declined' or requester_id = ${ME} then friendship.id end as "friendshipId",
+    (
+      select count(*)::int from friend_links
+      where found.id <> ${ME} and user_id = found.id and (friend_id in (${MY_FRIENDS})) is true
+    ) as "mutualCount",
+    case when status = 'accepted' then (
+      select name from attendance theirs
+      join attendance mine using (festival_id)
+      join festivals on festivals.id = festival_id
+      where theirs.user_id = found.id and mine.user_id = ${ME} and ${isComing("festivals")}
+        and theirs.status = 'going' and mine.status = 'going'
+      order by starts_at limit 1
+    ) end as "alsoAt"
+  from ${eachOf("users", "uuid")}
+  left join lateral (
+    select id, requester_id, status from friendships
+    where least(requester_id, addressee_id) = least(found.id, ${ME})
+      and greatest(requester_id, addressee_id) = greatest(found.id, ${ME})
+    offset 0
+  ) friendship on true
+  where found.id not in (
+    select blocked_id from blocks where blocker_id = ${ME}
+    union all select blocker_id from blocks where blocked_id = ${ME}
+  )`;
+
+async function readRows<Row extends { id: string }>(
+  { database, viewerId, now }: Searcher,
+  statement: string,
+  ids: readonly string[],
+): Promise<Row[]> {
+  if (ids.length === 0) return [];
+  const rows = await database.query<Row>(statement, [viewerId, ids, now]);
+  return [...rows].sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+export const readFestivalRows = (searcher: Searcher, ids: readonly string[]) =>
+  readRows<FoundFestival>(searcher, FESTIVALS, ids);
+
+export const readPersonRows = (searcher: Searcher, ids: readonly string[]) =>
+  readRows<FoundPerson>(searcher, PEOPLE, ids);
+
+/** `festivalIds` are the coming festivals that they play, soonest first. */
+export type BookedArtist = Omit<FoundArtist, "next" | "festivalCount"> & { festivalIds: string[] };
+
+export const readBookedArtists = (searcher: Searcher, ids: readonly string[]) =>
+  readRows<BookedArtist>(searcher, ARTISTS, ids);
+
+export async function withNextShows(
+  { database, now }: Searcher,
+  artists: BookedArtist[],
+): Promise<FoundArtist[]> {
+  const shows = artists.flatMap(({ id, festivalIds }) =>
+    festivalIds.slice(0, SHOWS_CONSIDERED).map((festivalId) => ({ id, festivalId })),
+  );
+  const nextShows =
+    shows.length === 0
+      ? []
+      : await database.query<Pick<FoundArtist, "id" | "next">>(NEXT_SHOWS, [
+          shows.map((show) => show.id),
+          shows.map((show) => show.festivalId),
+          now,
+        ]);
+  return artists.map(({ festivalIds, ...artist }) => ({
+    ...artist,
+    festivalCount: festivalIds.length,
+    next: nextShows.find(({ id }) => id === artist.id)?.next ?? null,
+  }));
+}
