@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import {
   type ScrollViewProps,
   type StyleProp,
@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { InTabContext } from "./in-tab";
 import { space } from "./metrics";
 import { useTheme } from "./use-theme";
 
@@ -35,7 +36,8 @@ export function Screen({
   testID,
 }: ScreenProps) {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const bottom = use(InTabContext) ? 0 : insets.bottom;
   const ground = { backgroundColor: colors.page };
   return (
     <View testID={testID} style={[styles.fill, ground, { paddingBottom: bottom }]}>

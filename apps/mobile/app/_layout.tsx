@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from "../src/screens/root/CrashScreen";
+export { RootLayout as default } from "../src/screens/root/RootLayout";

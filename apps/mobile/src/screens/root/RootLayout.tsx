@@ -1,0 +1,93 @@
+import { SplashScreen, Stack } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ApiContext } from "../../api/context";
+import { startCrashReports } from "../../device/crash-reports";
+import { enableOfflineStart } from "../../device/offline-start";
+import { useObservable } from "../../lib/use-observable";
+import { AppBanners } from "../../session/AppBanners";
+import type { Session } from "../../session/session";
+import { UserProvider } from "../../session/UserProvider";
+import { useUserScope } from "../../session/use-account";
+import { useSession } from "../../session/use-session";
+import { SettingsProvider } from "../../settings/SettingsProvider";
+import { ConfirmHost } from "../../ui/ConfirmHost";
+import { COLUMN_WIDTH } from "../../ui/metrics";
+import { ToastHost } from "../../ui/ToastHost";
+import { useTheme } from "../../ui/use-theme";
+import { OnboardingScreen } from "../onboarding/OnboardingScreen";
+import { SignInScreen } from "../sign-in/SignInScreen";
+
+startCrashReports();
+enableOfflineStart();
+SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const session = useSession();
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardProvider>
+        <SettingsProvider>
+          <Column>
+            <Gate session={session} />
+          </Column>
+          <ToastHost />
+          <ConfirmHost />
+        </SettingsProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Keeps every screen clear of the status bar, and centres the app on a wide window. */
+function Column({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const clearance = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  return (
+    <View style={[styles.fill, clearance, { backgroundColor: colors.page }]}>
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Sign-in and onboarding stand in front of the routes and are not routes themselves. So no route
+ * can be reached without an account, and a link that opened the app is still there afterwards.
+ */
+function Gate({ session }: { session: Session }) {
+  const state = useObservable(session.state);
+  useEffect(() => {
+    if (state.status !== "starting") SplashScreen.hideAsync();
+  }, [state.status]);
+
+  if (state.status === "starting") return null;
+  if (state.status === "signed-out") {
+    return (
+      <ApiContext value={session.guest}>
+        <SignInScreen onSignedIn={session.signIn} expiredEmail={state.expiredEmail} />
+      </ApiContext>
+    );
+  }
+  return (
+    <UserProvider key={state.user.id} user={state.user}>
+      <AppBanners />
+      <Routes />
+    </UserProvider>
+  );
+}
+
+function Routes() {
+  const { needsOnboarding } = useObservable(useUserScope().profile);
+  return needsOnboarding ? <OnboardingScreen /> : <Stack screenOptions={{ headerShown: false }} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+});

@@ -1,0 +1,38 @@
+import { login } from "@festival/shared/contract/accounts";
+import { useApi } from "../../api/use-api";
+import { useApiForm } from "../../api/use-api-form";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { FormField } from "../../ui/FormField";
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, leadsTo } from "./field-kinds";
+import type { SignInFormProps } from "./form-props";
+
+export function LoginForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
+  const api = useApi();
+  const { form, control, submit, isSubmitting, failure } = useApiForm(login.body, {
+    defaultValues: { email, password: "" },
+    onSubmit: async (body) => onSignedIn(await api.call(login, { body })),
+  });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_FIELD}
+        {...leadsTo(() => form.setFocus("password"))}
+        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label="Password"
+        {...CURRENT_PASSWORD_FIELD}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button label="Sign in" busy={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { register } from "@festival/shared/contract/accounts";
+import { useApi } from "../../api/use-api";
+import { useApiForm } from "../../api/use-api-form";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { FormField } from "../../ui/FormField";
+import { EMAIL_FIELD, leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import type { SignInFormProps } from "./form-props";
+
+export function RegisterForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
+  const api = useApi();
+  const { form, control, submit, isSubmitting, failure } = useApiForm(register.body, {
+    defaultValues: { displayName: "", handle: "", email, password: "" },
+    onSubmit: async (body) => onSignedIn(await api.call(register, { body }), { isNew: true }),
+  });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="displayName"
+        label="Name"
+        autoComplete="name"
+        autoCapitalize="words"
+        {...leadsTo(() => form.setFocus("handle"))}
+      />
+      <FormField
+        control={control}
+        name="handle"
+        label="Handle"
+        hint="How friends find you, such as ana_k"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...leadsTo(() => form.setFocus("email"))}
+      />
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_FIELD}
+        {...leadsTo(() => form.setFocus("password"))}
+        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label="Password"
+        {...NEW_PASSWORD_FIELD}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button label="Create account" busy={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { resetPassword } from "@festival/shared/contract/accounts";
+import { useApi } from "../../api/use-api";
+import { useApiForm } from "../../api/use-api-form";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { FormField } from "../../ui/FormField";
+import { Text } from "../../ui/Text";
+import { EMAIL_FIELD, leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import type { SignInFormProps } from "./form-props";
+
+export function ResetPasswordForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
+  const api = useApi();
+  const { form, control, submit, isSubmitting, failure } = useApiForm(resetPassword.body, {
+    defaultValues: { email, code: "", password: "" },
+    onSubmit: async (body) => onSignedIn(await api.call(resetPassword, { body })),
+  });
+  return (
+    <>
+      <Text tone="quiet">
+        This app sends no e-mail. Ask whoever runs your server for a one-time code, then enter it
+        here.
+      </Text>
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail"
+        {...EMAIL_FIELD}
+        {...leadsTo(() => form.setFocus("code"))}
+        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
+      />
+      <FormField
+        control={control}
+        name="code"
+        label="One-time code"
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...leadsTo(() => form.setFocus("password"))}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label="New password"
+        {...NEW_PASSWORD_FIELD}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button label="Set password and sign in" busy={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { type ReactNode, useState } from "react";
+import { useObservable } from "../lib/use-observable";
+import { ThemeProvider } from "../ui/ThemeProvider";
+import { openSettings } from "./settings";
+import { ChangeSettingsContext, SettingsContext } from "./use-settings";
+
+/** Shows nothing until the settings are read, so that the wrong theme never flashes. */
+export function SettingsProvider({ children }: { children: ReactNode }) {
+  const [store] = useState(() => openSettings(AsyncStorage));
+  const settings = useObservable(store);
+  if (!settings) return null;
+  return (
+    <SettingsContext value={settings}>
+      <ChangeSettingsContext value={store.change}>
+        <ThemeProvider preference={settings.theme} accent={settings.accent}>
+          {children}
+        </ThemeProvider>
+      </ChangeSettingsContext>
+    </SettingsContext>
+  );
+}

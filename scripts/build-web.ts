@@ -1,0 +1,3 @@
+import { buildWebApp } from "./lib/web-build";
+
+await buildWebApp();

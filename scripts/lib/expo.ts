@@ -1,0 +1,20 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createRequire } from "node:module";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const MOBILE_DIR = fileURLToPath(new URL("../../apps/mobile", import.meta.url));
+
+/** Runs Expo's command line in the app's folder, with no call to Expo's services. */
+export async function runExpo(args: string[], env: Record<string, string> = {}): Promise<void> {
+  const cli = createRequire(join(MOBILE_DIR, "package.json")).resolve("expo/bin/cli");
+  const expo = spawn(process.execPath, [cli, ...args], {
+    cwd: MOBILE_DIR,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
+  });
+  let output = "";
+  for (const stream of [expo.stdout, expo.stderr]) stream.on("data", (text) => (output += text));
+  const [exitCode] = await once(expo, "close");
+  if (exitCode !== 0) throw new Error(`expo ${args[0]} failed:\n${output}`);
+}

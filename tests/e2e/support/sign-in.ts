@@ -1,0 +1,17 @@
+import type { Page } from "@playwright/test";
+import type { TestUser } from "../../../apps/backend/src/testing/backend";
+import { TOKEN_TRANSPORT_HEADER } from "../../../packages/shared/src/contract/headers";
+
+/** Leaves the browser as a real sign-in does: the server's cookie, and the stored account. */
+export async function signInWithoutForm(page: Page, { email, password }: TestUser): Promise<void> {
+  const response = await page.request.post("/auth/login", {
+    headers: { [TOKEN_TRANSPORT_HEADER]: "cookie" },
+    data: { email, password },
+  });
+  const value = { account: (await response.json()).user, needsOnboarding: false };
+  await page.goto("/app/icon-amber.png");
+  await page.evaluate(
+    (session) => localStorage.setItem("session", session),
+    JSON.stringify({ version: 1, value }),
+  );
+}
