@@ -129,6 +129,7 @@ const festivalCountsSchema = z
     samples: z.int(),
     /** The total if one group of filters were removed, by group. */
     without: tally,
+    upcoming: z.int(),
     past: z.int(),
   })
   .meta({ id: "FestivalCounts" });
@@ -194,6 +195,8 @@ const festivalDetailSchema = z.object({
   editions: z.array(festivalSchema),
   /** Coming festivals that share the most artists. */
   similar: z.array(z.object({ festival: festivalSchema, sharedArtists: namesSchema })),
+  /** Null when the server has no `PUBLIC_URL`; the app then links to the address that it calls. */
+  publicUrl: z.string().nullable(),
 });
 export type FestivalDetail = z.infer<typeof festivalDetailSchema>;
 

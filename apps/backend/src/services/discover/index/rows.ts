@@ -1,0 +1,52 @@
+import { EARTH_RADIUS_KM, type LatLng } from "@festival/shared/geo";
+import { TypedFastBitSet } from "typedfastbitset";
+
+/** Some of the index's festivals: one bit for each row. */
+export type Rows = TypedFastBitSet;
+
+const wordsFor = (rowCount: number): Uint32Array => new Uint32Array((rowCount >>> 5) + 1);
+
+export const noRows = (rowCount: number): Rows => TypedFastBitSet.fromWords(wordsFor(rowCount));
+
+export const intersect = ([first, ...others]: readonly [Rows, ...Rows[]]): Rows =>
+  others.reduce((rows, other) => rows.intersection(other) as Rows, first.clone());
+
+// The scans below set bits without branching, which is several times quicker than `add` in an `if`.
+
+/** The rows whose value is from `least` to `most`. NaN is in no range. */
+export function rowsBetween(column: Float64Array, least: number, most: number): Rows {
+  const words = wordsFor(column.length);
+  for (let row = 0; row < column.length; row++) {
+    const value = column[row]!;
+    words[row >>> 5]! |= (Number(value >= least) & Number(value <= most)) << row;
+  }
+  return TypedFastBitSet.fromWords(words);
+}
+
+export type Vector = [x: number, y: number, z: number];
+
+/** On a sphere of radius one, where the date line and the poles are nothing special. */
+export function toVector({ lat, lng }: LatLng): Vector {
+  const [up, round] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
+  return [Math.cos(up) * Math.cos(round), Math.cos(up) * Math.sin(round), Math.sin(up)];
+}
+
+/** Rises with great-circle distance and needs no trigonometry. `places` holds a vector a row. */
+export function squaredChord(places: Float64Array, row: number, from: Vector): number {
+  const x = places[row * 3]! - from[0];
+  const y = places[row * 3 + 1]! - from[1];
+  const z = places[row * 3 + 2]! - from[2];
+  return x * x + y * y + z * z;
+}
+
+export function rowsWithin(places: Float64Array, centre: LatLng, radiusKm: number): Rows {
+  const rowCount = places.length / 3;
+  const from = toVector(centre);
+  const angle = radiusKm / EARTH_RADIUS_KM;
+  const reach = angle < Math.PI ? (2 * Math.sin(angle / 2)) ** 2 : Number.POSITIVE_INFINITY;
+  const words = wordsFor(rowCount);
+  for (let row = 0; row < rowCount; row++) {
+    words[row >>> 5]! |= Number(squaredChord(places, row, from) <= reach) << row;
+  }
+  return TypedFastBitSet.fromWords(words);
+}
