@@ -10,12 +10,13 @@ import { isOnNow } from "@festival/shared/rules/festival-time";
 import { beforeEach, describe, expect, test } from "vitest";
 import { series } from "../db/schema/catalog";
 import { plansOn } from "../services/discover/testing/plans";
+import type { TestUser } from "../testing/backend";
 import { addArtist, addFestival, befriend } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
 
 const backend = backendForSuite({ env: { PUBLIC_URL: "https://festivals.example" } });
 const { follow, attend, pick, like } = plansOn(backend);
-let me;
+let me: TestUser;
 
 beforeEach(async () => {
   backend.clock.set("2027-01-15T12:00:00Z");

@@ -7,6 +7,7 @@ import {
 import { addDays } from "@festival/shared/time/zone";
 import fc from "fast-check";
 import { beforeAll, expect, test } from "vitest";
+import type { TestUser } from "../../testing/backend";
 import { addArtist, addFestival, befriend } from "../../testing/fixtures";
 import { backendForSuite } from "../../testing/suite";
 import { bruteForce } from "./testing/brute-force";
@@ -31,8 +32,8 @@ const PLACES = [
 
 const backend = backendForSuite({ now: NOW });
 const { follow, attend, pick, like } = plansOn(backend);
-let me;
-let model;
+let me: TestUser;
+let model: ReturnType<typeof bruteForce>;
 
 const some = (values, maxLength = 3) => fc.subarray([...values], { minLength: 1, maxLength });
 const sometimes = (arbitrary, oneIn = 3) =>
