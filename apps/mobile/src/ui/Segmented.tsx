@@ -10,7 +10,7 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; disabled?: boolean }[];
   value: Value | null;
   /** Also called for the selected option, so that a choice can be cleared. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** "tab" when it switches what is shown below; "radio" when it sets a value. */
   role?: "radio" | "tab";
   style?: StyleProp<ViewStyle>;
