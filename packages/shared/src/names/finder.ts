@@ -1,42 +1,45 @@
 import { matchName } from "./match";
 import { parseQuery } from "./query";
-import { isSpelledRight, type Rankable, rankHits } from "./rank";
+import { type Hit, isSpelledRight, type Rankable, type Ranking, rankHits } from "./rank";
 import { spellOut } from "./spelling";
+
+/** Folds every name at once, which is the slow part, and returns the search over them. */
+export function createNameRanker<Item extends Rankable>(
+  items: readonly Item[],
+): (text: string) => Ranking<Hit<Item>> {
+  const spelled = items.map(spellOut);
+  return (text) => {
+    const query = parseQuery(text);
+    if (!query) return { best: [], moreEditions: [] };
+    const hitsOf = (withTypos: boolean): Hit<Item>[] => {
+      const hits: Hit<Item>[] = [];
+      spelled.forEach((each, position) => {
+        const match = matchName(query, each, withTypos);
+        if (match) hits.push({ item: items[position]!, match });
+      });
+      return hits;
+    };
+    const literal = hitsOf(false);
+    return rankHits(query, isSpelledRight(literal) ? literal : hitsOf(true));
+  };
+}
 
 export type NameFinder<Value> = (text: string, limit?: number) => Value[];
 
 /**
- * Searches a list in memory, with the server's matching and ranking. Folding is the slow part and
- * happens once, at the first search, so keep the finder for as long as the list is the same.
- * It answers from one character; empty text finds nothing.
+ * Searches a list in memory, with the server's matching and ranking. It folds the names at the
+ * first search, so keep it for as long as the list is the same. It answers from one character;
+ * empty text finds nothing.
  */
 export function createNameFinder<Value>(
   values: readonly Value[],
   describe: (value: Value) => Rankable,
 ): NameFinder<Value> {
-  const prepare = (value: Value) => {
-    const item = describe(value);
-    return { value, item, spelled: spellOut(item) };
-  };
-  let entries: ReturnType<typeof prepare>[] | undefined;
-
+  let rank: ReturnType<typeof createNameRanker<Rankable & { value: Value }>> | undefined;
   return (text, limit = Infinity) => {
-    const query = parseQuery(text);
-    if (!query) return [];
-    const hitsOf = (withTypos: boolean) => {
-      entries ??= values.map(prepare);
-      const hits = [];
-      for (const { value, item, spelled } of entries) {
-        const match = matchName(query, spelled, withTypos);
-        if (match) hits.push({ value, item, match });
-      }
-      return hits;
-    };
-    const literal = hitsOf(false);
-    const { best, moreEditions } = rankHits(
-      query,
-      isSpelledRight(literal) ? literal : hitsOf(true),
-    );
-    return [...best, ...moreEditions].slice(0, limit).map((hit) => hit.value);
+    if (!text.trim()) return [];
+    rank ??= createNameRanker(values.map((value) => ({ ...describe(value), value })));
+    const { best, moreEditions } = rank(text);
+    return [...best, ...moreEditions].slice(0, limit).map(({ item }) => item.value);
   };
 }

@@ -54,14 +54,19 @@ function compareHits(query: NameQuery, { item: a, match: x }: Hit, { item: b, ma
   );
 }
 
-/** Best first. A series' further editions come apart, in `moreEditions`, so as not to crowd others out. */
-export function rankHits<H extends Hit>(
-  query: NameQuery,
-  hits: readonly H[],
-): { best: H[]; moreEditions: H[] } {
-  const fewestTypos = hits.reduce((fewest, { match }) => Math.min(fewest, match.typos), Infinity);
+export const fewestTypos = (hits: readonly Hit[]): number =>
+  hits.reduce((fewest, { match }) => Math.min(fewest, match.typos), Infinity);
+
+export interface Ranking<H extends Hit> {
+  best: H[];
+  /** A series' further editions, set apart so that they do not crowd others out. */
+  moreEditions: H[];
+}
+
+export function rankHits<H extends Hit>(query: NameQuery, hits: readonly H[]): Ranking<H> {
+  const mostTypos = fewestTypos(hits) + 1;
   const sorted = hits
-    .filter(({ match }) => match.typos <= fewestTypos + 1)
+    .filter(({ match }) => match.typos <= mostTypos)
     .sort((a, b) => compareHits(query, a, b));
 
   const editionsSeen = new Map<string, number>();
@@ -75,3 +80,7 @@ export function rankHits<H extends Hit>(
   }
   return { best, moreEditions };
 }
+
+/** The one that the query evidently means: named in full, or the only match. */
+export const meantHit = <H extends Hit>([first, second]: readonly H[]): H | undefined =>
+  first && (first.match.tier <= TIER.exact || !second) ? first : undefined;

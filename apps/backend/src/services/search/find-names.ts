@@ -1,7 +1,7 @@
 import type { SearchKind } from "@festival/shared/contract/search";
 import { type Match, TIER } from "@festival/shared/names/match";
 import type { NameQuery } from "@festival/shared/names/query";
-import { isSpelledRight, rankHits } from "@festival/shared/names/rank";
+import { fewestTypos, isSpelledRight, type Ranking, rankHits } from "@festival/shared/names/rank";
 import { MOST_TYPOS } from "@festival/shared/names/typos";
 import { readAsTyped } from "./as-typed";
 import { readBestKnown } from "./best-known";
@@ -22,10 +22,7 @@ export interface Wanted {
   reach: number;
 }
 
-export type Ranking = ReturnType<typeof rankHits<CandidateHit>>;
-
-const fewestTypos = (hits: CandidateHit[]): number =>
-  hits.reduce((fewest, { match }) => Math.min(fewest, match.typos), Infinity);
+export type Rankings = Map<SearchKind, Ranking<CandidateHit>>;
 
 function needsSweep(query: NameQuery, candidates: Candidates, { kinds, alongside = [] }: Wanted) {
   if (candidates.hits(alongside).some(({ match }) => match.tier <= TIER.exact)) return false;
@@ -78,7 +75,7 @@ export async function findNames(
   searcher: Searcher,
   query: NameQuery,
   wanted: Wanted,
-): Promise<Map<SearchKind, Ranking>> {
+): Promise<Rankings> {
   const { database, now } = searcher;
   const { reach } = wanted;
   const kinds = [...wanted.kinds, ...(wanted.alongside ?? [])];

@@ -4,9 +4,10 @@ import {
   type SearchKind,
   type SearchResults,
 } from "@festival/shared/contract/search";
-import { TIER } from "@festival/shared/names/match";
 import type { NameQuery } from "@festival/shared/names/query";
-import { findNames, type Ranking } from "./find-names";
+import { meantHit } from "@festival/shared/names/rank";
+import type { CandidateHit } from "./candidates";
+import { findNames, type Rankings } from "./find-names";
 import {
   type BookedArtist,
   readBookedArtists,
@@ -29,13 +30,7 @@ export const NO_RESULTS: SearchResults = {
   nextCursor: null,
 };
 
-const idsOf = (hits: Ranking["best"] = []): string[] => hits.map(({ item }) => item.id);
-
-/** The artist whom the query evidently means: named in full, or the only one who matches. */
-function meantArtistId(artists: Ranking | undefined): string | undefined {
-  const [first, second] = artists?.best ?? [];
-  return first && (first.match.tier <= TIER.exact || !second) ? first.item.id : undefined;
-}
+const idsOf = (hits: CandidateHit[] = []): string[] => hits.map(({ item }) => item.id);
 
 /** Ranked ids, ready to be shown. */
 export interface Shortlist {
@@ -47,14 +42,14 @@ export interface Shortlist {
   meantArtistId: string | undefined;
 }
 
-function shortlistOf(rankings: Map<SearchKind, Ranking>): Shortlist {
+function shortlistOf(rankings: Rankings): Shortlist {
   const festivals = rankings.get("festivals")?.best ?? [];
   return {
     festivals: idsOf(festivals.filter(({ match }) => match.typos === 0)),
     doubtfulFestivals: idsOf(festivals.filter(({ match }) => match.typos > 0)),
     artists: idsOf(rankings.get("artists")?.best),
     people: idsOf(rankings.get("people")?.best),
-    meantArtistId: meantArtistId(rankings.get("artists")),
+    meantArtistId: meantHit(rankings.get("artists")?.best ?? [])?.item.id,
   };
 }
 
