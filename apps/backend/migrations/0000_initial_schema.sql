@@ -178,6 +178,7 @@ CREATE TABLE "artist_follows" (
 	"following" boolean NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"capped_stamps" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "artist_follows_user_id_artist_id_pk" PRIMARY KEY("user_id","artist_id")
 );
 --> statement-breakpoint
@@ -187,7 +188,18 @@ CREATE TABLE "attendance" (
 	"status" text,
 	"added_manually" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"capped_stamps" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "attendance_user_id_festival_id_pk" PRIMARY KEY("user_id","festival_id")
+);
+--> statement-breakpoint
+CREATE TABLE "past_editions" (
+	"user_id" uuid NOT NULL,
+	"series_id" bigint NOT NULL,
+	"year" smallint NOT NULL,
+	"went" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"capped_stamps" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "past_editions_user_id_series_id_year_pk" PRIMARY KEY("user_id","series_id","year")
 );
 --> statement-breakpoint
 CREATE TABLE "schedule_items" (
@@ -202,6 +214,7 @@ CREATE TABLE "schedule_items" (
 	"shared_with_friends" boolean DEFAULT false NOT NULL,
 	"removed" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"capped_stamps" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "schedule_items_user_id_set_id_pk" PRIMARY KEY("user_id","set_id"),
 	CONSTRAINT "schedule_items_alert" CHECK ("schedule_items"."alert_minutes" in (0, 5, 10, 15, 30))
 );
@@ -338,6 +351,8 @@ ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_user_id_users_id_fk"
 ALTER TABLE "artist_follows" ADD CONSTRAINT "artist_follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_editions" ADD CONSTRAINT "past_editions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_editions" ADD CONSTRAINT "past_editions_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_set_id_sets_id_fk" FOREIGN KEY ("set_id") REFERENCES "public"."sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -383,6 +398,7 @@ CREATE INDEX "notices_reply_id_index" ON "notices" USING btree ("reply_id");--> 
 CREATE INDEX "notices_festival_id_index" ON "notices" USING btree ("festival_id");--> statement-breakpoint
 CREATE INDEX "artist_follows_artist_id_index" ON "artist_follows" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "attendance_festival_id_index" ON "attendance" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "past_editions_series_id_index" ON "past_editions" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_festival_id_user_id_index" ON "schedule_items" USING btree ("festival_id","user_id");--> statement-breakpoint
 CREATE INDEX "schedule_items_set_id_index" ON "schedule_items" USING btree ("set_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint

@@ -21,7 +21,7 @@ export const noteField = z
 
 export const MOST_COMPANIONS = 50;
 
-const scheduleItemSchema = z
+export const scheduleItemSchema = z
   .object({
     id: uuid,
     userId: uuid,
@@ -38,7 +38,7 @@ const scheduleItemSchema = z
   .meta({ id: "ScheduleItem" });
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;
 
-const attendanceSchema = z
+export const attendanceSchema = z
   .object({
     userId: uuid,
     festivalId: catalogId,
@@ -49,13 +49,13 @@ const attendanceSchema = z
   .meta({ id: "Attendance" });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
-const followSchema = z
+export const followSchema = z
   .object({ artistId: catalogId, following: z.boolean(), updatedAt: instant })
   .meta({ id: "Follow" });
 export type Follow = z.infer<typeof followSchema>;
 
 /** A year of a series that the catalog has no edition for, kept in one person's history. */
-export const pastEditionSchema = z
+const pastEditionSchema = z
   .object({
     seriesId: catalogId,
     year: z.int(),

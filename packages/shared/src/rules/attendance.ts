@@ -2,12 +2,17 @@ import type { Festival } from "../contract/catalog";
 import type { Attendance, AttendanceStatus } from "../contract/plans";
 import { hasEnded } from "./festival-time";
 
+export type FestivalEnd = Pick<Festival, "endsAt"> & { cancelled?: boolean };
+
+export const tookPlace = (festival: FestivalEnd, nowMs: number): boolean =>
+  !festival.cancelled && hasEnded(festival, nowMs);
+
 /** Going turns into Went when the festival ends. That is worked out when read, never stored. */
 export const effectiveStatus = <Status extends AttendanceStatus | null>(
   status: Status,
-  festival: Pick<Festival, "endsAt">,
+  festival: FestivalEnd,
   nowMs: number,
-): Status | "went" => (status === "going" && hasEnded(festival, nowMs) ? "went" : status);
+): Status | "went" => (status === "going" && tookPlace(festival, nowMs) ? "went" : status);
 
 export const isAttending = (status: AttendanceStatus | null | undefined): boolean =>
   status === "going" || status === "went";

@@ -1,6 +1,6 @@
-import type { Festival, FestivalSet } from "../contract/catalog";
+import type { FestivalSet } from "../contract/catalog";
 import { MINUTE_MS, toMs } from "../time/zone";
-import { hasEnded } from "./festival-time";
+import { type FestivalEnd, tookPlace } from "./attendance";
 import { byStartTime, wasSeen } from "./sets";
 
 type RecapSet = Pick<FestivalSet, "id" | "stageId" | "startsAt" | "endsAt" | "cancelled">;
@@ -42,11 +42,11 @@ export function tallyStages(sets: readonly RecapSet[]): StageTally[] {
 
 /** Null until the festival has ended with at least one set seen. */
 export function recapFigures(
-  festival: Pick<Festival, "endsAt">,
+  festival: FestivalEnd,
   picks: readonly { set: RecapSet; attended: boolean | null }[],
   nowMs: number,
 ): RecapFigures | null {
-  if (!hasEnded(festival, nowMs)) return null;
+  if (!tookPlace(festival, nowMs)) return null;
   const seen = picks
     .filter(({ set, attended }) => wasSeen(set, attended, nowMs))
     .map(({ set }) => set)

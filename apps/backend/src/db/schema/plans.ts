@@ -9,11 +9,17 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { idOf, instant } from "../columns";
+import { idOf, instant, textList } from "../columns";
 import { userRef } from "./accounts";
-import { artistRef, festivalRef, sets } from "./catalog";
+import { artistRef, festivalRef, series, sets } from "./catalog";
 
 // Removal is a stamped write, so rows stay, and an old edit cannot bring them back.
+
+const stamps = () => ({
+  updatedAt: instant().notNull(),
+  /** What the latest writes from the future claimed, so that a replay is not capped afresh. */
+  cappedStamps: textList(),
+});
 
 export const attendance = pgTable(
   "attendance",
@@ -23,7 +29,7 @@ export const attendance = pgTable(
     /** "going" reads as Went once the festival has ended. Null once cleared. */
     status: text().$type<"going" | "interested" | "went">(),
     addedManually: boolean().notNull().default(false),
-    updatedAt: instant().notNull(),
+    ...stamps(),
   },
   (row) => [primaryKey({ columns: [row.userId, row.festivalId] }), index().on(row.festivalId)],
 );
@@ -44,7 +50,7 @@ export const scheduleItems = pgTable(
     companions: uuid().array().notNull().default(sql`'{}'`),
     sharedWithFriends: boolean().notNull().default(false),
     removed: boolean().notNull().default(false),
-    updatedAt: instant().notNull(),
+    ...stamps(),
   },
   (item) => [
     primaryKey({ columns: [item.userId, item.setId] }),
@@ -61,7 +67,25 @@ export const artistFollows = pgTable(
     artistId: artistRef(),
     following: boolean().notNull(),
     createdAt: instant().notNull(),
-    updatedAt: instant().notNull(),
+    ...stamps(),
   },
   (row) => [primaryKey({ columns: [row.userId, row.artistId] }), index().on(row.artistId)],
+);
+
+/** A year of a series that the catalog has no edition for. Only its owner's history has it. */
+export const pastEditions = pgTable(
+  "past_editions",
+  {
+    userId: userRef(),
+    seriesId: idOf()
+      .notNull()
+      .references(() => series.id, { onDelete: "cascade" }),
+    year: smallint().notNull(),
+    went: boolean().notNull(),
+    ...stamps(),
+  },
+  (row) => [
+    primaryKey({ columns: [row.userId, row.seriesId, row.year] }),
+    index().on(row.seriesId),
+  ],
 );
