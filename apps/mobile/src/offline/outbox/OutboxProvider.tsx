@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { newId } from "../../device/new-id";
+import { openPhotoFolder } from "../../device/photos/folder";
+import { useUserScope } from "../../session/use-account";
+import { useSignOutTask } from "../../session/use-sign-out-task";
+import { receiptsFor } from "../feed/receipts";
+import { createSeenPhotos } from "../photos/seen-photos";
+import { SeenPhotosContext } from "../photos/use-photo";
+import { useOfflineStore } from "../react/use-offline-store";
+import { createOutbox } from "./outbox";
+import { OutboxContext } from "./use-outbox";
+
+/** One person's outbox and photos. Mount it inside `OfflineProvider`. */
+export function OutboxProvider({ children }: { children: ReactNode }) {
+  const { id, api, reads } = useUserScope();
+  const store = useOfflineStore();
+  const [{ outbox, photos, signOutTask }] = useState(() => {
+    const photos = createSeenPhotos(api, openPhotoFolder(id, "seen"));
+    const folder = openPhotoFolder(id, "waiting");
+    const outbox = createOutbox({
+      api,
+      store,
+      folder,
+      newId,
+      receipts: receiptsFor(reads, photos),
+    });
+    const erase = async () => void (await Promise.all([outbox.erase(), photos.erase()]));
+    return { outbox, photos, signOutTask: { erase } };
+  });
+  useSignOutTask(signOutTask);
+
+  useEffect(() => {
+    const starting = outbox.load().then(outbox.start, outbox.start);
+    return () => void starting.then((stop) => stop());
+  }, [outbox]);
+
+  return (
+    <OutboxContext value={outbox}>
+      <SeenPhotosContext value={photos}>{children}</SeenPhotosContext>
+    </OutboxContext>
+  );
+}
