@@ -130,6 +130,19 @@ CREATE TABLE "stages" (
 	"edited_fields" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_digests" (
+	"owner_id" uuid NOT NULL,
+	"digest" text NOT NULL,
+	CONSTRAINT "contact_digests_owner_id_digest_pk" PRIMARY KEY("owner_id","digest")
+);
+--> statement-breakpoint
+CREATE TABLE "own_digests" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"digest" text NOT NULL,
+	CONSTRAINT "own_digests_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "activity" (
 	"position" bigint PRIMARY KEY DEFAULT nextval('feed_positions') NOT NULL,
 	"actor_id" uuid NOT NULL,
@@ -337,6 +350,8 @@ ALTER TABLE "festivals" ADD CONSTRAINT "festivals_series_id_series_id_fk" FOREIG
 ALTER TABLE "sets" ADD CONSTRAINT "sets_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sets" ADD CONSTRAINT "sets_stage_id_stages_id_fk" FOREIGN KEY ("stage_id") REFERENCES "public"."stages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_digests" ADD CONSTRAINT "contact_digests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_digests" ADD CONSTRAINT "own_digests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +400,8 @@ CREATE INDEX "sets_festival_id_starts_at_index" ON "sets" USING btree ("festival
 CREATE INDEX "sets_stage_id_index" ON "sets" USING btree ("stage_id");--> statement-breakpoint
 CREATE INDEX "sets_artist_ids_index" ON "sets" USING gin ("artist_ids");--> statement-breakpoint
 CREATE INDEX "stages_festival_id_index" ON "stages" USING btree ("festival_id");--> statement-breakpoint
+CREATE INDEX "contact_digests_digest_index" ON "contact_digests" USING btree ("digest");--> statement-breakpoint
+CREATE INDEX "own_digests_digest_index" ON "own_digests" USING btree ("digest");--> statement-breakpoint
 CREATE INDEX "activity_actor_id_kind_position_index" ON "activity" USING btree ("actor_id","kind","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_once" ON "activity" USING btree ("actor_id","kind",coalesce("festival_id", 0)) WHERE "activity"."kind" <> 'post';--> statement-breakpoint
 CREATE INDEX "activity_going" ON "activity" USING btree ("festival_id","position","actor_id","status","away_from","away_until") WHERE "activity"."kind" = 'going';--> statement-breakpoint
