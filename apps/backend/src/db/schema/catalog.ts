@@ -8,6 +8,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -94,6 +95,8 @@ export const artists = pgTable(
     name: text().notNull(),
     /** The name lowercased here, since the database's `lower` depends on its locale. */
     nameKey: text().notNull(),
+    /** The key before an editor's renaming, under which files still know the artist. */
+    importedKey: text(),
     mbid: text().unique(),
     genres: textList(),
     aliases: textList(),
@@ -102,7 +105,10 @@ export const artists = pgTable(
     editedFields: textList(),
     updatedAt: instant().notNull(),
   },
-  (artist) => [index().on(artist.nameKey)],
+  (artist) => [
+    index().on(artist.nameKey),
+    index().on(artist.importedKey).where(sql`${artist.importedKey} is not null`),
+  ],
 );
 
 export const artistRef = () =>
@@ -116,6 +122,8 @@ export const stages = pgTable(
     id: serialId().primaryKey(),
     festivalId: festivalRef(),
     name: text().notNull(),
+    /** The name before an editor's renaming, under which files still know the stage. */
+    importedName: text(),
     colorHex: text().notNull(),
     position: integer().notNull().default(0),
     editedFields: textList(),
@@ -138,6 +146,8 @@ export const sets = pgTable(
     endsAt: instant().notNull(),
     cancelled: boolean().notNull().default(false),
     editedFields: textList(),
+    /** The set before an editor's first correction, as files still give it. */
+    importedAs: jsonb().$type<Record<"billing" | "stageId" | "startsAt" | "endsAt", string>>(),
   },
   (set) => [
     index().on(set.festivalId, set.startsAt),
@@ -161,6 +171,13 @@ export const bookings = pgTable(
     primaryKey({ columns: [booking.festivalId, booking.artistId] }),
     index().on(booking.artistId, booking.festivalId),
   ],
+);
+
+/** Lineup entries that an editor has added, changed or withdrawn, which imports leave alone. */
+export const bookingCorrections = pgTable(
+  "booking_corrections",
+  { festivalId: festivalRef(), artistId: artistRef() },
+  (row) => [primaryKey({ columns: [row.festivalId, row.artistId] }), index().on(row.artistId)],
 );
 
 /** One row, raised by every catalog change, so that a server can tell when its caches are old. */
