@@ -1,10 +1,5 @@
 import { artists, bookings } from "../../db/schema/catalog";
-import {
-  type ArtistIdentity,
-  type ArtistRow,
-  artistKey,
-  loadArtistIndex,
-} from "./artist-identity";
+import { type ArtistIdentity, type ArtistRow, artistKey, loadArtistIndex } from "./artist-identity";
 import { insertRows, isAmong, reserveIds, updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
 import { applyPatches, stampAfter } from "./corrections";

@@ -8,7 +8,8 @@ import { applyPatches } from "./corrections";
 
 export type FestivalRow = typeof festivals.$inferSelect;
 
-type Derived = "id" | "editedFields" | "lineupVersion" | "updatedAt" | "state" | "startsAt" | "endsAt";
+type Derived =
+  "id" | "editedFields" | "lineupVersion" | "updatedAt" | "state" | "startsAt" | "endsAt";
 type FestivalFields = Omit<FestivalRow, Derived>;
 type Required = "name" | "timezone" | "city" | "country" | "lat" | "lng" | "source";
 
@@ -57,7 +58,10 @@ export const draftFestival = (festival: NewFestival, now: string): FestivalRow =
 });
 
 /** Returns the ids in order. */
-export async function addSeries(change: CatalogChange, names: readonly string[]): Promise<string[]> {
+export async function addSeries(
+  change: CatalogChange,
+  names: readonly string[],
+): Promise<string[]> {
   const ids = await reserveIds(change.work.db, series, names.length);
   const rows = names.map((name, at) => ({ id: ids[at]!, name }));
   await insertRows(change.work.db, series, rows);

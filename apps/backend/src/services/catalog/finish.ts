@@ -3,8 +3,6 @@ import { festivalDayOf, festivalSpan } from "@festival/shared/rules/festival-tim
 import { sql } from "drizzle-orm";
 import { rowsOf } from "../../db/database";
 import { catalogRevision, festivals } from "../../db/schema/catalog";
-import { announceCatalogChanges } from "../feed/catalog-news";
-import { indexNames } from "../search/name-index";
 import { matchBookingsToSets } from "./bookings";
 import { updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
@@ -86,18 +84,4 @@ export async function finishChange(change: CatalogChange): Promise<void> {
       target: catalogRevision.id,
       set: { revision: sql`${catalogRevision.revision} + 1` },
     });
-  for (const kind of ["festivals", "artists"] as const) {
-    const ids = change.namesToIndex[kind];
-    if (ids.size > 0) await indexNames(work, kind, [...ids]);
-  }
-
-  const standingsById = new Map(standings.map((standing) => [standing.id, standing]));
-  await announceCatalogChanges(
-    work,
-    [...change.festivals].map(([festivalId, { isNew, before, ...record }]) => {
-      if (isNew) return { festivalId, previous: null, ...record };
-      const { state, cancelled, datesConfirmed } = standingsById.get(festivalId)!;
-      return { festivalId, previous: { state, cancelled, datesConfirmed, ...before }, ...record };
-    }),
-  );
 }
