@@ -40,6 +40,7 @@ CREATE TABLE "artists" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
+	"imported_key" text,
 	"mbid" text,
 	"genres" text[] DEFAULT '{}' NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
@@ -48,6 +49,12 @@ CREATE TABLE "artists" (
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "artists_mbid_unique" UNIQUE("mbid")
+);
+--> statement-breakpoint
+CREATE TABLE "booking_corrections" (
+	"festival_id" bigint NOT NULL,
+	"artist_id" bigint NOT NULL,
+	CONSTRAINT "booking_corrections_festival_id_artist_id_pk" PRIMARY KEY("festival_id","artist_id")
 );
 --> statement-breakpoint
 CREATE TABLE "bookings" (
@@ -118,6 +125,7 @@ CREATE TABLE "sets" (
 	"ends_at" timestamp with time zone NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	"imported_as" jsonb,
 	CONSTRAINT "sets_end_after_start" CHECK ("sets"."ends_at" > "sets"."starts_at")
 );
 --> statement-breakpoint
@@ -125,6 +133,7 @@ CREATE TABLE "stages" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"festival_id" bigint NOT NULL,
 	"name" text NOT NULL,
+	"imported_name" text,
 	"color_hex" text NOT NULL,
 	"position" integer DEFAULT 0 NOT NULL,
 	"edited_fields" text[] DEFAULT '{}' NOT NULL
@@ -343,6 +352,8 @@ CREATE TABLE "friendships" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_corrections" ADD CONSTRAINT "booking_corrections_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_corrections" ADD CONSTRAINT "booking_corrections_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "festival_sources" ADD CONSTRAINT "festival_sources_festival_id_festivals_id_fk" FOREIGN KEY ("festival_id") REFERENCES "public"."festivals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -392,6 +403,8 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" 
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "artists_name_key_index" ON "artists" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "artists_imported_key_index" ON "artists" USING btree ("imported_key") WHERE "artists"."imported_key" is not null;--> statement-breakpoint
+CREATE INDEX "booking_corrections_artist_id_index" ON "booking_corrections" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "bookings_artist_id_festival_id_index" ON "bookings" USING btree ("artist_id","festival_id");--> statement-breakpoint
 CREATE INDEX "festival_sources_festival_id_index" ON "festival_sources" USING btree ("festival_id");--> statement-breakpoint
 CREATE INDEX "festivals_series_id_index" ON "festivals" USING btree ("series_id");--> statement-breakpoint
