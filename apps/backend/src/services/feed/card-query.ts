@@ -1,0 +1,119 @@
+import { CARD_KINDS, type FeedFilter } from "@festival/shared/contract/feed";
+import { toIso } from "@festival/shared/time/zone";
+import { type SQL, sql } from "drizzle-orm";
+import { hotQuery } from "../../db/hot-query";
+import type { Services } from "../../services";
+import { feedSourcesOf } from "../friends/visibility";
+import { byKind } from "./cards/all";
+import { isSource, type Reading } from "./cards/card-type";
+import { concerns, newsCard } from "./cards/news";
+
+export interface CardRange extends FeedFilter {
+  viewer: string;
+  limit: number;
+  /** Positions strictly between these; open-ended when absent. */
+  after?: number;
+  before?: number;
+  /** From an earlier page. */
+  head?: number;
+  withoutOwnPosts?: boolean;
+}
+
+const PARAMS = {
+  viewer: "uuid",
+  now: "timestamptz",
+  kinds: "text[]",
+  festivalId: "bigint",
+  limit: "int",
+  after: "bigint",
+  before: "bigint",
+  head: "bigint",
+  ownKinds: "text[]",
+};
+type Params = Record<keyof typeof PARAMS, SQL>;
+
+/** Looking up one friend's rows costs about as much as scanning this many of anyone's. */
+const ROWS_SCANNED_A_FRIEND = sql.raw("40");
+
+const COLUMNS = sql`position, kind, actor_id, festival_id, post_id, at, status`;
+
+const bound = (name: "head" | "top" | "recent"): SQL => sql.raw(`(select ${name} from bounds)`);
+
+/**
+ * Rows of the reader and their friends, newest first, produced only as far as they are needed.
+ * Someone with many friends fills a page from the latest rows of everyone; the older rows are read
+ * friend by friend, which suits someone with few. So neither costs much more than the better way.
+ */
+function activityRows({ viewer, kinds, ownKinds, festivalId, after, limit }: Params): SQL {
+  const isWanted = sql`kind = any(${kinds}::text[])
+    and (actor_id <> ${viewer} or kind = any(${ownKinds}::text[]))
+    and (${festivalId} is null or festival_id = ${festivalId})`;
+  const isOlder = sql`actor_id = source.id and position > ${after} and position <= ${bound("recent")}`;
+  return sql`
+    (select ${COLUMNS} from activity
+     where position > ${bound("recent")} and position <= ${bound("top")}
+       and case when ${isSource(sql`actor_id`)} or actor_id = ${viewer} then ${isWanted} end
+     order by position desc)
+    union all
+    (select older.* from (select id from sources union all select ${viewer}) source, lateral (
+       (select ${COLUMNS} from activity where ${isOlder} and kind = 'post' and ${isWanted}
+        order by position desc limit ${limit})
+       union all
+       select ${COLUMNS} from activity where ${isOlder} and kind <> 'post' and ${isWanted}) older
+     where ${bound("recent")} > ${after}
+     order by position desc)`;
+}
+
+/** News is needed only as far down as the friends' cards reach, when they fill the page. */
+const newsRows = ({ viewer, kinds, festivalId, after, limit }: Params): SQL => sql`
+  select position, 'news' as kind, null::uuid as actor_id, festival_id, null::uuid as post_id, at,
+    null as status
+  from festival_news news
+  where 'news' = any(${kinds}::text[]) and position <= ${bound("top")}
+    and position > (select case when count(*) = ${limit} then min(position) else ${after} end from people)
+    and (${festivalId} is null or festival_id = ${festivalId}) and ${concerns(viewer)}
+  order by position desc`;
+
+/** The first of `rows` that make a true card. `offset 0` has them tested one by one, in order. */
+const trueCards = (rows: SQL, isTrue: SQL, limit: SQL): SQL =>
+  sql`select * from (${rows} offset 0) card where ${isTrue} limit ${limit}`;
+
+/** One statement that finds a range of a feed. `select` sees the row `card`. */
+export function cardQuery<Row>(
+  select: (reading: Reading) => SQL,
+): (services: Services, range: CardRange, nowMs?: number) => Promise<Row[]> {
+  const run = hotQuery(PARAMS, (given) => {
+    // With the values out of the planner's sight, one plan serves every reader and is kept.
+    const params = Object.fromEntries(
+      Object.entries(given).map(([name, param]) => [name, sql`(select ${param})`]),
+    ) as Params;
+    const { viewer, now, limit } = params;
+    const reading = { viewer, now, head: bound("head") };
+    const isTrue = byKind((type) => (type === newsCard ? sql`false` : type.isTrue(reading)));
+    return sql`
+      with sources (id) as materialized ${feedSourcesOf(viewer)},
+      bounds as materialized (
+        select head, top,
+          greatest(${given.after}, top - (select count(*) from sources) * ${ROWS_SCANNED_A_FRIEND}) as recent
+        from (select coalesce(${params.head}, last_value) as head from feed_positions) newest,
+          least(head, ${params.before} - 1) top),
+      people as materialized (${trueCards(activityRows(params), isTrue, limit)}),
+      news as (${trueCards(newsRows(params), newsCard.isTrue(reading), limit)})
+      select ${select(reading)}
+      from (select * from people union all select * from news
+            order by position desc limit ${limit}) card
+      order by card.position desc`;
+  });
+
+  return ({ database, clock }, { kinds, after = 0, withoutOwnPosts, ...range }, nowMs = clock.now()) =>
+    run<Row>(database, {
+      festivalId: null,
+      before: null,
+      head: null,
+      ...range,
+      after,
+      now: toIso(nowMs),
+      kinds: kinds?.length ? kinds : CARD_KINDS,
+      ownKinds: withoutOwnPosts ? ["recap"] : ["recap", "post"],
+    });
+}

@@ -1,0 +1,41 @@
+import type { CardOf } from "@festival/shared/contract/feed";
+import { type SQL, sql } from "drizzle-orm";
+import { personJson } from "../../friends/visibility";
+import { type CardType, FESTIVAL_JSON, isStillOn, isSource } from "./card-type";
+
+const MOST_NAMED = sql.raw("10");
+
+/** Ends in a `where` clause. */
+const FRIENDS_ROWS = sql`activity goer
+  where goer.kind = 'going' and goer.festival_id = card.festival_id and ${isSource(sql`goer.actor_id`)}`;
+
+const stoodAt = (head: SQL, row: SQL): SQL =>
+  sql`(${row}.away_from <= ${head} and coalesce(${row}.away_until > ${head}, true)) is not true`;
+
+const idsWith = (status: string): SQL => sql`coalesce(
+  array_agg(actor_id order by position desc) filter (where status = ${sql.raw(`'${status}'`)}), '{}')`;
+
+const named = (ids: SQL): SQL => sql`array(
+  select (select ${personJson("friend", "a friend")} from users friend where friend.id = named_id)
+  from unnest(${ids}[1:${MOST_NAMED}]) named_id)`;
+
+type Facts = Omit<CardOf<"going">, "id" | "kind" | "position" | "at">;
+
+/**
+ * One card a festival, standing where the latest friend joined. That is judged as of the first
+ * page, so the card cannot move past a reader who is paging.
+ */
+export const goingCard: CardType<"going", Facts> = {
+  isTrue: ({ now, head }) => sql`${isStillOn(now)}
+    and card.position = (select position from ${FRIENDS_ROWS}
+      and position between card.position and ${head} and ${stoodAt(head, sql`goer`)}
+      order by position desc limit 1)
+    and (card.status is not null or exists (select from ${FRIENDS_ROWS} and status is not null))`,
+  facts: () => sql`(
+    select json_build_object('festival', ${FESTIVAL_JSON},
+      'going', ${named(sql`going`)}, 'goingCount', cardinality(going),
+      'interested', ${named(sql`interested`)}, 'interestedCount', cardinality(interested))
+    from (select ${idsWith("going")} as going, ${idsWith("interested")} as interested
+          from ${FRIENDS_ROWS}) friends)`,
+  present: (facts) => ({ id: `going:${facts.festival.id}`, ...facts }),
+};
