@@ -273,6 +273,7 @@ CREATE TABLE "reactions" (
 	"user_id" uuid NOT NULL,
 	"reacted" boolean NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"capped_stamps" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "reactions_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
 --> statement-breakpoint

@@ -14,6 +14,10 @@ export const socialJobs: Job[] = [
     name: "sweep unused photos",
     everyMs: HOUR_MS,
     run: (work, { media }) =>
-      dropUnusedPhotos(work, media, lt(photos.uploadedAt, toIso(work.nowMs - UNUSED_PHOTO_KEPT_MS))),
+      dropUnusedPhotos(
+        work,
+        media,
+        lt(photos.uploadedAt, toIso(work.nowMs - UNUSED_PHOTO_KEPT_MS)),
+      ),
   },
 ];

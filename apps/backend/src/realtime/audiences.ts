@@ -33,7 +33,10 @@ export function audienceDispatcher({ database, log }: Services, send: Send) {
     const texts = new Map([...friendsOf, ...goersOf]);
     friendsOf = new Map();
     goersOf = new Map();
-    for (const { key, ids } of await database.query<{ key: string; ids: string[] }>(MEMBERS, keys)) {
+    for (const { key, ids } of await database.query<{ key: string; ids: string[] }>(
+      MEMBERS,
+      keys,
+    )) {
       for (const text of texts.get(key)!) for (const userId of ids) send(userId, text);
     }
   }

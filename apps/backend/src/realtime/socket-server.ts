@@ -58,7 +58,11 @@ function awaitTokens(socket: WebSocket, services: Services, connections: Connect
 
 /** Serves `/ws` on `server`, and returns a function that closes every socket. */
 export function attachSocketServer(server: Server, services: Services): () => void {
-  const options = { path: SOCKET_PATH, maxPayload: MOST_MESSAGE_BYTES, closeTimeout: CLOSE_WITHIN_MS };
+  const options = {
+    path: SOCKET_PATH,
+    maxPayload: MOST_MESSAGE_BYTES,
+    closeTimeout: CLOSE_WITHIN_MS,
+  };
   const sockets = new WebSocketServer({ noServer: true, ...options });
   const connections = new Connections(services);
   const audiences = audienceDispatcher(services, (userId, text) => connections.send(userId, text));
@@ -67,7 +71,9 @@ export function attachSocketServer(server: Server, services: Services): () => vo
   };
 
   server.on("upgrade", (request, stream, head) =>
-    sockets.handleUpgrade(request, stream, head, (socket) => awaitTokens(socket, services, connections)),
+    sockets.handleUpgrade(request, stream, head, (socket) =>
+      awaitTokens(socket, services, connections),
+    ),
   );
 
   const unsubscribe = services.bus.subscribe(async (message) => {
@@ -80,7 +86,9 @@ export function attachSocketServer(server: Server, services: Services): () => vo
   const heartbeat = setInterval(() => {
     connections.beat();
     // Revocation arrives over the bus; this bounds the wait if that message is lost.
-    connections.dropEndedSessions().catch((err) => services.log.warn({ err }, "sockets not checked"));
+    connections
+      .dropEndedSessions()
+      .catch((err) => services.log.warn({ err }, "sockets not checked"));
   }, HEARTBEAT_INTERVAL_MS);
 
   return () => {

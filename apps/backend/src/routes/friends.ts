@@ -1,9 +1,20 @@
 import {
-  answerFriendship, endFriendship, listFriendRequests, listFriends, listSuggestions, requestFriendship, setMuted,
+  answerFriendship,
+  endFriendship,
+  listFriendRequests,
+  listFriends,
+  listSuggestions,
+  requestFriendship,
+  setMuted,
 } from "@festival/shared/contract/friends";
 import { type Route, serve } from "../http/route";
 import { transact } from "../services";
-import { answerRequest, askToBeFriends, muteFriend, removeFriendship } from "../services/friends/friendships";
+import {
+  answerRequest,
+  askToBeFriends,
+  muteFriend,
+  removeFriendship,
+} from "../services/friends/friendships";
 import { friendsOf, requestsOf, suggestionsFor } from "../services/friends/lists";
 import { spend } from "../services/rate-limits";
 

@@ -1,4 +1,11 @@
-import { blockPerson, closeReport, createReport, listBlocked, listReports, unblockPerson } from "@festival/shared/contract/moderation";
+import {
+  blockPerson,
+  closeReport,
+  createReport,
+  listBlocked,
+  listReports,
+  unblockPerson,
+} from "@festival/shared/contract/moderation";
 import { type Route, serve } from "../http/route";
 import { transact } from "../services";
 import { block, blockedBy, unblock } from "../services/moderation/blocks";

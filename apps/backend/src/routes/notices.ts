@@ -1,4 +1,10 @@
-import { getBadges, listNotices, markNoticesRead, registerDevice, unregisterDevice } from "@festival/shared/contract/notices";
+import {
+  getBadges,
+  listNotices,
+  markNoticesRead,
+  registerDevice,
+  unregisterDevice,
+} from "@festival/shared/contract/notices";
 import { type Route, serve } from "../http/route";
 import { transact } from "../services";
 import { readBadges } from "../services/notices/badges";
@@ -12,5 +18,7 @@ export const noticeRoutes: Route[] = [
   serve(registerDevice, ({ viewer, body }, services) =>
     transact(services, (work) => recordDevice(work, viewer.userId, body)),
   ),
-  serve(unregisterDevice, ({ viewer, body }, { db }) => forgetDevice(db, viewer.userId, body.pushToken)),
+  serve(unregisterDevice, ({ viewer, body }, { db }) =>
+    forgetDevice(db, viewer.userId, body.pushToken),
+  ),
 ];

@@ -1,4 +1,11 @@
-import { createPost, createReply, deletePost, deleteReply, getPost, setReaction } from "@festival/shared/contract/posts";
+import {
+  createPost,
+  createReply,
+  deletePost,
+  deleteReply,
+  getPost,
+  setReaction,
+} from "@festival/shared/contract/posts";
 import { type Route, serve } from "../http/route";
 import { transact } from "../services";
 import { readPost } from "../services/posts/post-view";

@@ -15,7 +15,7 @@ import { artistRef, festivalRef, series, sets } from "./catalog";
 
 // Removal is a stamped write, so rows stay, and an old edit cannot bring them back.
 
-const stamps = () => ({
+export const stamps = () => ({
   updatedAt: instant().notNull(),
   /** What the latest writes from the future claimed, so that a replay is not capped afresh. */
   cappedStamps: textList(),

@@ -14,6 +14,7 @@ import {
 import { idOf, instant, serialId } from "../columns";
 import { userRef } from "./accounts";
 import { festivals, stages } from "./catalog";
+import { stamps } from "./plans";
 
 export const photos = pgTable(
   "photos",
@@ -67,7 +68,7 @@ export const reactions = pgTable(
     postId: postRef(),
     userId: userRef(),
     reacted: boolean().notNull(),
-    updatedAt: instant().notNull(),
+    ...stamps(),
   },
   (row) => [primaryKey({ columns: [row.postId, row.userId] }), index().on(row.userId)],
 );

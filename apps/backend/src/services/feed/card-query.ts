@@ -105,7 +105,11 @@ export function cardQuery<Row>(
       order by card.position desc`;
   });
 
-  return ({ database, clock }, { kinds, after = 0, withoutOwnPosts, ...range }, nowMs = clock.now()) =>
+  return (
+    { database, clock },
+    { kinds, after = 0, withoutOwnPosts, ...range },
+    nowMs = clock.now(),
+  ) =>
     run<Row>(database, {
       festivalId: null,
       before: null,

@@ -32,7 +32,9 @@ interface CardRow {
 }
 
 const readCards = cardQuery<CardRow>(
-  (reading) => sql`card.kind, card.position, card.at, ${byKind((type) => type.facts(reading))} as facts,
+  (
+    reading,
+  ) => sql`card.kind, card.position, card.at, ${byKind((type) => type.facts(reading))} as facts,
     ${reading.head} as head, ${readPositionOf(reading.viewer)} as "readPosition"`,
 );
 
@@ -48,13 +50,23 @@ export async function readFeed(
 ): Promise<OutputOf<typeof getFeed>> {
   const [head, before] = cursor ? numbersInCursor(cursor, 2) : [];
   const nowMs = services.clock.now();
-  const rows = await readCards(services, { ...filter, viewer, head, before, limit: limit + 1 }, nowMs);
+  const rows = await readCards(
+    services,
+    { ...filter, viewer, head, before, limit: limit + 1 },
+    nowMs,
+  );
   const { items, nextCursor } = pageFrom(rows, limit, (last) => `${last.head}.${last.position}`);
-  const [marker] = rows.length > 0 ? rows : await readMarker<CardRow>(services.database, { viewer });
+  const [marker] =
+    rows.length > 0 ? rows : await readMarker<CardRow>(services.database, { viewer });
   return {
     items: items.map(
       ({ kind, position, at, facts }) =>
-        ({ kind, position: Number(position), at, ...CARD_TYPES[kind].present(facts, nowMs) }) as FeedCard,
+        ({
+          kind,
+          position: Number(position),
+          at,
+          ...CARD_TYPES[kind].present(facts, nowMs),
+        }) as FeedCard,
     ),
     nextCursor,
     readPosition: Number(marker!.readPosition),
@@ -77,7 +89,10 @@ const readFestivals = cardQuery<{ festival: FestivalBrief | null }>(
   () => sql`${FESTIVAL_JSON} as festival`,
 );
 
-export async function festivalsInFeed(services: Services, viewer: string): Promise<FestivalBrief[]> {
+export async function festivalsInFeed(
+  services: Services,
+  viewer: string,
+): Promise<FestivalBrief[]> {
   const rows = await readFestivals(services, { viewer, limit: RECENT_CARDS });
   const festivals = rows.flatMap((row) => row.festival ?? []);
   return [...new Map(festivals.map((festival) => [festival.id, festival])).values()];

@@ -4,6 +4,7 @@ import type { Person } from "@festival/shared/contract/people";
 import { eq, type SQL, sql } from "drizzle-orm";
 import { type Db, rowsOf } from "../../db/database";
 import { friendLinks } from "../../db/schema/social";
+import { contactMatchesOf } from "../contacts/matches";
 import { type PageQuery, pageByOffset } from "../paging";
 import { friendIdsOf, personJson, seesName } from "./visibility";
 
@@ -42,7 +43,11 @@ export async function friendsOf(
   return { ...page, total: await db.$count(friendLinks, eq(friendLinks.userId, userId)) };
 }
 
-export const requestsOf = (db: Db, userId: string, query: PageQuery): Promise<Page<FriendRequest>> =>
+export const requestsOf = (
+  db: Db,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<FriendRequest>> =>
   pageByOffset(query, (limit, offset) =>
     rowsOf<FriendRequest>(
       db,
@@ -59,10 +64,12 @@ export const requestsOf = (db: Db, userId: string, query: PageQuery): Promise<Pa
     ),
   );
 
-const contactMatchesOf = (_userId: string): SQL => sql`(select null::uuid where false)`;
-
 /** Leaves out anyone with whom there is a friendship or a request, even a declined one. */
-export const suggestionsFor = (db: Db, userId: string, query: PageQuery): Promise<Page<Suggestion>> =>
+export const suggestionsFor = (
+  db: Db,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Suggestion>> =>
   pageByOffset(query, (limit, offset) =>
     peopleOf<Suggestion>(
       db,

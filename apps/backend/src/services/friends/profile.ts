@@ -39,7 +39,8 @@ export async function readProfile(
   const isAsked = isUserId(idOrHandle)
     ? sql`owner.id = ${idOrHandle}`
     : sql`owner.handle = ${idOrHandle.replace(/^@\s*/, "")}`;
-  const forFriends = (value: SQL): SQL => sql`case when ${seesPlans(viewerId, OWNER)} then ${value} end`;
+  const forFriends = (value: SQL): SQL =>
+    sql`case when ${seesPlans(viewerId, OWNER)} then ${value} end`;
   const isMutual = sql`mutual.id in ${mutualFriendIds(viewerId, OWNER)} and owner.id <> ${viewerId}`;
 
   const [row] = await rowsOf<Omit<Profile, keyof Person> & { person: Person }>(

@@ -28,6 +28,9 @@ const notAPhoto = (): Refusal =>
     },
   );
 
+const tooLarge = (limit: string): Refusal =>
+  new Refusal("too_large", `This photo is larger than ${limit}`, { field: "file" });
+
 const within = (image: Sharp, edge: number): Sharp =>
   image.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
 
@@ -35,10 +38,7 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
   // Cameras write many harmless oddities, so only real damage is refused.
   const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
   const { width, height } = await image.metadata();
-  if (width * height > LIMITS.photoPixels) {
-    const message = `This photo is larger than ${LIMITS.photoPixels / 1e6} megapixels`;
-    throw new Refusal("too_large", message, { field: "file" });
-  }
+  if (width * height > LIMITS.photoPixels) throw tooLarge(`${LIMITS.photoPixels / 1e6} megapixels`);
   const { data, info } = await within(image, EDGE_PIXELS.full)
     .flatten({ background: "white" })
     .toColourspace("srgb")
@@ -49,7 +49,8 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
 
 /** Made again from the pixels alone, so that no location or other metadata survives. */
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
-  if (bytes.length === 0) throw notAPhoto();
+  // The limit on the request leaves room for the form around the file.
+  if (bytes.length > LIMITS.photoBytes) throw tooLarge(`${LIMITS.photoBytes / 2 ** 20} MB`);
   const pixels = await decode(bytes).catch((error) => {
     throw error instanceof Refusal ? error : notAPhoto();
   });

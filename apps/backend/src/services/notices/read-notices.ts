@@ -45,7 +45,8 @@ export async function readNotices(
   );
   // Each kind has only some of the columns.
   const found = rows.map(
-    (row) => Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as Notice,
+    (row) =>
+      Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as Notice,
   );
   return pageFrom(found, limit, (last) => last.id);
 }

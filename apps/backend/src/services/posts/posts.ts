@@ -17,7 +17,10 @@ type NewPost = ParsedInputOf<typeof createPost>["body"];
 export const notAfterNow = (work: Work, instant: string): string =>
   instant < work.now ? instant : work.now;
 
-export const announcePost = (work: Work, { id, authorId }: { id: string; authorId: string }): void =>
+export const announcePost = (
+  work: Work,
+  { id, authorId }: { id: string; authorId: string },
+): void =>
   work.publish({
     kind: "socket",
     to: { friendsOf: authorId },
@@ -25,7 +28,10 @@ export const announcePost = (work: Work, { id, authorId }: { id: string; authorI
   });
 
 /** A stage alone implies its festival. */
-async function festivalTagOf({ db }: Work, { festivalId, stageId }: NewPost): Promise<string | null> {
+async function festivalTagOf(
+  { db }: Work,
+  { festivalId, stageId }: NewPost,
+): Promise<string | null> {
   if (stageId) {
     const [stage] = await db.select().from(stages).where(eq(stages.id, stageId));
     if (stage && stage.festivalId === (festivalId ?? stage.festivalId)) return stage.festivalId;
@@ -66,7 +72,8 @@ export async function publishPost(
   authorId: string,
   post: NewPost,
 ): Promise<Post & { deleted: boolean }> {
-  if ((await work.db.$count(posts, eq(posts.id, post.id))) === 0) await addPost(work, authorId, post);
+  if ((await work.db.$count(posts, eq(posts.id, post.id))) === 0)
+    await addPost(work, authorId, post);
   const [mine] = await rowsOf<{ post: PostJson; deleted: boolean }>(
     work.db,
     sql`select ${postJson(authorId)} as post, deleted from posts post

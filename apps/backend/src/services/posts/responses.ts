@@ -8,6 +8,7 @@ import { notFound, Refusal } from "../../errors";
 import type { Work } from "../../services";
 import { seesPost } from "../friends/visibility";
 import { addNotice } from "../notices/add-notice";
+import { lockPlansOf, settleStamp } from "../plans/stamps";
 import { replyJson, visibleReactions } from "./post-view";
 import { announcePost, notAfterNow } from "./posts";
 
@@ -31,19 +32,26 @@ export async function react(
   { reacted, updatedAt }: { reacted: boolean; updatedAt: string },
 ): Promise<ReactionState> {
   const authorId = await holdVisiblePost(work, userId, postId);
-  const write = { reacted, updatedAt: notAfterNow(work, updatedAt) };
-  const won = await work.db
-    .insert(reactions)
-    .values({ postId, userId, ...write })
-    .onConflictDoUpdate({
-      target: [reactions.postId, reactions.userId],
-      set: write,
-      // Taking it back wins a tie.
-      setWhere: sql`(${reactions.updatedAt}, not ${reactions.reacted})
-                    < (excluded.updated_at, not excluded.reacted)`,
-    })
-    .returning();
-  if (won.length > 0 && reacted && authorId !== userId) {
+  await lockPlansOf(work, userId);
+  const [held] = await work.db
+    .select()
+    .from(reactions)
+    .where(and(eq(reactions.postId, postId), eq(reactions.userId, userId)));
+  const stamps = settleStamp(
+    { updatedAt, removed: !reacted },
+    held && { ...held, removed: !held.reacted },
+    work.nowMs,
+  );
+  if (stamps) {
+    await work.db
+      .insert(reactions)
+      .values({ postId, userId, reacted, ...stamps })
+      .onConflictDoUpdate({
+        target: [reactions.postId, reactions.userId],
+        set: { reacted, ...stamps },
+      });
+  }
+  if (stamps && reacted && authorId !== userId) {
     await addNotice(work, { kind: "post.reaction", userId: authorId, actorId: userId, postId });
   }
   const [state] = await rowsOf<ReactionState>(

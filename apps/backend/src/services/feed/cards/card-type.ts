@@ -1,8 +1,8 @@
 import type { CardKind, CardOf } from "@festival/shared/contract/feed";
 import { type SQL, sql } from "drizzle-orm";
 import { isToCome } from "../../friends/history";
-import { FESTIVAL_BRIEF } from "../festival-brief";
 import { personJson } from "../../friends/visibility";
+import { FESTIVAL_BRIEF } from "../festival-brief";
 
 /** The parameters of a feed query that a card's SQL may use. */
 export interface Reading {
@@ -39,4 +39,5 @@ export const ofFestival = (value: SQL): SQL =>
 export const FESTIVAL_JSON = ofFestival(FESTIVAL_BRIEF);
 
 /** Plans stop being worth a card once their festival is over or called off. */
-export const isStillOn = (now: SQL): SQL => ofFestival(sql`${isToCome(now)} and not festival.cancelled`);
+export const isStillOn = (now: SQL): SQL =>
+  ofFestival(sql`${isToCome(now)} and not festival.cancelled`);

@@ -1,7 +1,7 @@
 import type { CardOf } from "@festival/shared/contract/feed";
 import { type SQL, sql } from "drizzle-orm";
 import { personJson } from "../../friends/visibility";
-import { type CardType, FESTIVAL_JSON, isStillOn, isSource } from "./card-type";
+import { type CardType, FESTIVAL_JSON, isSource, isStillOn } from "./card-type";
 
 const MOST_NAMED = sql.raw("10");
 

@@ -26,12 +26,14 @@ type Facts = Pick<CardOf<"news">, "id" | "topic" | "festival" | "artistCount" | 
 
 export const newsCard: CardType<"news", Facts> = {
   isTrue: ({ viewer, now }) =>
-    ofNews(ofFestival(sql`${isToCome(now)} and festival.cancelled = (topic = 'cancelled') and case topic
+    ofNews(
+      ofFestival(sql`${isToCome(now)} and festival.cancelled = (topic = 'cancelled') and case topic
       when 'dates' then festival.state <> 'undated'
       when 'lineup' then festival.state in ('lineup', 'timetable')
       when 'timetable' then festival.state = 'timetable'
       when 'artists' then exists (select from ${BOOKINGS} and artist_id in ${followedBy(viewer)})
-      else true end`)),
+      else true end`),
+    ),
   facts: ({ viewer }) =>
     ofNews(sql`json_build_object('id', 'news:' || news.position, 'topic', topic,
       'festival', ${FESTIVAL_JSON}, 'artistCount', (select count(*) from ${BOOKINGS}),
