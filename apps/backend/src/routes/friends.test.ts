@@ -109,7 +109,11 @@ test("friends are paged by name", async () => {
     "ben",
     "Cleo",
   ]);
-  expect(second).toMatchObject({ total: 3, nextCursor: null });
+  expect(second).toMatchObject({
+    total: 3,
+    nextCursor: null,
+    profileUrl: `${backend.url}/app/person/@${me.handle}`,
+  });
 });
 
 test("suggestions rank friends of friends, and leave out the asked and the blocked", async () => {

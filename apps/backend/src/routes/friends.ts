@@ -9,6 +9,7 @@ import {
 } from "@festival/shared/contract/friends";
 import { type Route, serve } from "../http/route";
 import { transact } from "../services";
+import { readAccount } from "../services/accounts/profile";
 import {
   answerRequest,
   askToBeFriends,
@@ -19,7 +20,12 @@ import { friendsOf, requestsOf, suggestionsFor } from "../services/friends/lists
 import { spend } from "../services/rate-limits";
 
 export const friendRoutes: Route[] = [
-  serve(listFriends, ({ viewer, query }, { db }) => friendsOf(db, viewer.userId, query)),
+  serve(listFriends, async ({ viewer, query, http }, services) => {
+    const { handle } = await readAccount(services, viewer.userId);
+    const origin = services.config.publicUrl ?? new URL(http.req.url).origin;
+    const friends = await friendsOf(services.db, viewer.userId, query);
+    return { ...friends, profileUrl: `${origin}/app/person/@${handle}` };
+  }),
   serve(listFriendRequests, ({ viewer, query }, { db }) => requestsOf(db, viewer.userId, query)),
   serve(listSuggestions, ({ viewer, query }, { db }) => suggestionsFor(db, viewer.userId, query)),
   serve(requestFriendship, async ({ viewer, body }, services) => {

@@ -28,7 +28,7 @@ export type SocketEvent =
   /** A friend's picks or attendance changed, or my own did. */
   | { type: "schedule.changed"; userId: string; festivalId: string }
   | { type: "lineup.changed"; festivalId: string; lineupVersion: number }
-  /** A post that I can see was made or deleted, or its replies changed. */
+  /** A post that I can see was made or deleted, or its replies or reactions changed. */
   | { type: "feed.post"; postId: string }
   /** A notice was stored for me. Sent for every kind, beside any of the events above. */
   | { type: "notice.added" };

@@ -45,7 +45,11 @@ export const listFriends = endpoint({
   summary: "My friends, by name",
   access: "user",
   query: z.object(pageQuery),
-  response: pageOf(friendSchema).extend({ total: z.int() }),
+  response: pageOf(friendSchema).extend({
+    total: z.int(),
+    /** My profile's link, for inviting people. */
+    profileUrl: z.string(),
+  }),
 });
 
 export const listFriendRequests = endpoint({

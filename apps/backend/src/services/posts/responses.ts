@@ -51,6 +51,7 @@ export async function react(
         set: { reacted, ...stamps },
       });
   }
+  if (stamps && reacted !== (held?.reacted ?? false)) announcePost(work, { id: postId, authorId });
   if (stamps && reacted && authorId !== userId) {
     await addNotice(work, { kind: "post.reaction", userId: authorId, actorId: userId, postId });
   }
