@@ -1,11 +1,9 @@
 // Draws the launcher icons into apps/mobile/assets. Run it after changing the mark or an accent.
-import { createRequire } from "node:module";
 import { join } from "node:path";
+import sharp from "sharp";
 import { appMarkDrawing } from "../apps/mobile/src/ui/app-mark-drawing";
 import { ACCENTS, type Accent } from "../apps/mobile/src/ui/theme";
 import { MOBILE_DIR } from "./lib/expo";
-
-const sharp = createRequire(join(MOBILE_DIR, "../backend/package.json"))("sharp");
 
 /** Android crops an adaptive icon to its middle two thirds. */
 const ADAPTIVE_VIEW = "-32 -32 164 164";
@@ -35,3 +33,13 @@ for (const accent of Object.keys(ACCENTS) as Accent[]) {
     .resize(96)
     .toFile(join(MOBILE_DIR, "public", `icon-${accent}.png`));
 }
+
+// Android shows only the outline of a notification's icon.
+await sharp(
+  await sharp(svgOf("amber", { isForeground: true }))
+    .trim()
+    .toBuffer(),
+)
+  .resize(96)
+  .linear(0, 255)
+  .toFile(asset("notification"));

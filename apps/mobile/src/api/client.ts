@@ -64,6 +64,7 @@ export interface ApiClient {
   currentAccessToken(): string | null;
   /** Fails every later call as signed out. */
   close(): void;
+  isClosed(): boolean;
 }
 
 const isUnauthorized = (error: unknown): boolean =>
@@ -128,6 +129,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     reachable: connection.reachable,
     accessToken,
     currentAccessToken: () => credentials?.accessToken ?? null,
+    isClosed: () => !credentials,
     close() {
       credentials = undefined;
     },

@@ -1,6 +1,7 @@
 import {
   type Account,
   accountSchema,
+  deleteMe,
   logout,
   type SignedIn,
 } from "@festival/shared/contract/accounts";
@@ -24,8 +25,12 @@ export interface TokenVault {
 export interface SignOutTask {
   /** Edits that the server has not had yet. */
   unsentCount?(): number;
+  /** A last call to the server. Signing out does not wait long for it. */
+  leave?(): Promise<unknown>;
   erase?(): void | Promise<void>;
 }
+
+const LEAVE_WITHIN_MS = 1_500;
 
 const profileSchema = z.object({ account: accountSchema, needsOnboarding: z.boolean() });
 type Profile = z.infer<typeof profileSchema>;
@@ -42,6 +47,7 @@ export interface UserScope {
   unsentCount(): number;
   /** By choice: erases their data from this device. */
   signOut(): Promise<void>;
+  deleteAccount(password: string): Promise<void>;
 }
 
 type SessionState =
@@ -85,6 +91,7 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
     const stopPersisting = await persistReadCache(reads, storage, id);
     let { refreshToken } = credentials;
     let isOpen = true;
+    let isLeaving = false;
 
     async function change(changes: Partial<Profile>): Promise<void> {
       const changed = { ...profile.get(), ...changes };
@@ -100,6 +107,11 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
       forgetting = Promise.allSettled([storedProfile.clear(), vault.clear()]);
     }
 
+    function expire(): void {
+      close();
+      state.set({ status: "signed-out", expiredEmail: profile.get().account.email });
+    }
+
     const api = createApiClient({
       connection,
       credentials,
@@ -107,13 +119,16 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
         refreshToken = signedIn.refreshToken;
         await Promise.all([vault.save(signedIn), change({ account: signedIn.user })]);
       },
-      onSignedOut() {
-        close();
-        state.set({ status: "signed-out", expiredEmail: profile.get().account.email });
-      },
+      // Tokens can end while someone is leaving by choice, and their data must still be erased.
+      onSignedOut: () => isLeaving || expire(),
     });
 
     async function signOut(): Promise<void> {
+      isLeaving = true;
+      await Promise.race([
+        Promise.allSettled([...signOutTasks].map(async (task) => task.leave?.())),
+        new Promise((resolve) => setTimeout(resolve, LEAVE_WITHIN_MS)),
+      ]);
       close();
       await Promise.allSettled([...signOutTasks].map(async (task) => task.erase?.()));
       await Promise.allSettled([forgetting, eraseUserKeys(storage, id), owedLogout.save(true)]);
@@ -132,6 +147,17 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
       unsentCount: () =>
         [...signOutTasks].reduce((sum, task) => sum + (task.unsentCount?.() ?? 0), 0),
       signOut,
+      async deleteAccount(password) {
+        isLeaving = true;
+        try {
+          await api.call(deleteMe, { body: { password } });
+        } catch (error) {
+          isLeaving = false;
+          if (api.isClosed()) expire();
+          throw error;
+        }
+        await signOut();
+      },
     };
     state.set({ status: "signed-in", user });
   }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
+import { launcher } from "../device/app-icon";
 import { useObservable } from "../lib/use-observable";
 import { ThemeProvider } from "../ui/ThemeProvider";
 import { openSettings } from "./settings";
@@ -9,6 +10,8 @@ import { ChangeSettingsContext, SettingsContext } from "./use-settings";
 export function SettingsProvider({ children }: { children: ReactNode }) {
   const [store] = useState(() => openSettings(AsyncStorage));
   const settings = useObservable(store);
+  const appIcon = settings?.appIcon;
+  useEffect(() => appIcon && launcher.restoreIcon(appIcon), [appIcon]);
   if (!settings) return null;
   return (
     <SettingsContext value={settings}>
