@@ -3,6 +3,8 @@ import { festivalDayOf, festivalSpan } from "@festival/shared/rules/festival-tim
 import { sql } from "drizzle-orm";
 import { rowsOf } from "../../db/database";
 import { catalogRevision, festivals } from "../../db/schema/catalog";
+import { announceCatalogChanges } from "../feed/catalog-news";
+import { indexNames } from "../search/name-index";
 import { matchBookingsToSets } from "./bookings";
 import { updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
@@ -84,4 +86,20 @@ export async function finishChange(change: CatalogChange): Promise<void> {
       target: catalogRevision.id,
       set: { revision: sql`${catalogRevision.revision} + 1` },
     });
+  // An edition ranks in search by when it ends, which its sets can change.
+  for (const { id } of derived) change.namesToIndex.festivals.add(id);
+  for (const kind of ["festivals", "artists"] as const) {
+    const ids = change.namesToIndex[kind];
+    if (ids.size > 0) await indexNames(work, kind, [...ids]);
+  }
+
+  const standingsById = new Map(standings.map((standing) => [standing.id, standing]));
+  await announceCatalogChanges(
+    work,
+    [...change.festivals].map(([festivalId, { isNew, before, ...record }]) => {
+      if (isNew) return { festivalId, previous: null, ...record };
+      const { state, cancelled, datesConfirmed } = standingsById.get(festivalId)!;
+      return { festivalId, previous: { state, cancelled, datesConfirmed, ...before }, ...record };
+    }),
+  );
 }

@@ -1,0 +1,142 @@
+import {
+  IMPORT_FIELDS,
+  type ImportField,
+  type ImportKind,
+  type ImportReport,
+} from "@festival/shared/contract/imports";
+import { invalidField } from "../../../errors";
+import { FileProblem, type Findings, type Position, quote } from "../findings";
+import { isBlank, MAX_COLUMNS, type RowExtras, type Sheet, type SheetRow } from "../readers/sheet";
+import type { ImportRequest } from "../request";
+import { parseDate } from "../times/parse-date";
+import { type Columns, findColumns, findHeader } from "./find-columns";
+
+export interface Row<Kind extends ImportKind> extends Position {
+  /** Tidied, and absent where blank. */
+  values: Partial<Record<ImportField<Kind>, string>>;
+  extras?: RowExtras;
+}
+
+/** A sheet whose header has been found, or found lacking. */
+export interface Table {
+  name?: string;
+  header?: string[];
+  columns: Columns;
+  rows: SheetRow[];
+}
+
+const SAMPLE_ROWS = 3;
+/** What exports write for an empty cell. A name may really be one of these. */
+const NO_VALUE = /^(?:null|n\/a|#n\/a|nan|undefined|[-–—])$/i;
+const UNTIDY = /[^!-~ ]|^ | $| {2}/;
+
+const tidy = (cell: string): string =>
+  UNTIDY.test(cell)
+    ? cell
+        .replace(/[\u200b\ufeff\u00ad\p{Cs}]/gu, "")
+        .replace(/[\s\p{Cc}]+/gu, " ")
+        .trim()
+        .normalize("NFC")
+    : cell;
+
+const mainFieldOf = (kind: ImportKind): string => (kind === "timetable" ? "artist" : "name");
+
+export function checkFieldNames({ kind, map = {}, set = {} }: ImportRequest): void {
+  const fields: readonly string[] = IMPORT_FIELDS[kind];
+  for (const [option, given] of Object.entries({ map, set })) {
+    const unknown = Object.keys(given).find((field) => !fields.includes(field));
+    if (unknown === undefined) continue;
+    throw invalidField(option, `${quote(unknown)} is not a field. Use ${fields.join(", ")}.`);
+  }
+}
+
+export function tableOf(sheet: Sheet, { kind, map = {} }: ImportRequest): Table {
+  const found = sheet.header ? undefined : findHeader(sheet.rows, kind, map);
+  const header = sheet.header ?? (found && sheet.rows[found.at]!.cells);
+  const rows = found ? sheet.rows.slice(found.at + 1) : sheet.rows;
+  return { name: sheet.name, header, rows, columns: findColumns(header ?? [], kind, map) };
+}
+
+export function describeColumns({ header, columns, rows }: Table): ImportReport["columns"] {
+  const samples = rows.filter(({ problem }) => !problem).slice(0, SAMPLE_ROWS);
+  const width = header?.length ?? Math.max(0, ...samples.map(({ cells }) => cells.length));
+  const shown = (cell = "") => tidy(cell.slice(0, 80));
+  return Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) => ({
+    number: column + 1,
+    header: header ? shown(header[column]) : null,
+    samples: samples.map(({ cells }) => shown(cells[column])),
+    fields: [...columns].flatMap(([field, at]) => (at === column ? field : [])),
+  }));
+}
+
+/** The tables that hold what is being imported: a workbook may also have notes or a map. */
+export function usableTables(tables: Table[], request: ImportRequest, findings: Findings): Table[] {
+  const main = mainFieldOf(request.kind);
+  const mostColumns = Math.max(...tables.map(({ columns }) => columns.size));
+  const usable = tables.filter(
+    ({ columns }) => columns.has(main) && columns.size > mostColumns / 2,
+  );
+  for (const [field, choice] of Object.entries(request.map ?? {})) {
+    const has = ({ columns, rows }: Table) =>
+      rows.length === 0 ||
+      rows.some(({ cells }) => cells.length > (columns.get(field) ?? Infinity));
+    if (choice && !tables.some(has)) {
+      throw new FileProblem(`There is no column ${quote(choice)} to take the ${field} from.`);
+    }
+  }
+  if (usable.length === 0) {
+    throw new FileProblem(
+      `No column holds the ${main}. Choose one with --map ${main}=COLUMN, by header or number.`,
+    );
+  }
+  for (const { name, rows } of tables.filter((table) => !usable.includes(table))) {
+    if (rows.length > 0)
+      findings.notes.push(`${quote(name ?? "")} lacks the columns, and was left out.`);
+  }
+  return usable;
+}
+
+const namesDay = (text: string): boolean =>
+  /\p{L}|\d[./-]\d/u.test(text) && parseDate(text) !== undefined;
+
+/** Without a day column, a timetable's day is its sheet's name, or a heading above the rows. */
+function headingDay({ cells }: SheetRow): string | undefined {
+  const filled = cells.map(tidy).filter(Boolean);
+  return filled.length === 1 && namesDay(filled[0]!) ? filled[0] : undefined;
+}
+
+export function mapRows<Kind extends ImportKind>(
+  { name, header, columns, rows }: Table,
+  request: ImportRequest & { kind: Kind },
+  findings: Findings,
+): Row<Kind>[] {
+  const main = mainFieldOf(request.kind);
+  const given = Object.entries(request.set ?? {}).map(([field, text]) => [field, tidy(text)]);
+  const defaults: Record<string, string> = Object.fromEntries(given.filter(([, text]) => text));
+  const takesDays = request.kind === "timetable" && !columns.has("day") && !defaults.day;
+  if (takesDays && name && namesDay(name)) defaults.day = name;
+
+  return rows.flatMap((row) => {
+    const { line, cells, extras } = row;
+    const position = { line, sheet: name };
+    const day = takesDays && (header?.length ?? 2) > 1 && headingDay(row);
+    if (day) defaults.day = day;
+    if (day || (header?.length && header.every((cell, at) => cell === cells[at]))) return [];
+
+    const isShifted =
+      header && cells.length > header.length && !isBlank(cells.slice(header.length));
+    const problem = isShifted
+      ? "The row has more cells than the header. Put quotes around a value that holds the separator"
+      : row.problem;
+    if (problem) {
+      findings.skip(position, problem);
+      return [];
+    }
+    const values = { ...defaults };
+    for (const [field, column] of columns) {
+      const text = tidy(cells[column] ?? "");
+      if (text && (field === main || !NO_VALUE.test(text))) values[field] = text;
+    }
+    return { ...position, values: values as Row<Kind>["values"], extras };
+  });
+}
