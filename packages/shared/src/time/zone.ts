@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -43,20 +43,21 @@ export function wallClock(moment: Moment, timezone: string): string {
 export const dateInZone = (moment: Moment, timezone: string): string =>
   wallClock(moment, timezone).slice(0, 10);
 
-/** Epoch milliseconds at which a clock in the zone reads `minutes` past midnight on `date`. */
+/**
+ * Epoch milliseconds at which a clock in the zone reads `minutes` past midnight on `date`. Around a
+ * clock change, a repeated time is its first, and a skipped one moves forward.
+ */
 export function momentInZone(date: string, minutes: number, timezone: string): number {
   const wallMs = Date.parse(date) + minutes * MINUTE_MS;
   const offsetMs = steadyOffsetMs(timezone, wallMs - DAY_MS, wallMs + DAY_MS);
   if (offsetMs !== undefined) return wallMs - offsetMs;
-  const wall = new Date(wallMs);
-  return new TZDate(
-    wall.getUTCFullYear(),
-    wall.getUTCMonth(),
-    wall.getUTCDate(),
-    wall.getUTCHours(),
-    wall.getUTCMinutes(),
-    timezone,
-  ).getTime();
+  // Not TZDate: which of a repeated hour it gives depends on the zone of the machine.
+  const offsetAt = (ms: number): number => tzOffset(timezone, new Date(ms)) * MINUTE_MS;
+  const before = offsetAt(wallMs - DAY_MS);
+  const fitting = [before, offsetAt(wallMs + DAY_MS)].find(
+    (offset) => offsetAt(wallMs - offset) === offset,
+  );
+  return wallMs - (fitting ?? before);
 }
 
 export const addDays = (date: string, days: number): string =>
