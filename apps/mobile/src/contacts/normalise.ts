@@ -6,7 +6,10 @@ import type { ContactDetails } from "./address-book";
 export function normalisePhone(typed: string, region: string | null): string | undefined {
   const country = region && isSupportedCountry(region) ? region : undefined;
   // Address books wrap numbers in invisible direction marks, and people write 00 for + anywhere.
-  const text = typed.replace(/\p{Cf}/gu, "").trim();
+  const text = typed
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .trim();
   return [text, text.replace(/^00/, "+")]
     .map((reading) => parsePhoneNumberFromString(reading, country))
     .sort((a, b) => Number(b?.isValid() ?? false) - Number(a?.isValid() ?? false))

@@ -76,7 +76,7 @@ export const blend = (from: string, to: string, amount: number): string =>
 export function createTheme(scheme: Scheme, accent: Accent): Theme {
   const surfaces = SURFACES[scheme];
   const { fill, onLight } = ACCENTS[accent];
-  const washOf = (hue: string) => blend(surfaces.card, hue, 0.16);
+  const washOf = (hue: string) => blend(surfaces.card, hue, scheme === "dark" ? 0.16 : 0.14);
 
   function readableOn(grounds: string[], hue: string): string {
     for (let amount = 0; amount < 1; amount += 0.05) {
