@@ -57,3 +57,5 @@ export function namesText({ names, count }: Names): string {
   const parts = count > names.length ? [...names, `${count - names.length} more`] : names;
   return parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}` : parts.join("");
 }
+
+export const STATUS_LABELS = { going: "Going", interested: "Interested", went: "Went" } as const;

@@ -1,0 +1,72 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useState } from "react";
+import { Chip, ChipRow } from "../../../ui/Chip";
+import { Segmented } from "../../../ui/Segmented";
+import { rangeLabel, usualMonthsLabel } from "./active-filters";
+import { countIn, FilterSection, Option } from "./FilterParts";
+import { monthAt, monthLabel, yearFrom } from "./months";
+import { RangeCalendar } from "./RangeCalendar";
+import type { DiscoverView } from "./route-params";
+import { type FilterPartProps, toggled, withGroup } from "./view-edits";
+
+const TIMES = [
+  { value: "upcoming", label: "Coming" },
+  { value: "past", label: "Past" },
+] as const;
+
+export function DateFilter({ view, counts, onChange, nowMs }: FilterPartProps & { nowMs: number }) {
+  const [showsCalendar, setShowsCalendar] = useState(false);
+  const setDates = (dates: DiscoverView) => onChange(withGroup(view, "dates", dates));
+  const thisMonth = monthAt(nowMs);
+  const offered = new Set([
+    ...yearFrom(thisMonth, view.when === "past" ? -1 : 1),
+    ...(view.months ?? []),
+  ]);
+  const range = rangeLabel(view);
+  return (
+    <FilterSection title="Dates">
+      <Segmented<NonNullable<DiscoverView["when"]>>
+        label="Coming or past festivals"
+        options={TIMES}
+        value={view.when ?? "upcoming"}
+        onChange={(when) => {
+          if (when !== (view.when ?? "upcoming"))
+            onChange(withGroup(withGroup(view, "dates"), "when", { when }));
+        }}
+      />
+      <ChipRow wrap>
+        {[...offered].map((month) => (
+          <Option
+            key={month}
+            label={monthLabel(month, nowMs)}
+            count={countIn(counts?.months, month)}
+            selected={view.months?.includes(month) ?? false}
+            onPress={() => setDates({ months: toggled(view.months, month) })}
+          />
+        ))}
+        {view.usualMonths && (
+          <Chip
+            selected
+            label={`Usually in ${usualMonthsLabel(view.usualMonths)}`}
+            onPress={() => setDates({})}
+          />
+        )}
+        <Chip
+          icon={CalendarDays}
+          label={range ?? "Choose dates"}
+          accented={Boolean(range)}
+          aria-expanded={showsCalendar}
+          onPress={() => setShowsCalendar(!showsCalendar)}
+        />
+      </ChipRow>
+      {showsCalendar && (
+        <RangeCalendar
+          from={view.from}
+          to={view.to}
+          firstMonth={view.from?.slice(0, 7) ?? view.months?.[0] ?? thisMonth}
+          onChange={setDates}
+        />
+      )}
+    </FilterSection>
+  );
+}

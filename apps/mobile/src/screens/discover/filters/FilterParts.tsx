@@ -1,0 +1,45 @@
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { tick } from "../../../device/haptics";
+import { Chip } from "../../../ui/Chip";
+import { space } from "../../../ui/metrics";
+import { SectionHeading } from "../../../ui/SectionHeading";
+import { numberText } from "../../catalog/festival-text";
+
+export function FilterSection({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View role="group" aria-label={title} style={styles.section}>
+      <SectionHeading quiet title={title} />
+      {children}
+    </View>
+  );
+}
+
+interface OptionProps extends ComponentProps<typeof Chip> {
+  count: number | undefined;
+  selected: boolean;
+  onPress(): void;
+}
+
+/** A choice with what it would match. One that matches nothing is faded, unless it is chosen. */
+export function Option({ label, count, onPress, ...chip }: OptionProps) {
+  return (
+    <Chip
+      label={count === undefined ? label : `${label} (${numberText(count)})`}
+      disabled={count === 0 && !chip.selected}
+      onPress={() => {
+        tick();
+        onPress();
+      }}
+      {...chip}
+    />
+  );
+}
+
+/** Undefined until there are counts, and zero for a value that they leave out. */
+export const countIn = (tally: Record<string, number> | undefined, value: string) =>
+  tally && (tally[value] ?? 0);
+
+const styles = StyleSheet.create({
+  section: { gap: space.xs },
+});

@@ -1,0 +1,98 @@
+import type { Festival } from "@festival/shared/contract/catalog";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useApi } from "../../../api/use-api";
+import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { space, TARGET_SIZE } from "../../../ui/metrics";
+import { SectionHeading } from "../../../ui/SectionHeading";
+import { Text, type Tone } from "../../../ui/Text";
+import { SampleTag, StateTag } from "../../catalog/FestivalTags";
+import { datesText } from "../../catalog/festival-text";
+import { genreHue } from "../../catalog/genre-hue";
+import { HueWash } from "../../catalog/HueWash";
+
+const CARD_WIDTH = 236;
+
+interface ShelfItem {
+  festival: Festival;
+  /** Why it is here. */
+  note: string;
+  mark?: ReactNode;
+  tone?: Tone;
+}
+
+interface ShelfProps {
+  title: string;
+  items: readonly ShelfItem[];
+  onSeeAll?(): void;
+}
+
+/** A row of festivals that scrolls sideways. With none, it is not there. */
+export function Shelf({ title, items, onSeeAll }: ShelfProps) {
+  const nowMs = useApi().now();
+  const width = CARD_WIDTH * Math.min(1.25, Math.max(1, useWindowDimensions().fontScale));
+  if (items.length === 0) return null;
+  return (
+    <View role="group" aria-label={title} style={styles.shelf}>
+      <SectionHeading
+        title={title}
+        style={styles.heading}
+        trailing={
+          onSeeAll && (
+            <Button
+              variant="text"
+              label="See all"
+              aria-label={`See all: ${title}`}
+              onPress={onSeeAll}
+            />
+          )
+        }
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={width + space.md}
+        decelerationRate="fast"
+        contentContainerStyle={styles.cards}
+      >
+        {items.map(({ festival, note, mark, tone }) => (
+          <Card
+            key={festival.id}
+            onPress={() => router.push(`/festival/${festival.id}`)}
+            style={{ width }}
+          >
+            <HueWash hue={genreHue(festival)} strength={0.3} />
+            <View style={styles.tags}>
+              <SampleTag of={festival} />
+              <StateTag festival={festival} nowMs={nowMs} />
+            </View>
+            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+              {festival.name}
+            </Text>
+            <Text variant="caption" tone="quiet" numberOfLines={1}>
+              {[datesText(festival, { nowMs }), festival.city].filter(Boolean).join(" · ")}
+            </Text>
+            <View style={styles.note}>
+              {mark}
+              <Text variant="caption" tone={tone} numberOfLines={2} style={styles.words}>
+                {note}
+              </Text>
+            </View>
+          </Card>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { marginBottom: space.sm },
+  heading: { minHeight: TARGET_SIZE, marginHorizontal: space.lg },
+  cards: { gap: space.md, paddingHorizontal: space.lg },
+  tags: { minHeight: 20, flexDirection: "row", justifyContent: "flex-end", gap: space.xs },
+  name: { marginTop: space.xs, fontSize: 17, lineHeight: 23 },
+  note: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6 },
+  words: { flex: 1 },
+});
