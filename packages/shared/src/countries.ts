@@ -1,6 +1,6 @@
 // The package's main entry loads every locale on Node; this one loads none.
 import isoCountries from "i18n-iso-countries/index.js";
-import english from "i18n-iso-countries/langs/en.json";
+import english from "i18n-iso-countries/langs/en.json" with { type: "json" };
 import { foldName } from "./names/fold";
 
 /** Everyday names, where ISO's are formal. */
