@@ -24,6 +24,11 @@ function addPair(text: string, pairs: Record<string, string> = {}): Record<strin
   return { ...pairs, [text.slice(0, at).trim()]: text.slice(at + 1).trim() };
 }
 
+function lineArgument(text: string): number {
+  if (/^\d+$/.test(text)) return Number(text);
+  throw new InvalidArgumentError("Give a line number.");
+}
+
 function dateArgument(text: string): string {
   if (readingOptionsSchema.shape.weekOf.safeParse(text).success) return text;
   throw new InvalidArgumentError("Write it as YYYY-MM-DD.");
@@ -74,6 +79,7 @@ export function addImportCommands(program: Command, context: CliContext): void {
       .option("--set <field=value>", "give a field a value in the rows that have none", addPair)
       .option("--dry-run", "report what would change, and change nothing")
       .option("--encoding <name>", "for text that is not UTF-8, such as windows-1252")
+      .option("--header-line <line>", "the header's line, or 0 for none", lineArgument)
       .option("--verbose", "list every change")
       .option("--json", "print the report as JSON")
       .addHelpText("after", `\nFields: ${IMPORT_FIELDS[kind].join(", ")}`)

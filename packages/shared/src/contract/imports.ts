@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { endpoint } from "./endpoint";
-import { catalogId, plainDate, queryFlag } from "./fields";
+import { catalogId, plainDate, queryFlag, queryNumber } from "./fields";
 
 export const IMPORT_KINDS = ["festivals", "artists", "timetable"] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -37,6 +37,8 @@ export type ImportField<Kind extends ImportKind> = (typeof IMPORT_FIELDS)[Kind][
 export const readingOptionsSchema = z.object({
   /** A WHATWG label such as `windows-1252`. A byte order mark overrides it. */
   encoding: z.string().max(40).optional(),
+  /** For a table whose header is not recognised. 0 says that it has none. */
+  headerLine: queryNumber.int().min(0).optional(),
   dateOrder: z.enum(["dmy", "mdy"]).optional(),
   /** How to read 7:30 when nothing says am or pm. */
   clock: z.enum(["24", "pm"]).optional(),

@@ -50,10 +50,17 @@ export function checkFieldNames({ kind, map = {}, set = {} }: ImportRequest): vo
   }
 }
 
-export function tableOf(sheet: Sheet, { kind, map = {} }: ImportRequest): Table {
-  const found = sheet.header ? undefined : findHeader(sheet.rows, kind, map);
-  const header = sheet.header ?? (found && sheet.rows[found.at]!.cells);
-  const rows = found ? sheet.rows.slice(found.at + 1) : sheet.rows;
+function headerIndex({ header, rows }: Sheet, { kind, map = {}, headerLine }: ImportRequest): number {
+  if (header) return -1;
+  if (headerLine !== undefined) return rows.findIndex(({ line }) => line === headerLine);
+  return findHeader(rows, kind, map)?.at ?? -1;
+}
+
+export function tableOf(sheet: Sheet, request: ImportRequest): Table {
+  const { kind, map = {} } = request;
+  const headerAt = headerIndex(sheet, request);
+  const header = sheet.header ?? sheet.rows[headerAt]?.cells;
+  const rows = sheet.rows.slice(headerAt + 1);
   return { name: sheet.name, header, rows, columns: findColumns(header ?? [], kind, map) };
 }
 
@@ -92,6 +99,12 @@ export function usableTables(tables: Table[], request: ImportRequest, findings: 
   for (const { name, rows } of tables.filter((table) => !usable.includes(table))) {
     if (rows.length > 0)
       findings.notes.push(`${quote(name ?? "")} lacks the columns, and was left out.`);
+  }
+  const firstLine = usable.find(({ header }) => !header)?.rows[0]?.line;
+  if (firstLine && request.headerLine !== 0) {
+    findings.notes.push(
+      `No header was found, so line ${firstLine} is read as data. If it is the header, use --header-line ${firstLine}.`,
+    );
   }
   return usable;
 }

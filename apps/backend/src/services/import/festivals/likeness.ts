@@ -7,6 +7,7 @@ export const SAME_FESTIVAL_KM = 30;
 
 const YEAR = /\b(?:19|20)\d\d\b/;
 const WEEKEND = /\b(?:week ?end|week|w) ?(\d|one|two|i+)\b/;
+const ELISION = /(?<=^| )[dl]['’]/gi;
 const ORDINAL = /^\d+(?:st|nd|rd|th|e|eme|er)$/;
 const GENERIC_WORDS = new Set(
   "festival festivals festivalen festiwal fest music musik musique musica open air openair international edition the of and le la les l de du des d et el il der die das".split(
@@ -15,7 +16,7 @@ const GENERIC_WORDS = new Set(
 );
 
 function tellingWords(name: string): string[] {
-  const all = looseKey(name).split(" ");
+  const all = looseKey(name.replace(ELISION, "")).split(" ");
   const telling = all
     .join(" ")
     .replace(YEAR, "")

@@ -81,7 +81,7 @@ export class EditionDateReader {
     }
 
     const yearText = cells.year ?? /\b(?:19|20)\d\d\b/.exec(cells.name ?? "")?.[0];
-    const year = start[0]!.year ?? end?.[0]!.year ?? Number(yearText);
+    const year = start[0]!.year ?? end?.[0]?.year ?? Number(yearText);
     if (!year)
       throw new RowProblem(`has no year in ${quote(startText)}. Give one with --set year=YYYY`);
 
