@@ -21,6 +21,8 @@ export class CatalogChange {
   readonly namesToIndex = { festivals: new Set<string>(), artists: new Set<string>() };
   /** For writes that belong to no festival. */
   wroteElsewhere = false;
+  /** Told what share of the names is indexed, which is most of a large import's time. */
+  onIndexed?: (share: number) => Promise<void>;
 
   constructor(
     readonly work: Work,

@@ -1,7 +1,7 @@
 import type { LineupState } from "@festival/shared/contract/catalog";
 import { festivalDayOf, festivalSpan } from "@festival/shared/rules/festival-time";
 import { sql } from "drizzle-orm";
-import { rowsOf } from "../../db/database";
+import { inBatches, rowsOf } from "../../db/database";
 import { catalogRevision, festivals } from "../../db/schema/catalog";
 import { announceCatalogChanges } from "../feed/catalog-news";
 import { indexNames } from "../search/name-index";
@@ -10,6 +10,8 @@ import { updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
 import { stampAfter } from "./corrections";
 import type { FestivalRow } from "./festivals";
+
+const NAMES_PER_STEP = 5000;
 
 type Standing = Pick<
   FestivalRow,
@@ -66,6 +68,18 @@ function derive(change: CatalogChange, standing: Standing) {
   };
 }
 
+async function indexChangedNames({ work, namesToIndex, onIndexed }: CatalogChange): Promise<void> {
+  const total = namesToIndex.festivals.size + namesToIndex.artists.size;
+  let done = 0;
+  for (const kind of ["festivals", "artists"] as const) {
+    for (const ids of inBatches([...namesToIndex[kind]], NAMES_PER_STEP)) {
+      await indexNames(work, kind, ids);
+      done += ids.length;
+      await onIndexed?.(done / total);
+    }
+  }
+}
+
 /** Brings all that follows from a change's writes in step with them. */
 export async function finishChange(change: CatalogChange): Promise<void> {
   if (change.festivals.size === 0 && !change.wroteElsewhere) return;
@@ -88,10 +102,7 @@ export async function finishChange(change: CatalogChange): Promise<void> {
     });
   // An edition ranks in search by when it ends, which its sets can change.
   for (const { id } of derived) change.namesToIndex.festivals.add(id);
-  for (const kind of ["festivals", "artists"] as const) {
-    const ids = change.namesToIndex[kind];
-    if (ids.size > 0) await indexNames(work, kind, [...ids]);
-  }
+  await indexChangedNames(change);
 
   const standingsById = new Map(standings.map((standing) => [standing.id, standing]));
   await announceCatalogChanges(

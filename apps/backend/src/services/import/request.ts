@@ -5,7 +5,7 @@ import type { Findings } from "./findings";
 import type { ImportFile } from "./readers/import-file";
 import type { Reading } from "./readers/sheet";
 
-export const PHASES = ["Reading", "Checking", "Comparing", "Saving"] as const;
+export const PHASES = ["Reading", "Checking", "Comparing", "Saving", "Indexing"] as const;
 export type Phase = (typeof PHASES)[number];
 
 export interface ImportRequest extends ReadingOptions {

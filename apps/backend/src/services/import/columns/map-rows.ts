@@ -1,14 +1,17 @@
+import { stripVTControlCharacters } from "node:util";
 import {
   IMPORT_FIELDS,
   type ImportField,
   type ImportKind,
   type ImportReport,
 } from "@festival/shared/contract/imports";
+import { decodeHTMLStrict } from "entities/decode";
 import { invalidField } from "../../../errors";
 import { FileProblem, type Findings, type Position, quote } from "../findings";
 import { isBlank, MAX_COLUMNS, type RowExtras, type Sheet, type SheetRow } from "../readers/sheet";
 import type { ImportRequest } from "../request";
 import { parseDate } from "../times/parse-date";
+import { looksLikeTime } from "../times/parse-time";
 import { type Columns, findColumns, findHeader } from "./find-columns";
 
 export interface Row<Kind extends ImportKind> extends Position {
@@ -28,11 +31,12 @@ export interface Table {
 const SAMPLE_ROWS = 3;
 /** What exports write for an empty cell. A name may really be one of these. */
 const NO_VALUE = /^(?:null|n\/a|#n\/a|nan|undefined|[-–—])$/i;
-const UNTIDY = /[^!-~ ]|^ | $| {2}/;
+const UNTIDY = /[^!-~ ]|&#?\w+;|^ | $| {2}/;
 
+/** Also undoes what scraping leaves behind, such as `&amp;`. */
 const tidy = (cell: string): string =>
   UNTIDY.test(cell)
-    ? cell
+    ? decodeHTMLStrict(stripVTControlCharacters(cell))
         .replace(/[\u200b\ufeff\u00ad\p{Cs}]/gu, "")
         .replace(/[\s\p{Cc}]+/gu, " ")
         .trim()
@@ -50,7 +54,10 @@ export function checkFieldNames({ kind, map = {}, set = {} }: ImportRequest): vo
   }
 }
 
-function headerIndex({ header, rows }: Sheet, { kind, map = {}, headerLine }: ImportRequest): number {
+function headerIndex(
+  { header, rows }: Sheet,
+  { kind, map = {}, headerLine }: ImportRequest,
+): number {
   if (header) return -1;
   if (headerLine !== undefined) return rows.findIndex(({ line }) => line === headerLine);
   return findHeader(rows, kind, map)?.at ?? -1;
@@ -97,6 +104,8 @@ export function usableTables(tables: Table[], request: ImportRequest, findings: 
     );
   }
   for (const { name, rows } of tables.filter((table) => !usable.includes(table))) {
+    // It may be a day of the timetable under other headers, which --replace must not cancel.
+    findings.unreadable += rows.filter(({ cells }) => cells.some(looksLikeTime)).length;
     if (rows.length > 0)
       findings.notes.push(`${quote(name ?? "")} lacks the columns, and was left out.`);
   }

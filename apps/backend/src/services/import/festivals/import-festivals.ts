@@ -106,7 +106,12 @@ class FestivalImport {
       this.change.work.now,
     );
     const sibling = this.bySeriesKey.get(seriesKey ?? "") ?? matcher.siblingOf(row);
-    if (sibling) this.siblings.set(festival, sibling);
+    if (sibling) {
+      this.siblings.set(festival, sibling);
+      // Another year of the same festival is as well known, and plays the same music.
+      festival.popularity ||= sibling.popularity;
+      if (festival.genres.length === 0) festival.genres = sibling.genres;
+    }
     if (seriesKey) this.bySeriesKey.set(seriesKey, festival);
     this.added.push(festival);
     this.known.add(festival);

@@ -26,8 +26,11 @@ const FURTHEST_FROM_CITY_KM = 400;
 
 function degreesIn(text: string, limit: number): number | undefined {
   const [, sign, whole, minutes = "0", seconds = "0", side = ""] =
-    /^([+−-]?)(\d{1,3}(?:\.\d+)?(?:e-?\d+)?) ?°? ?(?:([\d.]+) ?['′’] ?)?(?:([\d.]+) ?["″”] ?)?([nsew])?$/i.exec(
-      text.trim().replace(",", "."),
+    /^([+−-]?)(\d{1,3}(?:\.\d+)?(?:e[+-]?\d+)?) ?°? ?(?:([\d.]+) ?['′’] ?)?(?:([\d.]+) ?["″”] ?)?([nsew])?$/i.exec(
+      text
+        .replace(/[\uff0b-\uff19]/g, (wide) => wide.normalize("NFKC"))
+        .trim()
+        .replace(",", "."),
     ) ?? [];
   const size = Number(whole) + Number(minutes) / 60 + Number(seconds) / 3600;
   if (!(size <= limit)) return undefined;

@@ -69,7 +69,8 @@ function takeStagesFromSummaries(rows: SheetRow[]): void {
 
 function parseCalendars(text: string): Component[] {
   try {
-    const parsed = ICAL.parse(text);
+    // Spaces at a line's end belong to the value only where the next line continues it.
+    const parsed = ICAL.parse(text.replace(/(?<![ \t])[ \t]+(?=\n(?![ \t])|$)/g, ""));
     const calendars: unknown[][] = typeof parsed[0] === "string" ? [parsed] : parsed;
     return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {

@@ -66,7 +66,7 @@ interface KeptEvent {
 
 export function isMusicBrainzDump(head: Buffer): boolean {
   const [firstLine = ""] = head.toString("utf8", 0, 65_536).trimStart().split("\n", 1);
-  return /^\{\s*"/.test(firstLine) && firstLine.includes('"life-span"');
+  return /^\{\s*"/.test(firstLine) && /"(?:life-span|target-type)"/.test(firstLine);
 }
 
 function placeOf(relations: Relation[]): string[] | undefined {

@@ -22,6 +22,9 @@ const OTHER_FORMATS: [signature: string, advice: string][] = [
   ["%PDF", "A PDF cannot be imported. Copy its table into a spreadsheet."],
 ];
 
+/** Left around a table that was pasted from a chat or a README. */
+const CODE_FENCE = /^```\w*$/gm;
+
 async function firstChunk(file: ImportFile): Promise<Buffer> {
   for await (const chunk of file.open()) return chunk;
   return Buffer.alloc(0);
@@ -69,5 +72,5 @@ export async function readFile(request: ImportRequest): Promise<Reading> {
   }
   const bytes = await buffer(file.open());
   if (signature.startsWith("PK\x03\x04")) return readWorkbook(bytes);
-  return readText(decode(bytes, encoding), kind, map);
+  return readText(decode(bytes, encoding).replace(CODE_FENCE, ""), kind, map);
 }

@@ -1,46 +1,11 @@
-import { LIMITS } from "@festival/shared/limits";
 import { DAY_MS, toIso } from "@festival/shared/time/zone";
-import { unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 import { Refusal } from "../../../errors";
-import { isBlank, type Reading, type Sheet, tooLarge, unreadableFile } from "./sheet";
+import { isBlank, type Reading, type Sheet, unreadableFile } from "./sheet";
+import { unpackWorkbook } from "./unpack-workbook";
 
-/** The library pads every row to the widest, so one stray far cell can take gigabytes. */
-const MAX_PADDED_CELLS = 20_000_000;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const EXCEL_1904_EPOCH_MS = Date.UTC(1904, 0, 1);
-
-function paddedCellsIn(xml: Uint8Array): number {
-  let rows = 0;
-  let columns = 1;
-  const text = Buffer.from(xml.buffer, xml.byteOffset, xml.length).toString("latin1");
-  for (const [, letters = "", row] of text.matchAll(
-    /\sr=["']([A-Z]*)(\d+)["'](?![^<>]{0,99}\/>)/g,
-  )) {
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    columns = Math.max(columns, column);
-    rows = Math.max(rows, Number(row));
-  }
-  return rows * columns;
-}
-
-/** Unpacks no more than the archive declares, and refuses first if that is over the limit. */
-function unpackWithinLimits(bytes: Buffer): Buffer {
-  let unpackedBytes = 0;
-  const parts = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (!/\.xml(?:\.rels)?$/.test(name)) return false;
-      unpackedBytes += originalSize;
-      if (unpackedBytes <= LIMITS.importBytes) return true;
-      throw tooLarge(`The workbook unpacks to over ${LIMITS.importBytes / 2 ** 20} MB. Split it.`);
-    },
-  });
-  const cells = Object.values(parts).reduce((sum, xml) => sum + paddedCellsIn(xml), 0);
-  if (cells > MAX_PADDED_CELLS) {
-    throw tooLarge("The workbook has cells far outside its table. Delete them, or save it as CSV.");
-  }
-  return Buffer.from(zipSync(parts, { level: 0 }));
-}
 
 const roundToSecond = (date: Date): number => Math.round(date.getTime() / 1000) * 1000;
 
@@ -72,7 +37,7 @@ function sheetOf(name: string, data: unknown[][]): Sheet {
 
 export async function readWorkbook(bytes: Buffer): Promise<Reading> {
   try {
-    const sheets = await readXlsxFile(unpackWithinLimits(bytes));
+    const sheets = await readXlsxFile(unpackWorkbook(bytes));
     return { format: "Excel", sheets: sheets.map(({ sheet, data }) => sheetOf(sheet, data)) };
   } catch (error) {
     if (error instanceof Refusal) throw error;

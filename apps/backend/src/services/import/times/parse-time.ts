@@ -62,7 +62,7 @@ function spellOutNumber(text: string): string {
 /** Seconds are dropped. Undefined when the cell is neither a day nor a time. */
 export function parseTime(cell: string): WrittenTime | undefined {
   if (cell.length > LONGEST_TIME_TEXT) return undefined;
-  const text = spellOutNumber(cell.trim())
+  const text = spellOutNumber(cell.normalize("NFKC").trim())
     .toLowerCase()
     .replace(/(?:\b12(?::00)? ?|\b)(?:noon|midday)\b/, "12:00pm")
     .replace(/(?:\b12(?::00)? ?|\b)midnight\b/, "24:00");
@@ -103,3 +103,6 @@ export function splitTimeRange(text: string): [start: string, end: string] | und
   }
   return undefined;
 }
+
+export const looksLikeTime = (cell: string): boolean =>
+  /\d[:.h]\d\d|\d ?[ap]m/i.test(cell) && Boolean(parseTime(cell)?.clock ?? splitTimeRange(cell));

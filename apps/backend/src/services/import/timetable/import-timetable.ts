@@ -12,7 +12,7 @@ import { mapRows, type Row, type Table } from "../columns/map-rows";
 import { countOf, FileProblem, type Findings, quote } from "../findings";
 import { planLineups } from "../lineups";
 import type { Importer, Plan } from "../request";
-import { parseTime, splitTimeRange } from "../times/parse-time";
+import { looksLikeTime } from "../times/parse-time";
 import { SetTimeReader } from "../times/set-times";
 import { findFestival } from "./find-festival";
 import { matchSets } from "./match-sets";
@@ -20,9 +20,6 @@ import { matchStages } from "./match-stages";
 import { planSets } from "./plan-sets";
 import { type FileSet, readSets } from "./read-sets";
 import { storedSlots } from "./stored-slots";
-
-const looksLikeTime = (cell: string): boolean =>
-  /\d[:.h]\d\d|\d ?[ap]m/i.test(cell) && Boolean(parseTime(cell)?.clock ?? splitTimeRange(cell));
 
 /** A list of artists, perhaps by day, with no time anywhere in it. */
 const isLineup = (tables: Table[], rows: Row<"timetable">[]): boolean =>

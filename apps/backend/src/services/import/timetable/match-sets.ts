@@ -81,17 +81,20 @@ class Pairing {
 
   /** Finds the set that the file has newly put in a stored set's place. */
   displacement(): (slot: StoredSlot) => FileSet | undefined {
-    const newcomers = this.sets.filter((set) => {
+    const formerSlot = (set: FileSet): StoredSlot | undefined => {
       const was = this.matched.get(set);
-      return (
-        !set.cancelled &&
-        !(was && was.stage === set.stage && was.startMs === set.startMs && was.endMs === set.endMs)
-      );
+      const isRestored = was?.set.cancelled && !was.set.editedFields.includes("cancelled");
+      return isRestored ? undefined : was;
+    };
+    const newcomers = this.sets.filter((set) => {
+      const was = formerSlot(set);
+      const hasStayed = was && stageStart(was) === stageStart(set) && was.endMs === set.endMs;
+      return !set.cancelled && !hasStayed;
     });
     const byStageDay = groupBy(newcomers, stageDay);
     return (slot) =>
       byStageDay.get(stageDay(slot))?.find((set) => {
-        const was = this.matched.get(set);
+        const was = formerSlot(set);
         return takesSlot(set, slot) && !(was && takesSlot(was, slot));
       });
   }
