@@ -1,4 +1,5 @@
 import type { FeedCard, FeedFilter } from "@festival/shared/contract/feed";
+import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import type { Page } from "@festival/shared/contract/fields";
 import type { Person } from "@festival/shared/contract/people";
 
@@ -12,13 +13,13 @@ export function peopleOf(card: FeedCard): Person[] {
   return card.kind === "news" ? [] : [card.person];
 }
 
-function festivalIdOf(card: FeedCard): string | null {
-  if (card.kind === "post") return card.post.festivalId;
-  return card.kind === "history" ? null : card.festival.id;
+export function festivalOf(card: FeedCard): FestivalBrief | null {
+  if (card.kind === "post") return card.post.festival;
+  return card.kind === "history" ? null : card.festival;
 }
 
 export const passes = (card: FeedCard, { kinds, festivalId }: FeedFilter): boolean =>
-  (!kinds || kinds.includes(card.kind)) && (!festivalId || festivalId === festivalIdOf(card));
+  (!kinds || kinds.includes(card.kind)) && (!festivalId || festivalId === festivalOf(card)?.id);
 
 /** The card with one person taken out, or null if it was about nobody else. */
 export function without(card: FeedCard, userId: string): FeedCard | null {
@@ -50,14 +51,19 @@ export function revisedBy(newest: Page<FeedCard>): (card: FeedCard) => FeedCard 
   };
 }
 
-/** The cards of the newest page that are not on show, and belong above those that are. */
+/** The cards of the newest page that are not on show, or have risen above those that are. */
 export function newAbove(shown: readonly FeedCard[], newest: Page<FeedCard>): FeedCard[] {
   const shownKeys = new Set(shown.map(keyOf));
   const lowest = shown.at(-1)?.position ?? -1;
   const highest = shown[0]?.position ?? -1;
   return newest.items.filter((card) =>
     shownKeys.has(keyOf(card))
-      ? card.kind !== "post" && card.position > highest
+      ? card.kind !== "post" && card.position > highest && keyOf(card) !== keyOf(shown[0]!)
       : card.position > lowest,
   );
 }
+
+export const photoUrlsOf = (card: FeedCard): string[] => [
+  ...(card.kind === "post" ? card.post.photoUrls : []),
+  ...peopleOf(card).flatMap(({ avatarUrl }) => avatarUrl ?? []),
+];

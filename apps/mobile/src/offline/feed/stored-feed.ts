@@ -108,7 +108,15 @@ export function changePost(
   reads.setQueryData<PostDetail>(postKey(id), (post) => post && { ...post, ...change(post) });
 }
 
-export function removePost(reads: QueryClient, id: string): void {
+export const storedPost = (reads: QueryClient, id: string): Post | undefined =>
+  storedCards(reads).flatMap((card) =>
+    card.kind === "post" && card.post.id === id ? card.post : [],
+  )[0];
+
+export const dropPostCard = (reads: QueryClient, id: string): void =>
   changeCards(reads, (card) => (keyOf(card) === id ? null : card));
+
+export function removePost(reads: QueryClient, id: string): void {
+  dropPostCard(reads, id);
   reads.resetQueries({ queryKey: postKey(id) });
 }

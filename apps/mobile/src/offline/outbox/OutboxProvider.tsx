@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from "react";
+import { reportError } from "../../device/crash-reports";
 import { newId } from "../../device/new-id";
 import { openPhotoFolder } from "../../device/photos/folder";
 import { useUserScope } from "../../session/use-account";
@@ -29,11 +30,16 @@ export function OutboxProvider({ children }: { children: ReactNode }) {
   });
   useSignOutTask(signOutTask);
 
+  const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
-    const starting = outbox.load().then(outbox.start, outbox.start);
-    return () => void starting.then((stop) => stop());
+    outbox
+      .load()
+      .catch(reportError)
+      .then(() => setLoaded(true));
   }, [outbox]);
+  useEffect(() => (isLoaded ? outbox.start() : undefined), [outbox, isLoaded]);
 
+  if (!isLoaded) return null;
   return (
     <OutboxContext value={outbox}>
       <SeenPhotosContext value={photos}>{children}</SeenPhotosContext>

@@ -37,6 +37,8 @@ export interface Outbox {
   unsent: Observable<Unsent>;
   /** `replacing` is the id of a failed post that this one is an edit of. */
   post(draft: PostDraft, replacing?: string): Promise<void>;
+  /** An unsent post as the composer takes it, less any photo that has gone from the device. */
+  draftOf(postId: string): Promise<PostDraft | undefined>;
   /** Sent or not. */
   deletePost(postId: string): Promise<void>;
   retry(postId: string): Promise<void>;
@@ -174,6 +176,16 @@ export function createOutbox({ api, store, folder, receipts, newId }: OutboxOpti
         throw error instanceof NotSavedError ? error : new NotSavedError(error);
       }
       if (replacing) await erase(replacing, { kind: "delete-post", postId: replacing });
+    },
+    async draftOf(postId) {
+      const letter = entryOf(postId)?.payload;
+      if (letter?.kind !== "post") return undefined;
+      const photos: LocalPhoto[] = [];
+      for (const { name, width, height } of letter.photos) {
+        const uri = await folder.uriOf(name);
+        if (uri) photos.push({ uri, width, height });
+      }
+      return { text: letter.text, festival: letter.festival, stage: letter.stage, photos };
     },
     deletePost: (postId) => erase(postId, { kind: "delete-post", postId }),
     async retry(postId) {

@@ -1,0 +1,130 @@
+import type { CardOf, PlannedSet } from "@festival/shared/contract/feed";
+import { progressOf } from "@festival/shared/rules/sets";
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useNow } from "../../../api/use-now";
+import { tick } from "../../../device/haptics";
+import { useAttendance, usePicks, usePlanActions } from "../../../offline/react/use-plans";
+import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { Chip } from "../../../ui/Chip";
+import { Icon } from "../../../ui/Icon";
+import { space } from "../../../ui/metrics";
+import { Span, Text } from "../../../ui/Text";
+import { Touchable } from "../../../ui/Touchable";
+import { showToast } from "../../../ui/toast";
+import { countText, namesText } from "../../catalog/festival-text";
+import { cardStyles } from "./card-styles";
+import { FriendByline } from "./FriendByline";
+import { MiniTimeline } from "./MiniTimeline";
+import { refitted } from "./mini-timeline";
+
+export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
+  const { person, festival, setCount } = card;
+  const picks = usePicks(festival.id);
+  const sets = useMemo(
+    () =>
+      refitted(
+        card.sets,
+        picks.map(({ set }) => set),
+      ),
+    [card.sets, picks],
+  );
+  // The server's counts also cover the sets that a very long schedule leaves off its card.
+  const gained = (fit: PlannedSet["fit"]) => countOf(sets, fit) - countOf(card.sets, fit);
+  const matchCount = card.matchCount + gained("match");
+  const clashCount = card.clashCount + gained("clash");
+  const compare = () => router.push(`/festival/${festival.id}/compare?with=${person.id}`);
+  const billings = { names: sets.slice(0, 2).map(({ billing }) => billing), count: setCount };
+
+  return (
+    <Card testID="schedule-card" style={[cardStyles.card, cardStyles.endsWithControls]}>
+      <FriendByline person={person} at={card.at} onPress={compare}>
+        {` planned ${countText(setCount, "set")} at `}
+        <Span bold>{festival.name}</Span>
+      </FriendByline>
+      <Touchable onPress={compare} style={styles.plan}>
+        <MiniTimeline sets={sets} clock={festival} />
+        {picks.length > 0 ? (
+          <Fit matchCount={matchCount} clashCount={clashCount} />
+        ) : (
+          <Text variant="caption" tone="quiet" numberOfLines={2}>
+            {namesText(billings)}
+          </Text>
+        )}
+      </Touchable>
+      <View style={styles.actions}>
+        <Button variant="text" label="Compare" onPress={compare} />
+        <AddToMine festival={festival} sets={sets} />
+      </View>
+    </Card>
+  );
+}
+
+const countOf = (sets: readonly PlannedSet[], fit: PlannedSet["fit"]): number =>
+  sets.filter((set) => set.fit === fit).length;
+
+function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: number }) {
+  return (
+    <View style={styles.fit}>
+      <View style={styles.fact}>
+        {matchCount > 0 && <Icon icon={Check} size={14} tone="quiet" />}
+        <Text variant="caption" tone="quiet">
+          {matchCount || "None"} {matchCount === 1 ? "matches" : "match"} yours
+        </Text>
+      </View>
+      {clashCount > 0 && (
+        <View style={styles.fact}>
+          <Icon icon={TriangleAlert} size={13} tone="danger" />
+          <Text variant="caption" tone="danger">
+            {clashCount} {clashCount === 1 ? "clashes" : "clash"}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Adds every set that fits around mine. Those that clash are a choice to make in Compare. */
+function AddToMine({ festival, sets }: Pick<CardOf<"schedule">, "festival" | "sets">) {
+  const { pick, unpick, setAttendance } = usePlanActions();
+  const status = useAttendance(festival.id);
+  const nowMs = useNow();
+  const ids = sets
+    .filter((set) => set.fit === "free" && progressOf(set, nowMs) !== "past")
+    .map(({ id }) => id);
+
+  async function undo() {
+    await unpick(festival.id, ids);
+    // A first pick also set Going.
+    if (status !== "going") await setAttendance(festival, status);
+  }
+
+  async function add() {
+    tick();
+    if (!(await pick(festival.id, ids))) return;
+    const leftOut = countOf(sets, "clash") > 0 ? ", leaving out the clashes" : "";
+    showToast(`Added ${countText(ids.length, "set")}${leftOut}`, {
+      action: { label: "Undo", onPress: undo },
+    });
+  }
+
+  return ids.length > 0 && <Chip icon={Plus} label={`Add ${ids.length} to mine`} onPress={add} />;
+}
+
+const styles = StyleSheet.create({
+  plan: { gap: space.sm, minHeight: 44 },
+  fit: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
+  fact: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+    marginTop: -space.sm,
+  },
+});

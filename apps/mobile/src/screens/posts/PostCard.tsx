@@ -1,0 +1,147 @@
+import type { Post } from "@festival/shared/contract/posts";
+import { router } from "expo-router";
+import Heart from "lucide-react-native/icons/heart";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Tent from "lucide-react-native/icons/tent";
+import Trash from "lucide-react-native/icons/trash";
+import { StyleSheet, View } from "react-native";
+import { useNow } from "../../api/use-now";
+import { tick } from "../../device/haptics";
+import { tallyOf } from "../../offline/outbox/unsent";
+import { useOutbox, useUnsent } from "../../offline/outbox/use-outbox";
+import { useAccount } from "../../session/use-account";
+import type { SheetAction } from "../../ui/ActionSheet";
+import { Card } from "../../ui/Card";
+import { confirm } from "../../ui/confirm";
+import { type Glyph, Icon } from "../../ui/Icon";
+import { space, TARGET_SIZE } from "../../ui/metrics";
+import { Span, Text } from "../../ui/Text";
+import { Touchable, type TouchableProps } from "../../ui/Touchable";
+import { cardStyles } from "../feed/cards/card-styles";
+import { BYLINE_AVATAR_SIZE, Byline } from "../people/Byline";
+import { PersonAvatar } from "../people/PersonAvatar";
+import { PersonMenu } from "../people/PersonMenu";
+import { firstName } from "../people/people-text";
+import { orToast } from "./or-toast";
+import { PhotoGrid } from "./PhotoGrid";
+import { PostPlace } from "./PostPlace";
+import { postTimeText } from "./post-time";
+
+const LINES_IN_FEED = 8;
+
+interface PostCardProps {
+  post: Post;
+  /** On the post's own screen, which shows all of the text and has the reply field. */
+  onOwnScreen?: { onReply(): void; onGone(): void };
+}
+
+export function PostCard({ post, onOwnScreen }: PostCardProps) {
+  const { id, author, festival } = post;
+  const outbox = useOutbox();
+  const isMine = useAccount().id === author.id;
+  const { reacted, reactionCount, replyCount } = useUnsent((unsent) => tallyOf(post, unsent));
+  const open = () => router.push(`/post/${id}`);
+
+  async function remove() {
+    const isSure = await confirm({
+      title: "Delete this post?",
+      message: "Its photos, likes and replies go with it.",
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (isSure && (await orToast(outbox.deletePost(id)))) onOwnScreen?.onGone();
+  }
+
+  const actions: SheetAction[] = [];
+  if (festival) {
+    const onPress = () => router.push(`/festival/${festival.id}`);
+    actions.push({ label: `Open ${festival.name}`, icon: Tent, onPress });
+  }
+  if (isMine)
+    actions.push({ label: "Delete post", icon: Trash, destructive: true, onPress: remove });
+
+  return (
+    <Card testID="post-card" style={[cardStyles.card, styles.card]}>
+      <Byline
+        face={<PersonAvatar person={author} size={BYLINE_AVATAR_SIZE} />}
+        caption={<PostTime post={post} />}
+        onPress={() => router.push(`/person/${author.id}`)}
+        menu={
+          <PersonMenu
+            person={author}
+            relationship={isMine ? "self" : "friend"}
+            report={{ subject: "post", subjectId: id }}
+            actions={actions}
+            onBlocked={onOwnScreen?.onGone}
+          />
+        }
+      >
+        <Span bold>{isMine ? "You" : festival ? firstName(author) : author.displayName}</Span>
+        <PostPlace festival={festival?.name} stage={post.stageName} />
+      </Byline>
+      {onOwnScreen ? (
+        <Text selectable>{post.text}</Text>
+      ) : (
+        <Touchable onPress={open} style={styles.text}>
+          <Text numberOfLines={LINES_IN_FEED}>{post.text}</Text>
+        </Touchable>
+      )}
+      <PhotoGrid photos={post.photos} />
+      <View style={styles.responses}>
+        <Tally
+          icon={Heart}
+          label="Like"
+          count={reactionCount}
+          selected={reacted}
+          onPress={() => {
+            tick();
+            orToast(outbox.react(id, !reacted));
+          }}
+        />
+        <Tally
+          icon={MessageSquare}
+          label="Reply"
+          count={replyCount}
+          onPress={onOwnScreen?.onReply ?? open}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const PostTime = ({ post }: { post: Post }): string => postTimeText(post, useNow());
+
+interface TallyProps extends Pick<TouchableProps, "selected" | "onPress"> {
+  icon: Glyph;
+  label: string;
+  count: number;
+}
+
+function Tally({ icon, label, count, ...control }: TallyProps) {
+  const tone = control.selected ? "accent" : "quiet";
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      {...control}
+      style={styles.tally}
+    >
+      <Icon icon={icon} size={18} tone={tone} filled={control.selected} />
+      <Text variant="caption" tone={tone}>
+        {count > 0 ? count : label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
+  text: { minHeight: space.xl, justifyContent: "center", marginTop: -2 },
+  responses: { flexDirection: "row", gap: space.lg, marginTop: -space.sm },
+  tally: {
+    minWidth: TARGET_SIZE,
+    minHeight: TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
+});

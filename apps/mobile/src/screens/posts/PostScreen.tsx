@@ -1,0 +1,155 @@
+import { getPost, type Post, type Reply } from "@festival/shared/contract/posts";
+import { useQueryClient } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { FlatList, StyleSheet, type TextInput, View } from "react-native";
+import { isNotFound } from "../../api/errors";
+import { useRead } from "../../api/use-read";
+import { changePost, dropPostCard, storedPost } from "../../offline/feed/stored-feed";
+import { useUnsent } from "../../offline/outbox/use-outbox";
+import { useAccount } from "../../session/use-account";
+import { ErrorState } from "../../ui/ErrorState";
+import { goBack } from "../../ui/go-back";
+import { Header } from "../../ui/Header";
+import { space } from "../../ui/metrics";
+import { Screen } from "../../ui/Screen";
+import { SkeletonRows } from "../../ui/Skeleton";
+import { Text } from "../../ui/Text";
+import { useAskBeforeLeaving } from "../../ui/use-ask-before-leaving";
+import { useTheme } from "../../ui/use-theme";
+import { FriendStack } from "../people/FriendStack";
+import { peopleText } from "../people/people-text";
+import { PostCard } from "./PostCard";
+import { ReplyField } from "./ReplyField";
+import { ReplyRow } from "./ReplyRow";
+
+/** The post with its replies or, until they come and with no signal, as its card had it. */
+function usePost(id: string) {
+  const reads = useQueryClient();
+  const read = useRead(getPost, { params: { id } }, { staleTime: 0 });
+  const { data: detail } = read;
+  const isGone = isNotFound(read.error);
+
+  useEffect(() => {
+    if (isGone) dropPostCard(reads, id);
+    if (!detail) return;
+    const { reacted, reactionCount, replyCount } = detail;
+    changePost(reads, id, () => ({ reacted, reactionCount, replyCount }));
+  }, [reads, id, detail, isGone]);
+
+  const post: Post | undefined = isGone ? undefined : (detail ?? storedPost(reads, id));
+  return { read, detail, post };
+}
+
+export function PostScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { colors } = useTheme();
+  const me = useAccount();
+  const { read, detail, post } = usePost(id);
+  const field = useRef<TextInput>(null);
+  const list = useRef<FlatList<Reply>>(null);
+  const hasJustReplied = useRef(false);
+  const [text, setText] = useState("");
+  const hasText = text.trim() !== "";
+  useAskBeforeLeaving(hasText, {
+    title: "Discard your reply?",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep writing",
+    destructive: true,
+  });
+
+  const unsent = useUnsent(({ replies, deletedIds }) => ({ replies, deletedIds }));
+  const sent = (detail?.replies ?? []).filter((reply) => !unsent.deletedIds.includes(reply.id));
+  const pending = unsent.replies
+    .filter((letter) => letter.postId === id && !sent.some((reply) => reply.id === letter.id))
+    .map((letter): Reply => ({ ...letter, author: me }));
+
+  function noReplies() {
+    const isAwaited = !detail && post && post.replyCount > 0;
+    if (isAwaited && !read.error) return <SkeletonRows count={2} />;
+    return (
+      <Text variant="caption" tone="quiet" centered>
+        {isAwaited ? "Replies will load when you have signal." : "No replies yet."}
+      </Text>
+    );
+  }
+
+  const missing = read.error ? (
+    <ErrorState error={read.error} onRetry={read.refetch} />
+  ) : (
+    <SkeletonRows count={1} cards />
+  );
+
+  return (
+    <Screen
+      header={<Header back title="Post" />}
+      footer={
+        (post || hasText) && (
+          <ReplyField
+            ref={field}
+            postId={id}
+            text={text}
+            onChangeText={setText}
+            onSent={() => {
+              setText("");
+              hasJustReplied.current = true;
+              list.current?.scrollToEnd({ animated: false });
+            }}
+          />
+        )
+      }
+    >
+      {!post ? (
+        missing
+      ) : (
+        <FlatList
+          ref={list}
+          data={[...sent, ...pending]}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={styles.content}
+          onContentSizeChange={() => {
+            if (hasJustReplied.current) list.current?.scrollToEnd({ animated: false });
+            hasJustReplied.current = false;
+          }}
+          ListHeaderComponent={
+            <View style={styles.top}>
+              <PostCard
+                post={post}
+                onOwnScreen={{ onReply: () => field.current?.focus(), onGone: goBack }}
+              />
+              {detail && detail.reactedBy.length > 0 && (
+                <View style={styles.likes}>
+                  <FriendStack people={detail.reactedBy} size={20} ground={colors.page} />
+                  <Text variant="caption" tone="quiet" style={styles.fill}>
+                    Liked by{" "}
+                    {peopleText(
+                      detail.reactedBy,
+                      Math.max(detail.reactionCount, detail.reactedBy.length),
+                    )}
+                  </Text>
+                </View>
+              )}
+            </View>
+          }
+          ListEmptyComponent={noReplies()}
+          renderItem={({ item: reply, index }) => (
+            <ReplyRow
+              reply={reply}
+              isPending={index >= sent.length}
+              isUnderMyPost={post.authorId === me.id}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  top: { gap: space.md },
+  likes: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.md },
+  fill: { flex: 1 },
+});
