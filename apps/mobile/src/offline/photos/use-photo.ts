@@ -11,7 +11,7 @@ export function usePhoto(url: string | null | undefined, size: PhotoSize): strin
   const [, showFound] = useReducer((count: number) => count + 1, 0);
   const uri = url ? photos?.peek(url, size) : undefined;
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: tries again when the signal returns
+  // Runs again when the signal returns.
   useEffect(() => {
     if (url && !uri) photos?.find(url, size).then((found) => found && showFound());
   }, [photos, url, uri, size, isReachable]);

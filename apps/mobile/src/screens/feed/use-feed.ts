@@ -84,12 +84,10 @@ export function useFeed(filter: FeedFilter, isAtTop: () => boolean): Feed {
     openedAtMs.current = 0;
   });
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: another filter is another opening
   useEffect(() => {
     if (isFocused) openedAtMs.current = Date.now();
   }, [isFocused, filter]);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: each answer is taken once it settles
   useEffect(() => {
     if (isFocused && !newest.isFetching && newest.isSuccess) takeAnswer();
   }, [isFocused, filter, newest.isFetching, newest.dataUpdatedAt]);

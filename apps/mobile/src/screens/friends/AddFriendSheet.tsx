@@ -72,12 +72,7 @@ function MyLink() {
   const url = usePagedRead(listFriends).data?.pages[0]?.profileUrl;
   if (!url) return null;
 
-  const share = () =>
-    shareLink(`Plan festivals with me. I'm @${handle}:`, url).then(
-      (outcome) => outcome === "copied" && showToast("Link copied"),
-      () => showToast("Couldn't share the link. Select it to copy it.", { tone: "danger" }),
-    );
-
+  const share = () => shareLink({ title: `Plan festivals with me. I'm @${handle}.`, url });
   return (
     <>
       <SectionHeading quiet title="Or let them add you" />

@@ -52,7 +52,6 @@ export function GoingCard({ card }: { card: CardOf<"going"> }) {
         onPress={only ? people[0]!.onPress : () => setListing(true)}
       >
         {names.map((name, position) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: two friends can share a name
           <Fragment key={position}>
             {joinerAt(position, names.length)}
             <Span bold>{name}</Span>
