@@ -6,12 +6,13 @@ import { slotOf } from "@festival/shared/rules/set-slot";
 import { eq } from "drizzle-orm";
 import { beforeAll, describe, expect, it } from "vitest";
 import { users } from "../db/schema/accounts";
+import type { TestUser } from "../testing/backend";
 import { addArtist, addFestival } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
 import { editorRoutes } from "./editor";
 
 const backend = backendForSuite({ now: "2027-01-15T12:00Z" });
-let editor;
+let editor: TestUser;
 beforeAll(async () => {
   editor = await backend.signUp();
   await backend.services.db.update(users).set({ isEditor: true }).where(eq(users.id, editor.id));

@@ -1,6 +1,1 @@
-import { Header } from "../../src/ui/Header";
-import { Screen } from "../../src/ui/Screen";
-
-export default function Route() {
-  return <Screen header={<Header title="Profile" />} />;
-}
+export { MyProfileScreen as default } from "../../src/screens/profile/MyProfileScreen";

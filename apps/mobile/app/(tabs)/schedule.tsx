@@ -1,6 +1,1 @@
-import { Header } from "../../src/ui/Header";
-import { Screen } from "../../src/ui/Screen";
-
-export default function Route() {
-  return <Screen header={<Header title="My Schedule" />} />;
-}
+export { ScheduleScreen as default } from "../../src/screens/schedule/ScheduleScreen";

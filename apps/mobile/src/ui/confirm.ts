@@ -24,3 +24,12 @@ export function confirm({ cancelLabel = "Cancel", ...question }: Question): Prom
     );
   });
 }
+
+/** Asked before a form with unsaved changes closes. */
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: "Discard your changes?",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    destructive: true,
+  });

@@ -1,0 +1,1 @@
+export { EditorGate as default } from "../../src/screens/editor/EditorGate";

@@ -1,0 +1,1 @@
+export { FestivalEditorScreen as default } from "../../../src/screens/editor/FestivalEditorScreen";

@@ -1,0 +1,85 @@
+import type { Artist, Festival } from "@festival/shared/contract/catalog";
+import { hasEnded } from "@festival/shared/rules/festival-time";
+import { formatDate } from "@festival/shared/time/format";
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { useNow } from "../../api/use-now";
+import type { Lineup } from "../../offline/downloads/lineup";
+import { Banner } from "../../ui/Banner";
+import { EmptyState } from "../../ui/EmptyState";
+import { ListRow } from "../../ui/ListRow";
+import { space } from "../../ui/metrics";
+import { SectionHeading } from "../../ui/SectionHeading";
+import { FollowButton } from "../catalog/FollowButton";
+import { genresText } from "../catalog/festival-text";
+
+function rowsByDay({ bookings, artistById }: Lineup): (Artist | string)[] {
+  const days = [...new Set(bookings.map(({ day }) => day))].sort();
+  return days.flatMap((day) => [
+    day ? formatDate(day, "EEEE d MMMM") : days.length > 1 ? "Day not announced" : "Artists",
+    ...bookings
+      .flatMap((booking) => (booking.day === day && artistById.get(booking.artistId)) || [])
+      .sort((a, b) => a.name.localeCompare(b.name)),
+  ]);
+}
+
+/** The lineup of a festival that has no set times. */
+export function AnnouncedLineup({ festival, lineup }: { festival: Festival; lineup: Lineup }) {
+  const isOver = hasEnded(festival, useNow());
+  const rows = useMemo(() => rowsByDay(lineup), [lineup]);
+
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarClock}
+        title={isOver ? "No lineup on record" : "No lineup yet"}
+        message={
+          isOver
+            ? "The catalog doesn't know who played."
+            : "Mark Going or Interested, and your feed will tell you when it is out."
+        }
+        action={{
+          label: "See the festival",
+          onPress: () => router.dismissTo(`/festival/${festival.id}`),
+        }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      getItemType={(row) => typeof row}
+      ListHeaderComponent={
+        <Banner
+          icon={CalendarClock}
+          message={
+            isOver
+              ? "The catalog has no set times for this edition."
+              : "Set times aren't out yet. Follow artists now, and they will be starred on the timetable."
+          }
+          style={styles.note}
+        />
+      }
+      renderItem={({ item }) =>
+        typeof item === "string" ? (
+          <SectionHeading quiet title={item} style={styles.heading} />
+        ) : (
+          <ListRow
+            title={item.name}
+            subtitle={genresText(item.genres)}
+            trailing={<FollowButton artist={item} />}
+            onPress={() => router.push(`/artist/${item.id}`)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginHorizontal: space.lg },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+});

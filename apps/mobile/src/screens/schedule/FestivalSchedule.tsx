@@ -1,0 +1,107 @@
+import type { Festival } from "@festival/shared/contract/catalog";
+import { festivalDayOf } from "@festival/shared/rules/festival-time";
+import { formatDate } from "@festival/shared/time/format";
+import { router } from "expo-router";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useNow } from "../../api/use-now";
+import type { Lineup } from "../../offline/downloads/lineup";
+import { usePicks } from "../../offline/react/use-plans";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { Chip } from "../../ui/Chip";
+import { Header } from "../../ui/Header";
+import { space } from "../../ui/metrics";
+import { Screen } from "../../ui/Screen";
+import { DayChips } from "../timeline/DayChips";
+import { festivalDays, openingDay, setsByDay } from "../timeline/days";
+import { SetSheet } from "../timeline/SetSheet";
+import { DayTimeline } from "./DayTimeline";
+import { NoSetsYet } from "./NoSetsYet";
+
+interface FestivalScheduleProps {
+  festival: Festival;
+  /** The timeline needs none; it only names the artists of a set. */
+  lineup: Lineup | null;
+  chosenDay: string | undefined;
+  onChooseDay(day: string): void;
+  onChooseFestival(): void;
+}
+
+export function FestivalSchedule(props: FestivalScheduleProps) {
+  const { festival, lineup, chosenDay, onChooseDay, onChooseFestival } = props;
+  const nowMs = useNow();
+  const picks = usePicks(festival.id);
+  const [openSetId, setOpenSetId] = useState<string>();
+  const byDay = useMemo(
+    () =>
+      setsByDay(
+        picks.map(({ set }) => set),
+        festival,
+      ),
+    [picks, festival],
+  );
+  const days = festivalDays(festival, byDay.keys());
+  const today = festivalDayOf(nowMs, festival);
+  const day = days.find((each) => each === chosenDay) ?? openingDay(days, [...byDay.keys()], today);
+  const sets = day ? byDay.get(day) : undefined;
+
+  const open = (screen: "lineup" | "compare") =>
+    router.push(`/festival/${festival.id}/${screen}${day ? `?day=${day}` : ""}`);
+  const actions = (
+    <View style={styles.actions}>
+      {sets && <Button variant="text" label="Lineup" onPress={() => open("lineup")} />}
+      <Button variant="text" label="Compare" onPress={() => open("compare")} />
+    </View>
+  );
+
+  return (
+    <Screen header={<Header title="My Schedule" actions={actions} />}>
+      <DayChips days={days} day={day} onChange={onChooseDay}>
+        <Chip
+          label={festival.name}
+          aria-label={`${festival.name}, choose another festival`}
+          trailingIcon={ChevronDown}
+          onPress={onChooseFestival}
+          style={styles.festival}
+        />
+      </DayChips>
+      {festival.cancelled && (
+        <Banner tone="danger" message="This festival is cancelled" style={styles.banner} />
+      )}
+      {sets ? (
+        <DayTimeline
+          key={day}
+          festival={festival}
+          picks={picks}
+          sets={sets}
+          isToday={day === today}
+          nowMs={nowMs}
+          onOpenSet={setOpenSetId}
+        />
+      ) : (
+        <NoSetsYet
+          message={
+            day && picks.length > 0
+              ? `You have picked nothing for ${formatDate(day, "EEEE")}.`
+              : undefined
+          }
+          onOpenLineup={() => open("lineup")}
+        />
+      )}
+      <SetSheet
+        festival={festival}
+        lineup={lineup}
+        setId={openSetId}
+        onClose={() => setOpenSetId(undefined)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", gap: space.lg },
+  festival: { maxWidth: 170 },
+  banner: { marginHorizontal: space.lg, marginVertical: space.xs },
+});

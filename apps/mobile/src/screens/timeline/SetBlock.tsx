@@ -1,0 +1,208 @@
+import type { Person } from "@festival/shared/contract/people";
+import Star from "lucide-react-native/icons/star";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet, View } from "react-native";
+import { type Glyph, Icon } from "../../ui/Icon";
+import { space, TARGET_SIZE } from "../../ui/metrics";
+import { Tag } from "../../ui/Tag";
+import { Text } from "../../ui/Text";
+import { Touchable, type TouchableProps } from "../../ui/Touchable";
+import { useTheme } from "../../ui/use-theme";
+import { FriendStack } from "../people/FriendStack";
+import { peopleText } from "../people/people-text";
+import { blockColors, type Ground, type Outline } from "./block-colors";
+import { fitBlock } from "./block-fit";
+import type { Block } from "./grid-layout";
+import { Sticky } from "./Sticky";
+import { joinFacts } from "./set-text";
+import { BLOCK_GAP, useTextScale } from "./use-grid-scale";
+
+const NOBODY: readonly Person[] = [];
+/** Taller than this, a block's top can be out of view while it still fills the screen. */
+const STICKY_FROM = 260;
+const STICKY_HEIGHT = 150;
+
+interface SetBlockProps extends Omit<TouchableProps, "children" | "style"> {
+  block: Block;
+  hue: string;
+  ground: Ground;
+  outline?: Outline;
+  caption: string;
+  /** What a screen reader says after the name, in place of the caption. */
+  description: string;
+  isLive?: boolean;
+  isFollowed?: boolean;
+  friends?: readonly Person[];
+  /** A word under the caption, such as "Together". A clash brings its own. */
+  mark?: { icon: Glyph; label: string };
+  /** A second button, in the bottom corner. */
+  corner?: { icon: Glyph; text: string; label: string; onPress(): void };
+}
+
+/** One set on a time grid. It shows as much as its size has room for. */
+export function SetBlock({
+  block,
+  hue,
+  ground,
+  outline,
+  caption,
+  description,
+  isLive,
+  isFollowed,
+  friends = NOBODY,
+  mark: givenMark,
+  corner,
+  ...touchable
+}: SetBlockProps) {
+  const { set, left, top } = block;
+  const width = block.width - BLOCK_GAP;
+  const height = block.height - BLOCK_GAP;
+  const textScale = useTextScale();
+  const colors = blockColors(useTheme(), hue, set.cancelled ? "faded" : ground, outline);
+  const isClash = outline === "clash";
+  const mark = isClash ? { icon: TriangleAlert, label: "Clash" } : givenMark;
+  const fit = fitBlock(width / textScale, height / textScale, {
+    mark: Boolean(mark),
+    friends: friends.length > 0,
+    corner: Boolean(corner),
+  });
+  const markIcon = mark && <Icon icon={mark.icon} size={12} color={colors.mark} />;
+  const friendStack = friends.length > 0 && (
+    <FriendStack
+      people={friends}
+      most={fit.avatars}
+      size={fit.avatarSize}
+      ground={colors.ground}
+      standalone={fit.friendsLine}
+    />
+  );
+
+  const words = (
+    <>
+      <View style={styles.line}>
+        {isFollowed && (
+          <View style={styles.star}>
+            <Icon icon={Star} size={11} color={colors.star} filled />
+          </View>
+        )}
+        <Text
+          variant="label"
+          color={colors.title}
+          numberOfLines={fit.titleLines}
+          style={[styles.title, fit.isNarrow && styles.narrowTitle, set.cancelled && styles.struck]}
+        >
+          {set.billing}
+        </Text>
+        {isLive && <Tag label="LIVE" variant="solid" style={styles.live} />}
+      </View>
+      <View style={[styles.line, styles.centred]}>
+        {!fit.markLine && markIcon}
+        <Text
+          variant="micro"
+          color={colors.caption}
+          numberOfLines={fit.captionLines}
+          style={styles.caption}
+        >
+          {set.cancelled ? "Cancelled" : caption}
+        </Text>
+        {!fit.friendsLine && friendStack}
+      </View>
+      {mark && fit.markLine && (
+        <View style={[styles.line, styles.centred]}>
+          {markIcon}
+          <Text variant="micro" color={colors.mark}>
+            {mark.label}
+          </Text>
+        </View>
+      )}
+      {fit.friendsLine && friendStack}
+    </>
+  );
+
+  return (
+    <View style={[styles.place, { left, top: top + 1, width, height }]}>
+      <Touchable
+        aria-label={joinFacts(
+          [
+            set.billing,
+            description,
+            set.cancelled && "cancelled",
+            isLive && "live",
+            isFollowed && "following",
+            mark?.label.toLowerCase(),
+            friends.length > 0 && `picked by ${peopleText(friends)}`,
+          ],
+          ", ",
+        )}
+        {...touchable}
+        style={[
+          styles.block,
+          { backgroundColor: colors.ground, borderColor: colors.border },
+          outline === "overlap" && styles.dashed,
+          fit.cornerBeside && styles.besideCorner,
+        ]}
+      >
+        <View style={[styles.stripe, { backgroundColor: colors.stripe }]} />
+        {height > STICKY_FROM * textScale ? (
+          <Sticky
+            axis="y"
+            from={top}
+            travel={height - STICKY_HEIGHT * textScale}
+            style={styles.words}
+          >
+            {words}
+          </Sticky>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
+      </Touchable>
+      {corner && (
+        <Touchable aria-label={corner.label} onPress={corner.onPress} style={styles.corner}>
+          <Icon icon={corner.icon} size={14} color={colors.action} />
+          {!fit.cornerBeside && (
+            <Text variant="micro" color={colors.action}>
+              {corner.text}
+            </Text>
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: "absolute" },
+  block: {
+    flex: 1,
+    paddingLeft: 10,
+    paddingRight: space.xs,
+    paddingTop: space.xs,
+    borderWidth: 1.5,
+    borderRadius: 10,
+    overflow: "hidden",
+  },
+  dashed: { borderStyle: "dashed" },
+  besideCorner: { paddingRight: space.xl },
+  stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4 },
+  words: { gap: 2 },
+  line: { flexDirection: "row", gap: space.xs },
+  centred: { alignItems: "center" },
+  star: { paddingTop: 3 },
+  title: { flexShrink: 1, lineHeight: 17 },
+  narrowTitle: { fontSize: 13 },
+  struck: { textDecorationLine: "line-through" },
+  live: { alignSelf: "flex-start", paddingVertical: 1, paddingHorizontal: 5 },
+  caption: { flexShrink: 1, fontWeight: "400" },
+  corner: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    minWidth: TARGET_SIZE,
+    height: TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    gap: 3,
+    padding: 7,
+  },
+});
