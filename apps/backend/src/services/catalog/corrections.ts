@@ -6,14 +6,14 @@ interface Correctable {
   editedFields: string[];
 }
 
-/** Half of one of these from an editor and half from a file would make no sense. */
-const PAIRS = [
-  ["startDate", "endDate"],
+/** Part of one of these from an editor and part from a file would make no sense. */
+const FIELD_GROUPS = [
+  ["startDate", "endDate", "datesConfirmed"],
   ["lat", "lng"],
   ["startsAt", "endsAt"],
 ];
-const withPartner = (field: string): string[] =>
-  PAIRS.find((pair) => pair.includes(field)) ?? [field];
+const withItsGroup = (field: string): string[] =>
+  FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];
 
 /** The fields that a patch would change, and those where an editor's correction stands instead. */
 export function comparePatch<Row extends Correctable>(
@@ -47,7 +47,7 @@ export function applyPatches<Row extends Correctable & { id: string }>(
     const after = { ...before };
     for (const field of changed) after[field] = patch[field]!;
     if (author === "editor") {
-      after.editedFields = [...new Set([...before.editedFields, ...changed.flatMap(withPartner)])];
+      after.editedFields = [...new Set([...before.editedFields, ...changed.flatMap(withItsGroup)])];
     }
     return [{ before, after, changed }];
   });

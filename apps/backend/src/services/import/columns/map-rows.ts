@@ -86,7 +86,7 @@ export function describeColumns({ header, columns, rows }: Table): ImportReport[
 /** The tables that hold what is being imported: a workbook may also have notes or a map. */
 export function usableTables(tables: Table[], request: ImportRequest, findings: Findings): Table[] {
   const main = mainFieldOf(request.kind);
-  const mostColumns = Math.max(...tables.map(({ columns }) => columns.size));
+  const mostColumns = tables.reduce((most, { columns }) => Math.max(most, columns.size), 0);
   const usable = tables.filter(
     ({ columns }) => columns.has(main) && columns.size > mostColumns / 2,
   );
@@ -103,7 +103,8 @@ export function usableTables(tables: Table[], request: ImportRequest, findings: 
       `No column holds the ${main}. Choose one with --map ${main}=COLUMN, by header or number.`,
     );
   }
-  for (const { name, rows } of tables.filter((table) => !usable.includes(table))) {
+  const used = new Set(usable);
+  for (const { name, rows } of tables.filter((table) => !used.has(table))) {
     // It may be a day of the timetable under other headers, which --replace must not cancel.
     findings.unreadable += rows.filter(({ cells }) => cells.some(looksLikeTime)).length;
     if (rows.length > 0)

@@ -46,7 +46,8 @@ it("fills in the place from a city, and the city from coordinates", async () => 
       "Fjord,,,Point(5.33 60.39),,javascript:alert(1),",
       'Field,Nether Wallopby,UK,"51.13, -1.57",,,',
       "Lost,Nether Wallopby,UK,,,,",
-      'Swapped,,,"-1.57, 81.13",,,',
+      'At sea,,,"-1.57, 81.13",,,',
+      'Swapped,Bonn,DE,"7.1, 50.73",,,',
     ].join("\n"),
   );
   expect(await all()).toMatchObject([
@@ -67,7 +68,8 @@ it("fills in the place from a city, and the city from coordinates", async () => 
   ]);
   expect(skipped).toMatchObject([
     { line: 5, reason: expect.stringContaining("Give its coordinates") },
-    { line: 6, reason: expect.stringContaining("swapped") },
+    { line: 6, reason: expect.stringContaining("far from any town") },
+    { line: 7, reason: expect.stringContaining("outside Germany") },
   ]);
 }, 30_000);
 

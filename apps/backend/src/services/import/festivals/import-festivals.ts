@@ -17,7 +17,7 @@ import { planLineups } from "../lineups";
 import { popularityAt } from "../popularity";
 import type { Importer, ImportRequest, Plan } from "../request";
 import { KnownFestivals } from "./known-festivals";
-import { FestivalMatcher, fingerprintOf } from "./match-festivals";
+import { FestivalMatcher, sourceIdOf } from "./match-festivals";
 import { mergeFestival } from "./merge-festival";
 import { type FileFestival, readFestivals } from "./read-festivals";
 
@@ -179,7 +179,7 @@ class FestivalImport {
     const { source } = this.request;
     const added = new Set(this.added);
     const links = [...this.matcher.matches].flatMap(([row, { festival }]) => {
-      const sourceId = row.sourceId ?? fingerprintOf(row);
+      const sourceId = sourceIdOf(row);
       const isLinked =
         !added.has(festival) &&
         this.known.withSourceId(sourceId).some((link) => link.festival === festival);
@@ -196,7 +196,7 @@ export const importFestivals: Importer = async ({ request, reading, tables, find
   const festivals = await readFestivals(rows, request, findings);
   const source = request.source ?? reading.source ?? request.file.name;
   return async (change) => {
-    const known = await KnownFestivals.load(change.work.db);
+    const known = await KnownFestivals.load(change.work.db, festivals, festivals.map(sourceIdOf));
     return new FestivalImport(change, known, { ...request, source }, findings).plan(festivals);
   };
 };

@@ -24,7 +24,7 @@ const GLOBAL_ID = /^(?:q\d+|[0-9a-f]{8}-[0-9a-f-]{27})$/;
  * Stands in for the id of a row that has none, so that the row still finds its festival after an
  * editor has corrected the name, the place or the dates.
  */
-export const fingerprintOf = ({ name, startDate, given }: FileFestival): string =>
+const fingerprintOf = ({ name, startDate, given }: FileFestival): string =>
   [
     "row",
     looseKey(name),
@@ -34,6 +34,8 @@ export const fingerprintOf = ({ name, startDate, given }: FileFestival): string 
     given.lat?.toFixed(2),
     given.lng?.toFixed(2),
   ].join("|");
+
+export const sourceIdOf = (row: FileFestival): string => row.sourceId ?? fingerprintOf(row);
 
 const hasName = (festival: FestivalRow, name: string): boolean =>
   [festival.name, ...festival.aliases].some((each) => looseKey(each) === looseKey(name));
@@ -124,7 +126,7 @@ export class FestivalMatcher {
   /** An id such as "12" means something else in every file, so it needs more to agree. */
   private identified(row: FileFestival): FestivalRow[] {
     const { sourceId, name, place } = row;
-    const links = this.known.withSourceId(sourceId ?? fingerprintOf(row));
+    const links = this.known.withSourceId(sourceIdOf(row));
     return links
       .filter(({ source, festival }) => {
         if (!sourceId || GLOBAL_ID.test(sourceId)) return true;

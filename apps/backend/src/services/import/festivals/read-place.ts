@@ -7,6 +7,8 @@ import { LONGEST_NAME } from "../cells";
 import { memoize } from "../collections";
 import { quote, RowProblem } from "../findings";
 
+import { SAME_FESTIVAL_KM } from "./likeness";
+
 export type Place = Pick<FestivalRow, "city" | "country" | "lat" | "lng" | "timezone">;
 type PlaceCells = Partial<
   Record<"city" | "country" | "lat" | "lng" | "coordinates" | "timezone", string>
@@ -23,8 +25,10 @@ export interface ReadPlace {
 
 /** Nobody holds a festival this far from a village, so the numbers are wrong or swapped. */
 const FURTHEST_FROM_CITY_KM = 400;
+const LONGEST_DEGREES_TEXT = 40;
 
 function degreesIn(text: string, limit: number): number | undefined {
+  if (text.length > LONGEST_DEGREES_TEXT) return undefined;
   const [, sign, whole, minutes = "0", seconds = "0", side = ""] =
     /^([+−-]?)(\d{1,3}(?:\.\d+)?(?:e[+-]?\d+)?) ?°? ?(?:([\d.]+) ?['′’] ?)?(?:([\d.]+) ?["″”] ?)?([nsew])?$/i.exec(
       text
@@ -63,11 +67,24 @@ function pointIn({ lat, lng, coordinates }: PlaceCells): LatLng | undefined {
   return point.lat === 0 && point.lng === 0 ? undefined : (point as LatLng);
 }
 
+/** Overseas territories and border towns also have another country's city nearest, and are fine. */
+function isInCountryIfSwapped(point: LatLng, country: string): boolean {
+  const swapped = { lat: point.lng, lng: point.lat };
+  if (Math.abs(swapped.lat) > 90) return false;
+  const city = nearestCity(swapped.lat, swapped.lng);
+  return city.country === country && distanceKm(swapped, city) <= SAME_FESTIVAL_KM;
+}
+
 function around(point: LatLng, given: Partial<Place>): Place {
   const { city, country, timezone } = given;
   // Loading the city list takes a second, which a complete row need not wait for.
   if (city && country && timezone) return { ...point, city, country, timezone };
   const nearest = nearestCity(point.lat, point.lng);
+  if (country && nearest.country !== country && isInCountryIfSwapped(point, country)) {
+    throw new RowProblem(
+      `is at ${point.lat}, ${point.lng}, outside ${countryName(country)}. Are latitude and longitude swapped?`,
+    );
+  }
   if (distanceKm(point, nearest) > FURTHEST_FROM_CITY_KM) {
     throw new RowProblem(
       `is at ${point.lat}, ${point.lng}, far from any town. Are latitude and longitude swapped?`,

@@ -3,10 +3,12 @@ import { isClashfinderJson, readClashfinderJson } from "./clashfinder";
 import {
   isBlank,
   isRecord,
+  MAX_CELLS,
   MAX_COLUMNS,
   MAX_ROWS,
   type Reading,
   type Sheet,
+  tooLarge,
   tooManyRows,
   unreadableFile,
 } from "./sheet";
@@ -75,6 +77,8 @@ function sheetOf(items: unknown[], lineOf: LineOf, name?: string): Sheet {
       const column = columns.get(key);
       if (column !== undefined) cells[column] = cellOf(value);
     }
+    if (columns.size * items.length > MAX_CELLS)
+      throw tooLarge("The rows have too many different keys.");
     return { line: lineOf(item), cells: Array.from(cells, (cell) => cell ?? "") };
   });
   return { name, header: [...columns.keys()], rows };

@@ -37,6 +37,8 @@ export interface Reading {
 
 export const MAX_ROWS = 500_000;
 export const MAX_COLUMNS = 500;
+/** Rows times columns, empty cells included. */
+export const MAX_CELLS = 20_000_000;
 
 export const unreadableFile = (message: string): Refusal =>
   new Refusal("unsupported_file", message, { field: "file" });

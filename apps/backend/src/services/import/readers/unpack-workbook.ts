@@ -1,12 +1,10 @@
 import { LIMITS } from "@festival/shared/limits";
 import { Unzip, UnzipInflate, zipSync } from "fflate";
-import { tooLarge } from "./sheet";
+import { MAX_CELLS, tooLarge } from "./sheet";
 
 /** Deflate expands a thousandfold at most, so one step unpacks to no more than 16 MB. */
 const STEP_BYTES = 16_384;
 const LAST_ROW = 1_048_576;
-/** The reading library pads every row to the widest, so one stray far cell can take gigabytes. */
-const MAX_PADDED_CELLS = 20_000_000;
 
 /** Counts the bytes that come out, since the sizes that an archive declares may be false. */
 function unpackXml(archive: Buffer): Map<string, Buffer> {
@@ -33,6 +31,7 @@ function unpackXml(archive: Buffer): Map<string, Buffer> {
   return parts;
 }
 
+/** The reading library pads every row to the widest, so one stray far cell can take gigabytes. */
 function paddedCellsIn(xml: Buffer): number {
   let rows = 0;
   let columns = 1;
@@ -51,7 +50,7 @@ function paddedCellsIn(xml: Buffer): number {
 export function unpackWorkbook(archive: Buffer): Buffer {
   const parts = unpackXml(archive);
   const sheets = [...parts].filter(([name]) => !/sharedStrings|calcChain/i.test(name));
-  if (sheets.reduce((sum, [, xml]) => sum + paddedCellsIn(xml), 0) > MAX_PADDED_CELLS) {
+  if (sheets.reduce((sum, [, xml]) => sum + paddedCellsIn(xml), 0) > MAX_CELLS) {
     throw tooLarge("The workbook has cells far outside its table. Delete them, or save it as CSV.");
   }
   return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
