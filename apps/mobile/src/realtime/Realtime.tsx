@@ -27,7 +27,7 @@ async function deviceToken(): Promise<string> {
 
 /** Keeps the socket open for the person who is signed in. Mount it inside `OutboxProvider`. */
 export function Realtime() {
-  const { id: userId, api, reads } = useUserScope();
+  const { id: userId, api, reads, profile } = useUserScope();
   const store = useOfflineStore();
   const photos = use(SeenPhotosContext)!;
   const settings = useSettings();
@@ -56,7 +56,7 @@ export function Realtime() {
     });
     const stops = [
       followEvents({ socket, api, reads, store }),
-      followFriends({ userId, reads, store, photos }),
+      followFriends({ me: profile.get().account, reads, store, photos }),
       gateway.onReceive(({ title, href }, wasShown) => {
         const action = { label: "View", onPress: () => router.navigate(href as Href) };
         if (!wasShown) showToast(title, { action });
@@ -67,7 +67,7 @@ export function Realtime() {
       for (const stop of stops) stop();
       starting.then((stop) => stop());
     };
-  }, [socket, gateway, userId, api, reads, store, photos]);
+  }, [socket, gateway, profile, api, reads, store, photos]);
 
   return null;
 }

@@ -1,3 +1,4 @@
+import type { Person } from "@festival/shared/contract/people";
 import type { QueryClient } from "@tanstack/react-query";
 import { peopleOf } from "../offline/feed/cards";
 import { forgetPerson } from "../offline/feed/forget-person";
@@ -6,7 +7,7 @@ import type { SeenPhotos } from "../offline/photos/seen-photos";
 import type { OfflineStore } from "../offline/store";
 
 interface Following {
-  userId: string;
+  me: Pick<Person, "id" | "avatarUrl">;
   reads: QueryClient;
   store: Pick<OfflineStore, "friends" | "plans">;
   photos: SeenPhotos;
@@ -16,11 +17,11 @@ interface Following {
  * Removes an ex-friend's cards and photos whenever the stored list of friends loses someone, which
  * also covers a friendship that ended while the app was closed. Returns the way to stop.
  */
-export function followFriends({ userId, reads, store, photos }: Following): () => void {
+export function followFriends({ me, reads, store, photos }: Following): () => void {
   let before = store.friends.get();
 
   function forgetOthers(): boolean {
-    const allowed = new Set([userId, ...store.friends.get().map(({ id }) => id)]);
+    const allowed = new Set([me.id, ...store.friends.get().map(({ id }) => id)]);
     const known = [...before, ...storedCards(reads).flatMap(peopleOf)].map(({ id }) => id);
     const gone = new Set(known.filter((id) => !allowed.has(id)));
     before = store.friends.get();
@@ -31,7 +32,9 @@ export function followFriends({ userId, reads, store, photos }: Following): () =
   // The read cache is bounded, so this bounds the photos too.
   function dropUnusedPhotos(): void {
     const answers = reads.getQueriesData({}).map(([, data]) => data);
-    photos.keepMentioned(JSON.stringify([answers, store.friends.get()])).catch(() => {});
+    photos
+      .keepMentioned(JSON.stringify([me.avatarUrl, answers, store.friends.get()]))
+      .catch(() => {});
   }
 
   const isListKnown = store.plans.fetchedAtMs.get() !== null;

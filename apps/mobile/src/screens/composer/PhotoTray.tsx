@@ -69,7 +69,7 @@ export function PhotoTray({ photos, onAdd, onRemove, isPicking, setPicking }: Ph
             <View key={photo.uri} style={styles.tile}>
               <Image
                 source={{ uri: photo.uri }}
-                alt=""
+                accessibilityLabel=""
                 contentFit="cover"
                 style={StyleSheet.absoluteFill}
               />

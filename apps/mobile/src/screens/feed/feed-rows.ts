@@ -23,11 +23,25 @@ const isOver = (card: FeedCard, nowMs: number): boolean =>
   (card.kind === "going" || card.kind === "schedule" || card.kind === "news") &&
   hasEnded(card.festival, nowMs);
 
+/** "Sam is going" says nothing beside "Sam planned 6 sets" at the same festival. */
+function echoesAmong(cards: readonly FeedCard[]): (card: FeedCard) => boolean {
+  const planned = new Set(
+    cards.flatMap((card) =>
+      card.kind === "schedule" ? `${card.person.id} ${card.festival.id}` : [],
+    ),
+  );
+  return (card) =>
+    card.kind === "going" &&
+    card.goingCount + card.interestedCount === 1 &&
+    planned.has(`${card.going[0]?.id} ${card.festival.id}`);
+}
+
 /** My unsent posts, then the cards, with a line where the reader had got to. */
 export function feedRows(reading: Reading): FeedRow[] {
   const { unsent, filter, earlierReadPosition, myId, nowMs } = reading;
+  const isEcho = echoesAmong(reading.cards);
   const cards = reading.cards.filter(
-    (card) => !isOver(card, nowMs) && !unsent.deletedIds.includes(keyOf(card)),
+    (card) => !isOver(card, nowMs) && !isEcho(card) && !unsent.deletedIds.includes(keyOf(card)),
   );
   const rows = cards.map((card): FeedRow => ({ type: "card", key: keyOf(card), card }));
 

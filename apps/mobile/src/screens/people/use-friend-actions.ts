@@ -2,6 +2,7 @@ import {
   answerFriendship,
   endFriendship,
   type Friendship,
+  listSuggestions,
   requestFriendship,
   setMuted,
 } from "@festival/shared/contract/friends";
@@ -66,7 +67,11 @@ export function useFriendActions(person: NamedPerson) {
     async request(): Promise<Friendship> {
       const friendship = await api.call(requestFriendship, { body: { addresseeId: person.id } });
       welcome(friendship);
-      reads.invalidateQueries();
+      // A suggestion stays in view, now marked as requested, until the list is next opened.
+      reads.invalidateQueries({ refetchType: "none" });
+      reads.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== listSuggestions.path,
+      });
       return friendship;
     },
     answer: (id: string, status: "accepted" | "declined") =>

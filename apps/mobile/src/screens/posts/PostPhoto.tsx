@@ -34,7 +34,7 @@ export function PostPhoto({ photo, size }: { photo: ShownPhoto; size: PhotoSize 
       contentFit="cover"
       // The file is already on the device, where signing out can remove it.
       cachePolicy="memory"
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />
   );

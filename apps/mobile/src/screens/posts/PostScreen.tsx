@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet, type TextInput, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { isNotFound } from "../../api/errors";
 import { useRead } from "../../api/use-read";
 import { changePost, dropPostCard, storedPost } from "../../offline/feed/stored-feed";
@@ -48,6 +49,7 @@ export function PostScreen() {
   const { read, detail, post } = usePost(id);
   const field = useRef<TextInput>(null);
   const list = useRef<FlatList<Reply>>(null);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const hasJustReplied = useRef(false);
   const [text, setText] = useState("");
   const hasText = text.trim() !== "";
@@ -107,8 +109,7 @@ export function PostScreen() {
           data={[...sent, ...pending]}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: space.lg + keyboardHeight }]}
           onContentSizeChange={() => {
             if (hasJustReplied.current) list.current?.scrollToEnd({ animated: false });
             hasJustReplied.current = false;
@@ -148,7 +149,7 @@ export function PostScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  content: { gap: space.md, paddingHorizontal: space.lg },
   top: { gap: space.md },
   likes: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.md },
   fill: { flex: 1 },

@@ -108,7 +108,7 @@ function ReportedPhoto({ url }: { url: string }) {
   return (
     <Image
       source={uri ? { uri } : null}
-      alt="Reported photo"
+      accessibilityLabel="Reported photo"
       contentFit="contain"
       style={styles.photo}
     />

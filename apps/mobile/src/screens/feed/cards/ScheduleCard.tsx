@@ -81,7 +81,7 @@ function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: numbe
         <View style={styles.fact}>
           <Icon icon={TriangleAlert} size={13} tone="danger" />
           <Text variant="caption" tone="danger">
-            {clashCount} {clashCount === 1 ? "clashes" : "clash"}
+            {clashCount} clash
           </Text>
         </View>
       )}
