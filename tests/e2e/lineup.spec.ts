@@ -22,7 +22,7 @@ test("acceptance check 4: two overlapping sets are both saved, and outlined as a
   // The phone is in New York, and it is January.
   await expect(page.getByRole("button", { name: "Fri 9", pressed: true })).toBeVisible();
   await expect(blockOf(page, "Oda Mint")).toHaveAccessibleName(
-    "Oda Mint, Kiln, 21:00–22:30, following, picked by Sam",
+    "Oda Mint, 21:00–22:30, Kiln, following, picked by Sam",
   );
 
   const clashing = [blockOf(page, "Kilo Vera"), blockOf(page, "Tessellate")];
@@ -40,9 +40,7 @@ test("acceptance check 4: two overlapping sets are both saved, and outlined as a
   await expectAccessible(page);
   await capture(page, "set-sheet");
   await page.getByRole("button", { name: "Close" }).click();
-  await expect(
-    page.getByRole("button", { name: "Alert for Oda Mint: 10 min before" }),
-  ).toBeVisible();
+  await expect(page.getByRole("button", { name: "10 min alert for Oda Mint" })).toBeVisible();
   await expect
     .poll(async () => (await me.call(getMyPlans)).items.map((item) => item.alertMinutes).sort())
     .toEqual([10, 15, 15]);

@@ -17,6 +17,9 @@ test.use({ now: "2027-07-01T12:00Z" });
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
+const blockIn = (page, column, billing) =>
+  blockOf(page, billing).and(page.getByRole("button", { name: column }));
+
 async function download(page) {
   await page.getByRole("button", { name: /^Download/ }).click();
   await expect(page.getByText("Saved for offline")).toBeVisible();
@@ -132,7 +135,7 @@ test("on the night, the timeline marks past, live and upcoming sets, past midnig
   const page = await openApp(me, "/schedule");
   await expect(blockOf(page, "Pale Harbour")).toContainText("Past");
   await expect(blockOf(page, "Oda Mint")).toHaveAccessibleName(
-    /38 min left, live, picked by Mei and Sam/,
+    /live, Kiln · 21:00–22:30, 38 min left, picked by Mei and Sam/,
   );
   await expect(blockOf(page, "Tessellate")).toContainText("In 1 h 38 min");
   await expect(page.getByTestId("now")).toHaveText("21:52");
@@ -143,7 +146,9 @@ test("on the night, the timeline marks past, live and upcoming sets, past midnig
   await page.reload();
   await expect(page.getByTestId("now")).toHaveText("02:00");
   await expect(button(page, "Fri 9")).toHaveAttribute("aria-pressed", "true");
-  await expect(blockOf(page, "Night Ferry")).toHaveAccessibleName(/01:30–03:00, 1 h left, live/);
+  await expect(blockOf(page, "Night Ferry")).toHaveAccessibleName(
+    /live, Dock · 01:30–03:00, 1 h left/,
+  );
   await expect(blockOf(page, "Night Ferry")).toBeInViewport();
   await button(page, "Sat 10").click();
   await expect(blockOf(page, "Night Ferry")).toHaveCount(0);
@@ -169,9 +174,9 @@ test("acceptance check 7: Compare highlights shared sets, and adds a friend's se
   await festival.pick(mei, "Hollow Choir", "Kilo Vera");
   const page = await openApp(me, "/schedule");
   await button(page, "Compare").click();
-  await expect(blockOf(page, "Oda Mint, Sam's set")).toContainText("Together");
-  await expect(blockOf(page, "Oda Mint, your set")).toContainText("Together");
-  await expect(blockOf(page, "Kilo Vera b2b Juno Reyes, Mei's set")).toContainText("Together");
+  await expect(blockIn(page, "Sam's set", "Oda Mint")).toContainText("Together");
+  await expect(blockIn(page, "your set", "Oda Mint")).toContainText("Together");
+  await expect(blockIn(page, "Mei's set", "Kilo Vera b2b Juno Reyes")).toContainText("Together");
   await expect(blockOf(page, "Pale Harbour")).not.toContainText("Together");
   await expect(page.getByText("Friends' picks updated just now")).toBeVisible();
   await expectAccessible(page);
@@ -179,10 +184,10 @@ test("acceptance check 7: Compare highlights shared sets, and adds a friend's se
 
   await cutNetwork(page);
   await button(page, "Add to mine: Pale Harbour").click();
-  await expect(blockOf(page, "Pale Harbour, your set")).toContainText("Together");
+  await expect(blockIn(page, "your set", "Pale Harbour")).toContainText("Together");
   await restoreNetwork(page);
   await expect.poll(async () => (await me.call(getMyPlans)).items).toHaveLength(3);
 
   const samsPage = await openApp(sam, `/festival/${festival.id}/compare?with=${me.id}`);
-  await expect(blockOf(samsPage, "Pale Harbour, Ana's set")).toContainText("Together");
+  await expect(blockIn(samsPage, "Ana's set", "Pale Harbour")).toContainText("Together");
 });

@@ -1,6 +1,8 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import { festivalDayOf } from "@festival/shared/rules/festival-time";
 import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useNow } from "../../api/use-now";
 import type { FriendAtFestival } from "../../offline/downloads/friend-plans";
@@ -64,6 +66,7 @@ export function Comparison({ festival, lineup, friends, linkedIds, linkedDay }: 
             <Chip
               key={person.id}
               label={person.displayName}
+              icon={comparedIds.includes(person.id) ? Check : Plus}
               selected={comparedIds.includes(person.id)}
               onPress={() => toggle(person.id)}
             />

@@ -48,7 +48,6 @@ export function PeopleGrid(props: PeopleGridProps) {
   function renderBlock(block: Block) {
     const { set, columnId } = block;
     const stage = lineup.stageById.get(set.stageId)!;
-    const facts = [formatTimeRange(set, festival.timezone), stage.name];
     const isMine = mySets.some(({ id }) => id === set.id);
     const overlapsMine = mySets.some((mine) => mine.id !== set.id && clashes(mine, set));
     const isShared = shared.has(set.id);
@@ -71,11 +70,9 @@ export function PeopleGrid(props: PeopleGridProps) {
         ground={isShared ? "solid" : "plain"}
         outline={outline()}
         mark={isShared ? TOGETHER : undefined}
-        caption={joinFacts(facts)}
-        description={joinFacts(
-          [owner, ...facts, overlapsMine && !isMine && "overlaps one of your sets"],
-          ", ",
-        )}
+        caption={formatTimeRange(set, festival.timezone)}
+        note={stage.name}
+        context={joinFacts([owner, overlapsMine && !isMine && "overlaps one of your sets"], ", ")}
         onPress={() => onOpenSet(set.id)}
         corner={
           isMine || set.cancelled

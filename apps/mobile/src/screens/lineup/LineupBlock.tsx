@@ -9,7 +9,7 @@ import { usePlanActions } from "../../offline/react/use-plans";
 import type { Outline } from "../timeline/block-colors";
 import type { Block } from "../timeline/grid-layout";
 import { SetBlock } from "../timeline/SetBlock";
-import { alertText, joinFacts } from "../timeline/set-text";
+import { joinFacts } from "../timeline/set-text";
 
 const OPEN_ACTION = [{ name: "longpress", label: "Alert time and details" }];
 
@@ -54,8 +54,8 @@ export const LineupBlock = memo(function LineupBlock(props: LineupBlockProps) {
       ground={isPicked ? "solid" : isSought ? "tinted" : "plain"}
       outline={outline()}
       caption={times}
-      description={joinFacts(
-        [stage.name, times, overlapsPick && !isPicked && "overlaps one of your sets"],
+      context={joinFacts(
+        [stage.name, overlapsPick && !isPicked && "overlaps one of your sets"],
         ", ",
       )}
       isFollowed={props.isFollowed}
@@ -70,7 +70,7 @@ export const LineupBlock = memo(function LineupBlock(props: LineupBlockProps) {
           ? {
               icon: Bell,
               text: `${alertMinutes} min`,
-              label: `Alert for ${set.billing}: ${alertText(alertMinutes)}`,
+              label: `${alertMinutes} min alert for ${set.billing}`,
               onPress: open,
             }
           : undefined

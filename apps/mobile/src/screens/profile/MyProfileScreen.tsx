@@ -1,4 +1,3 @@
-import { getBadges } from "@festival/shared/contract/notices";
 import { getProfile } from "@festival/shared/contract/users";
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
@@ -10,6 +9,7 @@ import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRead } from "../../api/use-read";
+import { useBadges } from "../../realtime/use-badges";
 import { useAccount } from "../../session/use-account";
 import { Button } from "../../ui/Button";
 import { Header } from "../../ui/Header";
@@ -31,7 +31,7 @@ export function MyProfileScreen({ back }: { back?: boolean }) {
   const me = useAccount();
   const profile = useRead(getProfile, { params: { id: me.id } }).data;
   const { upcoming, history, remove } = useMyFestivalLists(profile);
-  const friendRequests = useRead(getBadges).data?.friendRequests ?? 0;
+  const { friendRequests } = useBadges();
   const shareProfile = useShareProfile();
   const [sheet, setSheet] = useState<"edit" | "past">();
   const close = () => setSheet(undefined);

@@ -49,19 +49,15 @@ export function DayTimeline({
     const { set } = block;
     const { stage } = picks.find((pick) => pick.set.id === set.id)!;
     const progress = set.cancelled ? undefined : progressOf(set, nowMs);
-    const facts = [
-      stage.name,
-      formatTimeRange(set, festival.timezone),
-      progress && (isToday || progress === "live") && progressText(set, nowMs),
-    ];
+    const showsProgress = progress && (isToday || progress === "live");
     return (
       <SetBlock
         block={block}
         hue={stage.colorHex}
         ground={isToday && progress === "past" ? "faded" : "tinted"}
         outline={clashing.has(set.id) ? "clash" : undefined}
-        caption={joinFacts(facts)}
-        description={joinFacts(facts, ", ")}
+        caption={joinFacts([stage.name, formatTimeRange(set, festival.timezone)])}
+        note={showsProgress ? progressText(set, nowMs) : undefined}
         isLive={progress === "live"}
         friends={friends.bySetId.get(set.id)}
         onPress={() => onOpenSet(set.id)}

@@ -2,9 +2,10 @@ import type { Festival } from "@festival/shared/contract/catalog";
 import { festivalDayOf } from "@festival/shared/rules/festival-time";
 import { formatDate } from "@festival/shared/time/format";
 import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import type { Lineup } from "../../offline/downloads/lineup";
 import { usePicks } from "../../offline/react/use-plans";
@@ -12,6 +13,7 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Chip } from "../../ui/Chip";
 import { Header } from "../../ui/Header";
+import { IconButton } from "../../ui/IconButton";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
 import { DayChips } from "../timeline/DayChips";
@@ -50,10 +52,17 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
   const open = (screen: "lineup" | "compare") =>
     router.push(`/festival/${festival.id}/${screen}${day ? `?day=${day}` : ""}`);
   const actions = (
-    <View style={styles.actions}>
-      {sets && <Button variant="text" label="Lineup" onPress={() => open("lineup")} />}
+    <>
+      {sets && (
+        <IconButton
+          icon={CalendarPlus}
+          label="Lineup"
+          tone="accent"
+          onPress={() => open("lineup")}
+        />
+      )}
       <Button variant="text" label="Compare" onPress={() => open("compare")} />
-    </View>
+    </>
   );
 
   return (
@@ -101,7 +110,6 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", gap: space.lg },
   festival: { maxWidth: 170 },
   banner: { marginHorizontal: space.lg, marginVertical: space.xs },
 });

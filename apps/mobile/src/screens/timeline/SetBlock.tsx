@@ -28,8 +28,10 @@ interface SetBlockProps extends Omit<TouchableProps, "children" | "style"> {
   ground: Ground;
   outline?: Outline;
   caption: string;
-  /** What a screen reader says after the name, in place of the caption. */
-  description: string;
+  /** Follows the caption, where there is room. */
+  note?: string;
+  /** More for a screen reader to say, which the block's place in the grid tells the eye. */
+  context?: string;
   isLive?: boolean;
   isFollowed?: boolean;
   friends?: readonly Person[];
@@ -46,7 +48,8 @@ export function SetBlock({
   ground,
   outline,
   caption,
-  description,
+  note,
+  context,
   isLive,
   isFollowed,
   friends = NOBODY,
@@ -62,24 +65,22 @@ export function SetBlock({
   const isClash = outline === "clash";
   const mark = isClash ? { icon: TriangleAlert, label: "Clash" } : givenMark;
   const fit = fitBlock(width / textScale, height / textScale, {
+    note: Boolean(note),
     mark: Boolean(mark),
     friends: friends.length > 0,
     corner: Boolean(corner),
   });
   const markIcon = mark && <Icon icon={mark.icon} size={12} color={colors.mark} />;
-  const friendStack = friends.length > 0 && (
-    <FriendStack
-      people={friends}
-      most={fit.avatars}
-      size={fit.avatarSize}
-      ground={colors.ground}
-      standalone={fit.friendsLine}
-    />
-  );
+  const shownCaption = set.cancelled ? "Cancelled" : caption;
+  const hasFriends = friends.length > 0;
+  const friendsWidth =
+    hasFriends && fit.friendsAtTop
+      ? (Math.min(friends.length, fit.avatars + 1) + 0.5) * (fit.avatarSize - 4)
+      : 0;
 
   const words = (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, { paddingRight: friendsWidth }]}>
         {isFollowed && (
           <View style={styles.star}>
             <Icon icon={Star} size={11} color={colors.star} filled />
@@ -97,16 +98,15 @@ export function SetBlock({
       </View>
       <View style={[styles.line, styles.centred]}>
         {!fit.markLine && markIcon}
-        <Text
-          variant="micro"
-          color={colors.caption}
-          numberOfLines={fit.captionLines}
-          style={styles.caption}
-        >
-          {set.cancelled ? "Cancelled" : caption}
+        <Text variant="micro" color={colors.caption} numberOfLines={1} style={styles.caption}>
+          {joinFacts([shownCaption, !fit.noteLine && !fit.isNarrow && note])}
         </Text>
-        {!fit.friendsLine && friendStack}
       </View>
+      {fit.noteLine && (
+        <Text variant="micro" color={colors.caption} numberOfLines={1} style={styles.caption}>
+          {note}
+        </Text>
+      )}
       {mark && fit.markLine && (
         <View style={[styles.line, styles.centred]}>
           {markIcon}
@@ -115,7 +115,6 @@ export function SetBlock({
           </Text>
         </View>
       )}
-      {fit.friendsLine && friendStack}
     </>
   );
 
@@ -125,12 +124,13 @@ export function SetBlock({
         aria-label={joinFacts(
           [
             set.billing,
-            description,
-            set.cancelled && "cancelled",
             isLive && "live",
-            isFollowed && "following",
+            shownCaption,
+            note,
             mark?.label.toLowerCase(),
-            friends.length > 0 && `picked by ${peopleText(friends)}`,
+            context,
+            isFollowed && "following",
+            hasFriends && `picked by ${peopleText(friends)}`,
           ],
           ", ",
         )}
@@ -139,7 +139,7 @@ export function SetBlock({
           styles.block,
           { backgroundColor: colors.ground, borderColor: colors.border },
           outline === "overlap" && styles.dashed,
-          fit.cornerBeside && styles.besideCorner,
+          corner && !fit.footRow && styles.besideCorner,
         ]}
       >
         <View style={[styles.stripe, { backgroundColor: colors.stripe }]} />
@@ -156,10 +156,20 @@ export function SetBlock({
           <View style={styles.words}>{words}</View>
         )}
       </Touchable>
+      {hasFriends && (
+        <View aria-hidden style={[styles.friends, fit.friendsAtTop ? styles.atTop : styles.atFoot]}>
+          <FriendStack people={friends} most={fit.avatars} size={fit.avatarSize} />
+          {friends.length > fit.avatars && (
+            <Text variant="micro" color={colors.caption}>
+              +{friends.length - fit.avatars}
+            </Text>
+          )}
+        </View>
+      )}
       {corner && (
         <Touchable aria-label={corner.label} onPress={corner.onPress} style={styles.corner}>
           <Icon icon={corner.icon} size={14} color={colors.action} />
-          {!fit.cornerBeside && (
+          {fit.footRow && (
             <Text variant="micro" color={colors.action}>
               {corner.text}
             </Text>
@@ -193,6 +203,15 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: "line-through" },
   live: { alignSelf: "flex-start", paddingVertical: 1, paddingHorizontal: 5 },
   caption: { flexShrink: 1, fontWeight: "400" },
+  friends: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    pointerEvents: "none",
+  },
+  atTop: { top: space.xs, right: space.xs },
+  atFoot: { bottom: 3, left: 9 },
   corner: {
     position: "absolute",
     right: 0,

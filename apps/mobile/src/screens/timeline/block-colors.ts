@@ -24,10 +24,10 @@ export function blockColors(
     clash: colors.danger,
     overlap: colors.fieldOutline,
     highlight: colors.accentText,
-    none: isTinted ? wash : colors.border,
+    none: isTinted ? blend(wash, fill, 0.25) : colors.border,
   };
   return {
-    ground: isTinted ? wash : colors.card,
+    ground: isTinted ? wash : ground === "faded" ? colors.page : colors.card,
     border: outlines[outline ?? "none"],
     stripe: ground === "faded" ? blend(colors.card, fill, 0.4) : fill,
     title: ground === "faded" ? colors.quiet : colors.text,

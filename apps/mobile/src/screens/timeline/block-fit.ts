@@ -1,27 +1,30 @@
-const HEIGHTS = { padding: 9, title: 17, caption: 16, mark: 16, friends: 25, corner: 18 };
+const HEIGHTS = { padding: 9, title: 17, caption: 16, mark: 16, foot: 22 };
 const NARROW_BELOW = 150;
+const WIDE_FROM = 240;
 const MOST_TITLE_LINES = 4;
 
 export interface BlockFit {
   isNarrow: boolean;
   titleLines: number;
-  captionLines: number;
-  /** Otherwise the mark is only an icon, in the caption's line. So are the friends. */
+  /** The note has a line of its own; otherwise it follows the caption. */
+  noteLine: boolean;
+  /** Otherwise the mark is only an icon, before the caption. */
   markLine: boolean;
-  friendsLine: boolean;
+  /** Friends and the corner button have a row under the words; otherwise they go beside them. */
+  footRow: boolean;
+  friendsAtTop: boolean;
   avatars: number;
   avatarSize: number;
-  /** The corner button is only an icon, beside the words and not under them. */
-  cornerBeside: boolean;
 }
 
 /** Shares a block's height out among its parts, the most needed first. */
 export function fitBlock(
   width: number,
   height: number,
-  has: Record<"mark" | "friends" | "corner", boolean>,
+  has: Record<"note" | "mark" | "friends" | "corner", boolean>,
 ): BlockFit {
   const isNarrow = width < NARROW_BELOW;
+  const isWide = width >= WIDE_FROM;
   let spare = height - HEIGHTS.padding - HEIGHTS.title - HEIGHTS.caption;
   function take(points: number): boolean {
     if (spare < points) return false;
@@ -29,20 +32,19 @@ export function fitBlock(
     return true;
   }
 
-  const cornerBeside = has.corner && !take(HEIGHTS.corner);
-  const friendsLine = has.friends && take(HEIGHTS.friends);
-  let titleLines = isNarrow && take(HEIGHTS.title) ? 2 : 1;
+  const footRow = (has.corner || (has.friends && !isWide)) && take(HEIGHTS.foot);
   const markLine = has.mark && take(HEIGHTS.mark);
-  const captionLines = take(HEIGHTS.caption) ? 2 : 1;
-  while (titleLines < MOST_TITLE_LINES && take(HEIGHTS.title)) titleLines++;
+  const noteLine = has.note && !isWide && take(HEIGHTS.caption);
+  const titleLines = Math.min(MOST_TITLE_LINES, 1 + Math.max(0, Math.floor(spare / HEIGHTS.title)));
+  const isCramped = !isWide && !footRow;
   return {
     isNarrow,
     titleLines,
-    captionLines,
+    noteLine,
     markLine,
-    friendsLine,
-    avatars: friendsLine || !isNarrow ? 3 : 1,
-    avatarSize: friendsLine ? 20 : 14,
-    cornerBeside,
+    footRow,
+    friendsAtTop: isWide || !footRow,
+    avatars: isCramped ? 1 : isNarrow ? 2 : 3,
+    avatarSize: isCramped ? 16 : 20,
   };
 }

@@ -14,7 +14,7 @@ export interface Point {
 }
 
 /** Shows what came just before a set or a moment, too. */
-const LEAD_IN = 140;
+const LEAD_IN = 180;
 const ABOVE_FIRST_SET = 24;
 
 const clamp = (value: number, most: number): number => Math.max(0, Math.min(value, most));
@@ -25,8 +25,11 @@ export function scrollFor(layout: GridLayout, focus: GridFocus, roomWidth: numbe
   for (const { blocks } of focus.setId ? columns : []) {
     const block = blocks.find(({ set }) => set.id === focus.setId);
     if (!block) continue;
-    const centred = block.left - (roomWidth - block.width) / 2;
-    return { x: clamp(centred, width - roomWidth), y: clamp(block.top - LEAD_IN, height) };
+    const neighbour = 2 * block.width < roomWidth ? block.width : 0;
+    return {
+      x: clamp(block.left - neighbour, width - roomWidth),
+      y: clamp(block.top - LEAD_IN, height),
+    };
   }
 
   const column = columns.find(({ id }) => id === focus.columnId);

@@ -29,7 +29,7 @@ export function useGridScroll(layout: GridLayout, focus: GridFocus) {
   const [scrolled] = useState(() => new Animated.ValueXY(opening));
   const [steps, setSteps] = useState(() => stepsAt(opening));
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a changed layout must not move the view
+  // Only a new focus moves the view; a changed layout must not.
   useLayoutEffect(() => {
     const { x, y } = scrollFor(layout, focus, roomWidth);
     views.x.current?.scrollTo({ x, animated: false });

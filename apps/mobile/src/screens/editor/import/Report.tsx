@@ -23,7 +23,7 @@ export function ReportCounts({
     <Card role="status" style={styles.lines}>
       <Text variant="heading">{applied ? "Imported" : "Preview"}</Text>
       <Text>{parts.join(" · ") || "Nothing to import"}</Text>
-      {[`${countText(counts.rows, "row")}, read as ${format}.`, ...notes].map((note) => (
+      {[`${countText(counts.rows, "row")} · ${format}`, ...notes].map((note) => (
         <Text key={note} variant="caption" tone="quiet">
           {note}
         </Text>
