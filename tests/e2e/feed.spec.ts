@@ -83,7 +83,7 @@ test("every kind of card says what friends are doing, and one tap acts on it", a
   await expect(page.getByText("1 of 2")).toBeVisible();
   await button(page, "Close").click();
 
-  await button(page, /^Festival$/).click();
+  await button(page, "Filter by festival").click();
   await page
     .getByRole("dialog")
     .getByRole("button", { name: /^Hollow Oak/ })

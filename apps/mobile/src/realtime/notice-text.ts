@@ -12,6 +12,13 @@ interface NoticeText {
 
 const MOST_CHANGES_NAMED = 3;
 
+const EXCERPT_LENGTH = 120;
+
+function excerpt(text: string): string {
+  const letters = [...text.replace(/\s+/g, " ")];
+  return letters.slice(0, EXCERPT_LENGTH).join("") + (letters.length > EXCERPT_LENGTH ? "…" : "");
+}
+
 function changeText({ billing, change, startsAt, stageName }: SetChange, clock: FestivalClock) {
   if (change === "cancelled") return `${billing} is cancelled`;
   const day = formatDate(festivalDayOf(startsAt, clock), "EEE");
@@ -47,7 +54,7 @@ export function noticeText(notice: Notice, myId: string): NoticeText {
       const verb = notice.kind === "post.reply" ? "replied to" : "liked";
       return {
         title: `${name} ${verb} your post`,
-        body: notice.text,
+        body: excerpt(notice.text),
         href: `/post/${notice.postId}`,
       };
     }

@@ -29,6 +29,11 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+// A socket that connects to nothing. A test plays the server through `WebSocket.mock.instances`.
+global.WebSocket = jest.fn(function () {
+  Object.assign(this, { send: jest.fn(), close: jest.fn() });
+});
+
 // Nothing is laid out under Jest, so FlashList is told that it has a phone's worth of room.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

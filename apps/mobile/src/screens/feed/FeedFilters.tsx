@@ -1,14 +1,16 @@
 import { type CardKind, listFeedFestivals } from "@festival/shared/contract/feed";
 import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import { useQueryClient } from "@tanstack/react-query";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ListFilter from "lucide-react-native/icons/list-filter";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useRead } from "../../api/use-read";
 import { festivalOf } from "../../offline/feed/cards";
 import { storedCards } from "../../offline/feed/stored-feed";
 import { ActionSheet } from "../../ui/ActionSheet";
 import { Chip, ChipRow } from "../../ui/Chip";
+import { IconButton } from "../../ui/IconButton";
 import { datesAndPlaceText } from "../catalog/festival-text";
 
 export const KINDS_BY_TOPIC = {
@@ -32,66 +34,60 @@ interface FeedFiltersProps {
 }
 
 export function FeedFilters({ choice, onChange }: FeedFiltersProps) {
-  const [isChoosing, setChoosing] = useState(false);
   const { festival } = choice;
   return (
+    // A new row starts at its left end, where the festival's chip is.
+    <ChipRow key={festival?.id}>
+      {festival && (
+        <Chip
+          accented
+          label={festival.name}
+          aria-label={`Remove filter: ${festival.name}`}
+          trailingIcon={X}
+          style={styles.festival}
+          onPress={() => onChange({ ...choice, festival: null })}
+        />
+      )}
+      {(Object.keys(KINDS_BY_TOPIC) as FeedChoice["topic"][]).map((topic) => (
+        <Chip
+          key={topic}
+          label={topic}
+          selected={topic === choice.topic}
+          onPress={() => onChange({ ...choice, topic })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function FestivalFilterButton({ choice, onChange }: FeedFiltersProps) {
+  const reads = useQueryClient();
+  const [isOpen, setOpen] = useState(false);
+  // The stored cards' festivals are there at once and offline; the server adds those further down.
+  const stored = isOpen ? storedCards(reads).flatMap((card) => festivalOf(card) ?? []) : [];
+  const listed = useRead(listFeedFestivals, {}, { enabled: isOpen }).data?.items ?? [];
+  const festivals = new Map([...stored, ...listed].map((festival) => [festival.id, festival]));
+  return (
     <>
-      <ChipRow>
-        {festival && (
-          <Chip
-            accented
-            label={festival.name}
-            aria-label={`Remove filter: ${festival.name}`}
-            trailingIcon={X}
-            style={{ maxWidth: 180 }}
-            onPress={() => onChange({ ...choice, festival: null })}
-          />
-        )}
-        {(Object.keys(KINDS_BY_TOPIC) as FeedChoice["topic"][]).map((topic) => (
-          <Chip
-            key={topic}
-            label={topic}
-            selected={topic === choice.topic}
-            onPress={() => onChange({ ...choice, topic })}
-          />
-        ))}
-        {!festival && (
-          <Chip label="Festival" trailingIcon={ChevronDown} onPress={() => setChoosing(true)} />
-        )}
-      </ChipRow>
-      <FestivalSheet
-        open={isChoosing}
-        onClose={() => setChoosing(false)}
-        onChoose={(chosen) => onChange({ ...choice, festival: chosen })}
+      <IconButton
+        icon={ListFilter}
+        label="Filter by festival"
+        tone={choice.festival ? "accent" : "plain"}
+        onPress={() => setOpen(true)}
+      />
+      <ActionSheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        title="Filter by festival"
+        actions={[null, ...festivals.values()].map((festival) => ({
+          label: festival?.name ?? "All festivals",
+          subtitle: festival ? datesAndPlaceText(festival, { long: true }) : undefined,
+          selected: festival?.id === choice.festival?.id,
+          onPress: () => onChange({ ...choice, festival }),
+        }))}
       />
     </>
   );
 }
 
-interface FestivalSheetProps {
-  open: boolean;
-  onClose(): void;
-  onChoose(festival: FestivalBrief | null): void;
-}
-
-/** The stored cards' festivals are there at once and offline; the server adds those further down. */
-function FestivalSheet({ onChoose, ...sheet }: FestivalSheetProps) {
-  const reads = useQueryClient();
-  const listed = useRead(listFeedFestivals, {}, { enabled: sheet.open }).data?.items ?? [];
-  const stored = sheet.open ? storedCards(reads).flatMap((card) => festivalOf(card) ?? []) : [];
-  const festivals = new Map([...stored, ...listed].map((festival) => [festival.id, festival]));
-  return (
-    <ActionSheet
-      {...sheet}
-      title="Filter by festival"
-      actions={[
-        { label: "All festivals", selected: true, onPress: () => onChoose(null) },
-        ...[...festivals.values()].map((festival) => ({
-          label: festival.name,
-          subtitle: datesAndPlaceText(festival, { long: true }),
-          onPress: () => onChoose(festival),
-        })),
-      ]}
-    />
-  );
-}
+const styles = StyleSheet.create({ festival: { maxWidth: 180 } });

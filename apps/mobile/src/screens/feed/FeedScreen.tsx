@@ -9,13 +9,19 @@ import { IconButton } from "../../ui/IconButton";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
 import { ComposeButton } from "./ComposeButton";
-import { EVERYTHING, FeedFilters } from "./FeedFilters";
+import { EVERYTHING, FeedFilters, FestivalFilterButton } from "./FeedFilters";
 import { FeedList } from "./FeedList";
 
 export function FeedScreen() {
   const [choice, setChoice] = useState(EVERYTHING);
+  const actions = (
+    <View style={styles.actions}>
+      <FestivalFilterButton choice={choice} onChange={setChoice} />
+      <PeopleButtons />
+    </View>
+  );
   return (
-    <Screen header={<Header title="Feed" actions={<Doors />} />}>
+    <Screen header={<Header title="Feed" actions={actions} />}>
       <FeedFilters choice={choice} onChange={setChoice} />
       <FeedList
         key={`${choice.topic} ${choice.festival?.id}`}
@@ -27,10 +33,10 @@ export function FeedScreen() {
   );
 }
 
-function Doors() {
+function PeopleButtons() {
   const { friendRequests, unreadNotices } = useBadges();
   return (
-    <View style={styles.doors}>
+    <>
       <IconButton
         icon={Users}
         label={friendRequests ? `Friends, ${friendRequests} waiting` : "Friends"}
@@ -43,8 +49,8 @@ function Doors() {
         badge={unreadNotices}
         onPress={() => router.push("/notices")}
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ doors: { flexDirection: "row", marginRight: -space.sm } });
+const styles = StyleSheet.create({ actions: { flexDirection: "row", marginRight: -space.sm } });

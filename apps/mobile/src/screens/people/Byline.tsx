@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: 2 },
   menu: { marginRight: -space.md, marginLeft: -space.xs },
 });

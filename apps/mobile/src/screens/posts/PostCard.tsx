@@ -82,7 +82,7 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
       {onOwnScreen ? (
         <Text selectable>{post.text}</Text>
       ) : (
-        <Touchable onPress={open} style={styles.text}>
+        <Touchable onPress={open} hitSlop={space.sm} style={styles.text}>
           <Text numberOfLines={LINES_IN_FEED}>{post.text}</Text>
         </Touchable>
       )}

@@ -75,7 +75,7 @@ function Pinned({ festival, nowMs }: { festival: Festival; nowMs: number }) {
         </Text>
       </View>
       <Text variant="caption" tone="quiet" style={styles.caveat}>
-        Friends' plans, not locations{fetchedAtMs && ` · updated ${formatAge(fetchedAtMs, nowMs)}`}
+        Friends' plans, not locations{fetchedAtMs && ` · as of ${formatAge(fetchedAtMs, nowMs)}`}
       </Text>
       {rowsOf(plans.now, true)}
       {rowsOf(plans.next, false)}
