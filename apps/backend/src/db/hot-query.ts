@@ -4,6 +4,9 @@ import type { Database } from "./database";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
+/** A fragment that binds no values, as text. */
+export const textOf = (fragment: SQL): string => dialect.sqlToQuery(fragment).sql;
+
 /**
  * Turns SQL made of fragments into fixed text once, so that PostgreSQL keeps its plan. `types`
  * names each parameter and its SQL type. Like `Database.query`, never run it in a transaction.
@@ -14,7 +17,7 @@ export function hotQuery<Name extends string>(
 ): <Row>(database: Database, values: Record<Name, unknown>) => Promise<Row[]> {
   const names = Object.keys(types) as Name[];
   const params = names.map((name, at) => [name, sql.raw(`$${at + 1}::${types[name]}`)]);
-  const { sql: text } = dialect.sqlToQuery(build(Object.fromEntries(params)));
+  const text = textOf(build(Object.fromEntries(params)));
   return (database, values) =>
     database.query(
       text,

@@ -1,6 +1,7 @@
 import { festivalSchema } from "@festival/shared/contract/catalog";
-import { personSchema } from "@festival/shared/contract/people";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { textOf } from "../../db/hot-query";
+import { personJson } from "../friends/visibility";
 
 const NAMES_SHOWN = 2;
 
@@ -10,9 +11,7 @@ export const FESTIVAL_COLUMNS = Object.keys(festivalSchema.shape)
   .join(", ");
 
 /** A contract `Person`, from the table `users`. It has the photo, so it is for friends only. */
-export const FRIEND_JSON = `json_build_object(${Object.keys(personSchema.shape)
-  .map((field) => `'${field}', users.${toSnakeCase(field)}`)
-  .join(", ")})`;
+export const FRIEND_JSON = textOf(personJson("users", "a friend"));
 
 /** A contract `Names`: those of some artists who play the row's festival, best known first. */
 export const playingAmong = (artists: string): string => `(

@@ -1,4 +1,7 @@
 // What ties a viewer to the catalog. In every statement here, $1 is the viewer and $2 the time.
+import { sql } from "drizzle-orm";
+import { textOf } from "../../db/hot-query";
+import { friendIdsOf } from "../friends/visibility";
 
 export const FOLLOWED_ARTISTS = `
   select artist_id from artist_follows where user_id = $1 and following`;
@@ -12,7 +15,7 @@ export const SEEN_SETS = `
 export const SEEN_ARTISTS = `select distinct unnest(artist_ids) from (${SEEN_SETS}) seen`;
 
 export const FRIENDS_ATTENDANCE = `
-  select attendance.* from friend_links join attendance on attendance.user_id = friend_id
-  where friend_links.user_id = $1 and status is not null`;
+  select attendance.* from attendance
+  where user_id in ${textOf(friendIdsOf(sql.raw("$1")))} and status is not null`;
 
 export const FRIENDS_GOING = `${FRIENDS_ATTENDANCE} and status <> 'interested'`;

@@ -27,10 +27,12 @@ export function AppearanceCard({
     <Card flush style={styles.card}>
       <FestivalRow festival={festival} />
       {sets.map((set) => {
+        const billing = set.billing !== artistName && set.billing;
         const row = {
-          title: `${dayText(festivalDayOf(set.startsAt, festival))} · ${formatTimeRange(set, festival.timezone)}`,
-          subtitle:
-            set.billing === artistName ? set.stageName : `${set.stageName} · ${set.billing}`,
+          title: formatTimeRange(set, festival.timezone),
+          subtitle: [dayText(festivalDayOf(set.startsAt, festival)), set.stageName, billing]
+            .filter(Boolean)
+            .join(" · "),
         };
         return seen ? (
           <ListRow key={set.id} {...row} />

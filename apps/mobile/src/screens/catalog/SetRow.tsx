@@ -31,7 +31,7 @@ export function SetRow({ set, title, tag, ...row }: SetRowProps) {
       detail={
         <View style={styles.detail}>
           {set.cancelled ? <Tag label="Cancelled" variant="danger" /> : clash || tag}
-          <FriendStack standalone people={friends} size={20} ground={colors.page} />
+          <FriendStack standalone people={friends} size={22} ground={colors.page} />
         </View>
       }
       trailing={<PickButton set={set} />}

@@ -37,7 +37,7 @@ export function FriendsThere({ festival, friends, nowMs }: FriendsThereProps) {
   const status = statusOf(listed[0]!.status);
   const verb = status === "went" ? "went" : `${isOrAre(people.length)} ${status}`;
   const others =
-    going.length > 0 && interested.length > 0 ? ` · ${interested.length} interested` : "";
+    going.length > 0 && interested.length > 0 ? ` · ${interested.length}\u00a0interested` : "";
   function leaveFor(href: Href) {
     destination.current = href;
     setOpen(false);

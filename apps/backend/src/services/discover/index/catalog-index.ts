@@ -35,7 +35,7 @@ const monthNumber = (date: string): number =>
   Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
 
 /** Every `YYYY-MM` that the dates touch. */
-function monthsOf({ startDate, endDate }: Entry): string[] {
+export function monthsOf({ startDate, endDate }: Pick<Entry, "startDate" | "endDate">): string[] {
   if (!startDate || !endDate) return [];
   const months: string[] = [];
   for (let month = monthNumber(startDate); month <= monthNumber(endDate); month++) {

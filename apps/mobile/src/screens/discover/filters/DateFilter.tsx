@@ -38,7 +38,7 @@ export function DateFilter({ view, counts, onChange, nowMs }: FilterPartProps & 
         {[...offered].map((month) => (
           <Option
             key={month}
-            label={monthLabel(month, nowMs)}
+            label={monthLabel(month, nowMs, "MMM")}
             count={countIn(counts?.months, month)}
             selected={view.months?.includes(month) ?? false}
             onPress={() => setDates({ months: toggled(view.months, month) })}

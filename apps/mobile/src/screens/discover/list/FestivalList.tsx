@@ -3,15 +3,15 @@ import type { LatLng } from "@festival/shared/geo";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useMemo, useRef } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { messageOf } from "../../../api/errors";
 import type { PagedRead } from "../../../api/use-read";
 import { Banner } from "../../../ui/Banner";
 import { ErrorState } from "../../../ui/ErrorState";
 import { space, TARGET_SIZE } from "../../../ui/metrics";
+import { PullToRefresh } from "../../../ui/PullToRefresh";
 import { SkeletonRows } from "../../../ui/Skeleton";
 import { Text } from "../../../ui/Text";
-import { useTheme } from "../../../ui/use-theme";
 import type { DiscoverView } from "../filters/route-params";
 import { FestivalListCard } from "./FestivalListCard";
 import { type ListItem, listItems } from "./list-rows";
@@ -33,7 +33,6 @@ interface FestivalListProps {
 
 export function FestivalList(props: FestivalListProps) {
   const { list, view, nowMs, origin, onChange } = props;
-  const { colors } = useTheme();
   const scroller = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(scroller as never);
   const { total = 0, counts } = list.data?.pages[0] ?? {};
@@ -95,13 +94,7 @@ export function FestivalList(props: FestivalListProps) {
       ListEmptyComponent={whenEmpty()}
       ListFooterComponent={hasNextPage ? whileMore : null}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={props.isRefreshing}
-          onRefresh={props.onRefresh}
-          tintColor={colors.quiet}
-        />
-      }
+      refreshControl={<PullToRefresh refreshing={props.isRefreshing} onRefresh={props.onRefresh} />}
     />
   );
 }

@@ -75,7 +75,7 @@ export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListC
           <View style={styles.ties}>
             {friendsGoing.count > 0 && (
               <View style={styles.tie}>
-                <FriendStack people={friendsGoing.people} size={20} />
+                <FriendStack people={friendsGoing.people} size={22} />
                 <Text variant="caption" style={styles.name}>
                   {countText(friendsGoing.count, "friend")}{" "}
                   {hasEnded(festival, nowMs) ? "went" : "going"}

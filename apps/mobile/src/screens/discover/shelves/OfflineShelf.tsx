@@ -8,7 +8,7 @@ import { Icon } from "../../../ui/Icon";
 import { space } from "../../../ui/metrics";
 import { Shelf } from "./Shelf";
 
-/** Says how old the list is, if there is one, and puts what works with no signal first. */
+/** `loadedAtMs` is by the device's clock. Says how old the list is, if there is one, and puts what works with no signal first. */
 export function OfflineShelf({ loadedAtMs, nowMs }: { loadedAtMs: number; nowMs: number }) {
   const downloads = useDownloads();
   return (
@@ -16,7 +16,7 @@ export function OfflineShelf({ loadedAtMs, nowMs }: { loadedAtMs: number; nowMs:
       {loadedAtMs > 0 && (
         <Banner
           icon={CloudOff}
-          message={`No connection. This list was loaded ${formatAge(loadedAtMs, nowMs)}.`}
+          message={`No connection. This list was loaded ${formatAge(loadedAtMs, Date.now())}.`}
           style={styles.notice}
         />
       )}

@@ -44,7 +44,7 @@ export function Shelves({ onChange }: { onChange(view: DiscoverView): void }) {
           return {
             festival,
             note: `${peopleText(people, count)} ${isOrAre(count)} going`,
-            mark: <FriendStack people={people} size={20} />,
+            mark: <FriendStack people={people} size={22} />,
           };
         })}
         onSeeAll={() => onChange(FRIENDS_VIEW)}
