@@ -449,9 +449,9 @@ CREATE INDEX "search_keys_by_stem_2" ON "search_keys" USING btree ("kind",left(k
 CREATE INDEX "search_keys_by_stem_3" ON "search_keys" USING btree ("kind",left(key, 3),"depth","standing","key");--> statement-breakpoint
 CREATE INDEX "search_keys_by_stem_4" ON "search_keys" USING btree ("kind",left(key, 4),"depth","standing","key");--> statement-breakpoint
 CREATE INDEX "search_keys_by_gap_0" ON "search_keys" USING btree ((left(key, 0) || substr(key, 3)),"depth","standing") WHERE length(key) > 2;--> statement-breakpoint
-CREATE INDEX "search_keys_by_gap_2" ON "search_keys" USING btree ((left(key, 2) || substr(key, 5)),"depth","standing") WHERE length(key) > 4;--> statement-breakpoint
-CREATE INDEX "search_keys_by_gap_4" ON "search_keys" USING btree ((left(key, 4) || substr(key, 7)),"depth","standing") WHERE length(key) > 6;--> statement-breakpoint
-CREATE INDEX "search_keys_by_gap_6" ON "search_keys" USING btree ((left(key, 6) || substr(key, 9)),"depth","standing") WHERE length(key) > 8;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_2" ON "search_keys" USING btree ((left(key, 2) || substr(key, 5)),"depth","standing") WHERE length(key) > 2;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_4" ON "search_keys" USING btree ((left(key, 4) || substr(key, 7)),"depth","standing") WHERE length(key) > 4;--> statement-breakpoint
+CREATE INDEX "search_keys_by_gap_6" ON "search_keys" USING btree ((left(key, 6) || substr(key, 9)),"depth","standing") WHERE length(key) > 6;--> statement-breakpoint
 CREATE INDEX "search_keys_by_ending" ON "search_keys" USING btree (reverse(key)) WHERE depth = 0;--> statement-breakpoint
 CREATE INDEX "search_keys_by_words" ON "search_keys" USING gin ("words") WITH (fastupdate=off) WHERE depth = 0;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

@@ -1,6 +1,1 @@
-import { Header } from "../../src/ui/Header";
-import { Screen } from "../../src/ui/Screen";
-
-export default function Route() {
-  return <Screen header={<Header title="Search" />} />;
-}
+export { SearchScreen as default } from "../../src/screens/search/SearchScreen";

@@ -21,8 +21,8 @@ export const GAP_LENGTH = 2;
 
 export const gappedKey = (position: number): string =>
   `(left(key, ${position}) || substr(key, ${position + GAP_LENGTH + 1}))`;
-export const reachesPastGap = (position: number): string =>
-  `length(key) > ${position + GAP_LENGTH}`;
+export const reachesGap = (position: number): string =>
+  `length(key) > ${Math.max(position, GAP_LENGTH)}`;
 
 /** One row for each word of each name: its folded letters from that word on. See docs/search.md. */
 export const searchKeys = pgTable(
@@ -55,7 +55,7 @@ export const searchKeys = pgTable(
     ...GAP_POSITIONS.map((position) =>
       index(`search_keys_by_gap_${position}`)
         .on(sql.raw(gappedKey(position)), row.depth, row.standing)
-        .where(sql.raw(reachesPastGap(position))),
+        .where(sql.raw(reachesGap(position))),
     ),
     index("search_keys_by_ending").on(sql`reverse(key)`).where(sql`depth = 0`),
     index("search_keys_by_words")

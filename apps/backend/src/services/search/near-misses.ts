@@ -1,7 +1,7 @@
 import type { SearchKind } from "@festival/shared/contract/search";
 import { type NameQuery, typosAllowedIn } from "@festival/shared/names/query";
 import type { Database } from "../../db/database";
-import { GAP_LENGTH, GAP_POSITIONS, gappedKey, reachesPastGap } from "../../db/schema/search";
+import { GAP_LENGTH, GAP_POSITIONS, gappedKey, reachesGap } from "../../db/schema/search";
 import { KEY_COLUMNS, type KeyRow, LAST_CHARACTER, opaque } from "./key-rows";
 import { allWordsQuery, asKey } from "./keys";
 
@@ -26,7 +26,7 @@ const BY_ENDING: Order = {
 };
 const byGap = (position: number): Order => ({
   expression: gappedKey(position),
-  condition: `${reachesPastGap(position)} and ${OF_WANTED_KIND}`,
+  condition: `${reachesGap(position)} and ${OF_WANTED_KIND}`,
 });
 
 /** Reads the keys that sort next to each probe, which are those that share most of its start. */
@@ -60,7 +60,7 @@ function walkSql({ order, shared, after, before }: Walk, parameter: number): str
 /** The letters without those in the gap, where the typist left one out, got one wrong or added one. */
 const acrossGap = (letters: string, position: number): string[] =>
   [GAP_LENGTH - 1, GAP_LENGTH, GAP_LENGTH + 1]
-    .filter((skipped) => position + skipped < letters.length)
+    .filter((skipped) => position + skipped <= letters.length)
     .map((skipped) => letters.slice(0, position) + letters.slice(position + skipped))
     .filter((probe) => probe.length >= 2);
 
@@ -117,7 +117,7 @@ export const NARROW_SWEEP = sweep({
     },
     {
       order: BY_KEY,
-      probes: ({ letters }) => [letters.slice(0, letters.length > GAPS_END + 1 ? undefined : -1)],
+      probes: ({ letters }) => (letters.length > GAPS_END ? [letters] : []),
       shared: GAPS_END,
       after: 4,
       before: 2,

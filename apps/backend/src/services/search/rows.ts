@@ -1,13 +1,12 @@
 import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
 import { opaque } from "./key-rows";
 import type { Searcher } from "./searcher";
+import { HIDDEN_FROM_ME, ME, MY_FRIENDS, showsPlansToMe } from "./viewer-sql";
 
 /** Festivals can overlap, so the next set may not be at the one that starts first. */
 const SHOWS_CONSIDERED = 3;
 
-const ME = opaque(1, "uuid");
 const NOW = opaque(3, "timestamptz");
-const MY_FRIENDS = `select friend_id from friend_links where user_id = ${ME}`;
 const isComing = (festival: string): string =>
   `(${festival}.ends_at > ${NOW}) is not false and not ${festival}.cancelled`;
 const isoOf = (instant: string): string =>
@@ -20,7 +19,7 @@ const eachOf = (table: string, idType: string): string => `
 
 const FESTIVALS = `
   with going as materialized (
-    select festival_id from (${MY_FRIENDS}) friends, lateral (
+    select festival_id from ${MY_FRIENDS} friends, lateral (
       select festival_id from attendance
       where user_id = friend_id and status = 'going'
         and (festival_id = any(${opaque(2, "bigint[]")}::bigint[])) is true
@@ -80,7 +79,8 @@ const NEXT_SHOWS = `
 
 const PEOPLE = `
   select found.id, handle, display_name as "displayName", is_sample as "isSample",
-    case when status = 'accepted' or found.id = ${ME} then avatar_url end as "avatarUrl",
+    case when avatar_url is not null and ${showsPlansToMe("found.id")} then avatar_url end
+      as "avatarUrl",
     case
       when found.id = ${ME} then 'self'
       when status = 'accepted' then 'friend'
@@ -91,7 +91,7 @@ const PEOPLE = `
     case when status <> 'declined' or requester_id = ${ME} then friendship.id end as "friendshipId",
     (
       select count(*)::int from friend_links
-      where found.id <> ${ME} and user_id = found.id and (friend_id in (${MY_FRIENDS})) is true
+      where found.id <> ${ME} and user_id = found.id and (friend_id in ${MY_FRIENDS}) is true
     ) as "mutualCount",
     case when status = 'accepted' then (
       select name from attendance theirs
@@ -108,10 +108,7 @@ const PEOPLE = `
       and greatest(requester_id, addressee_id) = greatest(found.id, ${ME})
     offset 0
   ) friendship on true
-  where found.id not in (
-    select blocked_id from blocks where blocker_id = ${ME}
-    union all select blocker_id from blocks where blocked_id = ${ME}
-  )`;
+  where found.id not in ${HIDDEN_FROM_ME}`;
 
 async function readRows<Row extends { id: string }>(
   { database, viewerId, now }: Searcher,

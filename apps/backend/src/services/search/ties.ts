@@ -2,6 +2,7 @@ import type { SearchKind } from "@festival/shared/contract/search";
 import { CLOSENESS } from "@festival/shared/names/rank";
 import type { Database } from "../../db/database";
 import { opaque, startsWith } from "./key-rows";
+import { HIDDEN_FROM_ME, ME, MY_FRIENDS } from "./viewer-sql";
 
 /** A match that too many names share for all of them to be read. */
 export interface Crowd {
@@ -22,10 +23,8 @@ interface Tie {
 const MOST_LINKS = 25_000;
 const MOST_KEYS = 25_000;
 
-const ME = opaque(1, "uuid");
 const PREFIX = opaque(3, "text");
 const WORDS = opaque(4, "text");
-const MY_FRIENDS = `select friend_id from friend_links where user_id = ${ME}`;
 
 // `offset 0` and `is true` pin each plan to start from the viewer's own few rows.
 const OWNERS: Record<SearchKind, string> = {
@@ -40,19 +39,17 @@ const OWNERS: Record<SearchKind, string> = {
     select artist_id as owner, ${CLOSENESS.mine} as closeness
     from artist_follows where user_id = ${ME} and following`,
   people: `
-    select friend_id as owner, ${CLOSENESS.mine} as closeness from (${MY_FRIENDS}) friends
+    select friend_id as owner, ${CLOSENESS.mine} as closeness from ${MY_FRIENDS} friends
     union all
-    select blocked_id, -1 from blocks where blocker_id = ${ME}
-    union all
-    select blocker_id, -1 from blocks where blocked_id = ${ME}
+    select person, -1 from ${HIDDEN_FROM_ME} hidden(person)
     union all
     select candidate, (
       select count(*)::int from friend_links
-      where user_id = candidate and (friend_id in (${MY_FRIENDS})) is true
+      where user_id = candidate and (friend_id in ${MY_FRIENDS}) is true
     ) from unnest(${opaque(2, "text[]")}::uuid[]) candidate
     union all
     select friend_id, count(*)::int from (
-      select theirs.friend_id from (${MY_FRIENDS}) mine, lateral (
+      select theirs.friend_id from ${MY_FRIENDS} mine, lateral (
         select friend_id from friend_links where user_id = mine.friend_id offset 0
       ) theirs
       where ${PREFIX} is not null limit ${MOST_LINKS}

@@ -33,7 +33,7 @@ export interface Search {
 }
 
 /** The value, once it has stayed the same for a while. */
-export function useSettled<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+function useSettled<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), delayMs);

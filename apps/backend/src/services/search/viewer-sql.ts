@@ -1,0 +1,15 @@
+import type { SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import { friendIdsOf, hiddenFrom, seesPlans } from "../friends/visibility";
+import { opaque } from "./key-rows";
+
+// The visibility rules as plain text, for prepared statements whose first parameter is the viewer.
+
+const textOf = (rule: SQL): string => new PgDialect().sqlToQuery(rule).sql;
+
+export const ME = opaque(1, "uuid");
+export const MY_FRIENDS = textOf(friendIdsOf(sql.raw(ME)));
+export const HIDDEN_FROM_ME = textOf(hiddenFrom(sql.raw(ME)));
+export const showsPlansToMe = (person: string): string =>
+  textOf(seesPlans(sql.raw(ME), sql.raw(person)));

@@ -1,0 +1,117 @@
+import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
+import { type Href, router } from "expo-router";
+import { memo } from "react";
+import { useApi } from "../../api/use-api";
+import { Avatar } from "../../ui/Avatar";
+import { ListRow } from "../../ui/ListRow";
+import { FestivalRow } from "../catalog/FestivalRow";
+import { FollowButton } from "../catalog/FollowButton";
+import { countText, datesText, placeText } from "../catalog/festival-text";
+import { FriendButton } from "../people/FriendButton";
+import { PersonRow } from "../people/PersonRow";
+import { Marked } from "./Marked";
+import { artistText, dotted, labelThatMatched, personText } from "./row-text";
+import { SetChips } from "./SetChips";
+import type { StoredCatalog } from "./stored-catalog";
+
+interface RowProps<Found> {
+  found: Found;
+  /** What was searched for. */
+  text: string;
+  /** Given the words that would find this row again. */
+  onOpen(words: string): void;
+}
+
+const opening = (href: Href, words: string, onOpen: (words: string) => void) => () => {
+  onOpen(words);
+  router.push(href);
+};
+
+export const FestivalResult = memo(function FestivalResult({
+  found,
+  text,
+  onOpen,
+}: RowProps<FoundFestival>) {
+  const { name, city, venueName, aliases, featuring, friendsGoing } = found;
+  const matched = labelThatMatched(text, name, [
+    city,
+    ...aliases,
+    ...(venueName ? [venueName] : []),
+  ]);
+  const reason = matched === city ? undefined : (matched ?? (featuring && `With ${featuring}`));
+  const friends = friendsGoing > 0 && `${countText(friendsGoing, "friend")} going`;
+  return (
+    <FestivalRow
+      festival={found}
+      title={<Marked label={name} text={text} />}
+      subtitle={
+        <>
+          {datesText(found, { nowMs: useApi().now() })}
+          {" · "}
+          <Marked label={placeText(found)} text={matched === city ? text : ""} />
+          {reason || friends ? "\n" : ""}
+          {reason ? <Marked label={reason} text={text} /> : null}
+          {friends ? `${reason ? " · " : ""}${friends}` : ""}
+        </>
+      }
+      onPress={opening(`/festival/${found.id}`, name, onOpen)}
+    />
+  );
+});
+
+export const ArtistResult = memo(function ArtistResult({
+  found,
+  text,
+  onOpen,
+  catalog,
+}: RowProps<FoundArtist> & { catalog: StoredCatalog | undefined }) {
+  const { id, name, mbid, genres, aliases, isSample } = found;
+  const alias = labelThatMatched(text, name, aliases);
+  const about = dotted(isSample && "Sample", artistText(found)) || "No dates announced";
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={<Marked label={name} text={text} />}
+        subtitle={
+          <>
+            {alias ? <Marked label={`Also known as ${alias}\n`} text={text} /> : null}
+            {about}
+          </>
+        }
+        trailing={<FollowButton artist={{ id, name, mbid, genres, aliases, isSample }} />}
+        onPress={opening(`/artist/${id}`, name, onOpen)}
+      />
+      {catalog && <SetChips artist={found} catalog={catalog} />}
+    </>
+  );
+});
+
+export const PersonResult = memo(function PersonResult({
+  found,
+  text,
+  onOpen,
+}: RowProps<FoundPerson>) {
+  const { id, displayName, handle, relationship, friendshipId, isSample } = found;
+  const isByHandle = text.startsWith("@") || labelThatMatched(text, displayName, [handle]);
+  const about = dotted(isSample && "Sample", personText(found));
+  return (
+    <PersonRow
+      person={found}
+      title={<Marked label={displayName} text={isByHandle ? "" : text} />}
+      subtitle={
+        <>
+          @<Marked label={handle} text={isByHandle ? text : ""} />
+          {about && ` · ${about}`}
+        </>
+      }
+      detail={null}
+      trailing={
+        relationship !== "friend" && (
+          <FriendButton person={found} relationship={relationship} friendshipId={friendshipId} />
+        )
+      }
+      onPress={opening(`/person/${id}`, `@${handle}`, onOpen)}
+    />
+  );
+});

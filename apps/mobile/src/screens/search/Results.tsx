@@ -1,0 +1,90 @@
+import type { SearchKind } from "@festival/shared/contract/search";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import SearchX from "lucide-react-native/icons/search-x";
+import { StyleSheet } from "react-native";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { space } from "../../ui/metrics";
+import { SkeletonRows } from "../../ui/Skeleton";
+import { FallbackNote } from "./FallbackNote";
+import { FilterIdeaCard } from "./FilterIdeaCard";
+import { ResultList } from "./ResultList";
+import { countOf } from "./search-answer";
+import { useFilterIdea } from "./use-filter-idea";
+import type { Search } from "./use-search";
+
+interface ResultsProps {
+  search: Search;
+  kind: SearchKind | undefined;
+  onKind(kind: SearchKind | undefined): void;
+  onOpen(words: string): void;
+  onSuggest(): void;
+}
+
+export function Results({ search, kind, onKind, onOpen, onSuggest }: ResultsProps) {
+  const { answer, fallback } = search;
+  const coversFestivals = !kind || kind === "festivals";
+  const idea = useFilterIdea(coversFestivals ? answer : null);
+  if (!answer) return <SkeletonRows />;
+  const { text } = answer;
+  const canSuggest = coversFestivals && !fallback && !text.startsWith("@");
+
+  function footer() {
+    if (!answer) return null;
+    if (search.isMoreFailed) {
+      return (
+        <Button variant="text" label="More didn't load. Try again" onPress={search.loadMore} />
+      );
+    }
+    if (search.hasMore) return <SkeletonRows count={2} />;
+    if (idea || (kind ? answer[kind].length : countOf(answer)) > 0) {
+      const label = "Missing a festival? Suggest it";
+      return canSuggest ? <Button variant="text" label={label} onPress={onSuggest} /> : null;
+    }
+    if (fallback) {
+      return (
+        <EmptyState
+          icon={CloudOff}
+          title={kind === "people" ? "People search needs a connection" : "Nothing saved matches"}
+          message="Results will appear here when the server answers."
+          action={{ label: "Try again", onPress: search.retry }}
+        />
+      );
+    }
+    const widen = kind && { label: "Search everything", onPress: () => onKind(undefined) };
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`No ${kind ?? "results"} for “${text}”`}
+        message={
+          canSuggest
+            ? "Try fewer words, or tell us of a festival that is missing."
+            : "Try fewer words."
+        }
+        action={canSuggest ? { label: "Suggest a festival", onPress: onSuggest } : widen}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <FallbackNote search={search} style={styles.note} />
+      {idea && <FilterIdeaCard {...idea} onOpen={() => onOpen(text)} />}
+    </>
+  );
+  return (
+    <ResultList
+      answer={answer}
+      kind={kind}
+      header={header}
+      footer={footer()}
+      onOpen={onOpen}
+      onSeeAll={onKind}
+      onEndReached={search.isMoreFailed ? undefined : search.loadMore}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginHorizontal: space.lg, marginVertical: space.xs },
+});
