@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import { getArchive, getRecap } from "@festival/shared/contract/archive";
 import { putAttendance, putScheduleItem } from "@festival/shared/contract/plans";
 import { beforeAll, expect, test } from "vitest";
+import type { TestUser } from "../testing/backend";
 import { addFestival, befriend } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
 
 const backend = backendForSuite({ now: "2027-07-01T12:00:00Z" });
-let festival;
-let ana;
-let sam;
-let mei;
+let festival: Awaited<ReturnType<typeof addFestival>>;
+let ana: TestUser;
+let sam: TestUser;
+let mei: TestUser;
 
 const set = (artist, stage, from, to, cancelled = false) => ({
   artist,

@@ -9,6 +9,7 @@ import {
 } from "@festival/shared/contract/plans";
 import { DAY_MS, MINUTE_MS, toIso, toMs } from "@festival/shared/time/zone";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import type { TestUser } from "../testing/backend";
 import { addFestival, befriend } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
 
@@ -16,9 +17,9 @@ const NOON = toMs("2027-06-01T12:00:00Z");
 const at = (minutes) => toIso(NOON + minutes * MINUTE_MS);
 
 const backend = backendForSuite({ now: NOON });
-let festival;
-let ana;
-let sam;
+let festival: Awaited<ReturnType<typeof addFestival>>;
+let ana: TestUser;
+let sam: TestUser;
 
 beforeAll(async () => {
   festival = await addFestival(backend, {

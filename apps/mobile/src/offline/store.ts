@@ -2,7 +2,7 @@ import type { Person } from "@festival/shared/contract/people";
 import type { AlertMinutes } from "@festival/shared/contract/plans";
 import type { ApiClient } from "../api/client";
 import { isApiError } from "../api/errors";
-import { type Observable, observable } from "../lib/observable";
+import type { Observable } from "../lib/observable";
 import { type AlertScheduler, type Alerts, createAlerts } from "./alerts/alerts";
 import { createDownloads, type Downloads } from "./downloads/downloads";
 import { createStoredFriends } from "./friends";
@@ -36,7 +36,6 @@ export interface OfflineStore {
   alerts: Alerts;
   problems: Problems;
   lanes: Lanes;
-  isSyncing: Observable<boolean>;
   /** Reads storage, and never the network. */
   load(): Promise<void>;
   /** Begins syncing and alerting, after `load`. */
@@ -68,7 +67,7 @@ export function createOfflineStore(options: OfflineStoreOptions): OfflineStore {
   });
   const actions = createPlanActions({ ...options, plans, downloads, problems, now: api.now });
   const alerts = createAlerts({ ...options, plans: plans.view, clock: api });
-  const isSyncing = observable(false);
+  let isSyncing = false;
   const backoff = createBackoff(() => sync());
   let stops: (() => void)[] | null = null;
 
@@ -91,14 +90,14 @@ export function createOfflineStore(options: OfflineStoreOptions): OfflineStore {
   const sync = coalescing(async () => {
     if (!stops) return false;
     backoff.cancel();
-    isSyncing.set(true);
+    isSyncing = true;
     let failure: unknown;
     const isDone = await sendThenFetch().catch((error) => {
       if (!isApiError(error)) onError(error);
       failure = error;
       return false;
     });
-    isSyncing.set(false);
+    isSyncing = false;
     if (isDone) backoff.reset();
     else if (stops) backoff.retryLater(failure);
     alerts.reconcile();
@@ -109,11 +108,9 @@ export function createOfflineStore(options: OfflineStoreOptions): OfflineStore {
     if (await plans.lane.flush()) await fetchPlans().catch(() => stops && backoff.retryLater());
   });
 
-  // Any call may be the one to find the server gone, or back.
-  function followReachability(): void {
-    if (isSyncing.get()) return;
-    if (api.reachable.get()) sync();
-    else backoff.retryLater();
+  // A sync's own calls change what is reachable, and must not set off another.
+  function syncOnReconnect(): void {
+    if (api.reachable.get() && !isSyncing) sync();
   }
 
   function stop(): void {
@@ -130,7 +127,6 @@ export function createOfflineStore(options: OfflineStoreOptions): OfflineStore {
     alerts,
     problems,
     lanes,
-    isSyncing,
     async load() {
       await problems.load();
       await Promise.all([plans.load(), plans.lane.load(), friends.load(), downloads.load()]);
@@ -139,7 +135,7 @@ export function createOfflineStore(options: OfflineStoreOptions): OfflineStore {
       stops ??= [
         lanes.attach(plans.lane),
         alerts.start(),
-        api.reachable.subscribe(followReachability),
+        api.reachable.subscribe(syncOnReconnect),
         documents.watch(PLANS_DOCUMENT, plans.load),
         documents.watch("problems/", problems.load),
       ];

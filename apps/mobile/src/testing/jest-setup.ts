@@ -44,3 +44,31 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(80),
   };
 });
+
+jest.mock("../device/file-store", () => ({
+  fileStore: require("../offline/testing/memory-files").createMemoryFiles(),
+}));
+
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: () => require("node:crypto").randomUUID(),
+}));
+
+jest.mock("expo-notifications", () => {
+  const pending = new Map();
+  const granted = async () => ({ granted: true, canAskAgain: true });
+  return {
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: "date" },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    getAllScheduledNotificationsAsync: async () => [...pending.values()],
+    scheduleNotificationAsync: jest.fn(async (each) => void pending.set(each.identifier, each)),
+    cancelScheduledNotificationAsync: jest.fn(async (id) => void pending.delete(id)),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  };
+});

@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from "@festival/shared/contract/headers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
 import { act, renderRouter } from "expo-router/testing-library";
+import { fileStore } from "../device/file-store";
 import { tokenVault } from "../device/token-vault";
 
 export const ANA = {
@@ -23,6 +24,7 @@ export const SIGNED_IN = { accessToken: "access", refreshToken: "refresh", user:
 export async function resetPhone({ signedIn = true, needsOnboarding = false } = {}) {
   await AsyncStorage.clear();
   await tokenVault.clear();
+  for (const name of await fileStore.list("")) await fileStore.remove(name);
   if (!signedIn) return;
   await tokenVault.save(SIGNED_IN);
   const value = { account: ANA, needsOnboarding };

@@ -27,12 +27,12 @@ import {
 
 const readLineup = hotQuery({ festivalId: "bigint" }, ({ festivalId }) => {
   const here = sql`where festival_id = ${festivalId}`;
-  // An artist whose only set is cancelled has no booking.
+  // An artist whose only set is cancelled has no booking. Sets in artist order compress best.
   const artistIds = sql`array(select artist_id from bookings ${here}
                               union select unnest(artist_ids) from sets ${here})`;
   return sql`select
     ${listOf(STAGE_JSON, sql`stages ${here} order by position, id`)} as stages,
-    ${listOf(SET_JSON, sql`sets ${here} order by starts_at, id`)} as sets,
+    ${listOf(SET_JSON, sql`sets ${here} order by artist_ids[1], id`)} as sets,
     ${listOf(ARTIST_JSON, sql`artists where id = any(${artistIds}) order by id`)} as artists,
     ${listOf(BOOKING_JSON, sql`bookings ${here} order by artist_id`)} as bookings`;
 });

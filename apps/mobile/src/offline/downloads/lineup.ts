@@ -1,5 +1,6 @@
 import type { Artist, FestivalSet, Stage } from "@festival/shared/contract/catalog";
 import type { LineupRecords } from "@festival/shared/contract/plans";
+import { byStartTime } from "@festival/shared/rules/sets";
 
 /** Stays the same object until the festival's `lineupVersion` rises. Sets are in time order. */
 export interface Lineup extends LineupRecords {
@@ -28,6 +29,7 @@ export const recordsOf = ({ stages, sets, artists, bookings }: LineupRecords): L
 
 export const indexLineup = (records: LineupRecords): Lineup => ({
   ...recordsOf(records),
+  sets: [...records.sets].sort(byStartTime),
   stageById: byId(records.stages),
   setById: byId(records.sets),
   artistById: byId(records.artists),

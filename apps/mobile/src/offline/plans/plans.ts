@@ -58,7 +58,7 @@ export function createMyPlans(options: PlansOptions): MyPlans {
     async onRefused({ payload: edit }, error) {
       await problems.record({
         title: `Your change to ${subjectOf(edit, view.get())} wasn't saved`,
-        reason: error.message,
+        reason: error.message.replace(`${error.field}: `, ""),
         note: edit.kind === "item" ? typedNoteOf(edit) : undefined,
       });
       return "drop";

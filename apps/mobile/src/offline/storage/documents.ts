@@ -14,7 +14,9 @@ export class NotSavedError extends Error {
   }
 }
 
-export type Stored<Data> = { state: "whole"; data: Data } | { state: "missing" | "damaged" };
+/** An unreadable document may be fine another time, or for a later release, so it is left alone. */
+export type Stored<Data> =
+  { state: "whole"; data: Data } | { state: "missing" | "damaged" | "unreadable" };
 
 /** One person's stored data, as versioned JSON. */
 export interface Documents {
@@ -36,10 +38,12 @@ export function createDocuments(files: FileStore, userId: string): Documents {
 
   return {
     async read(name, isWhole) {
+      const text = await files.read(pathOf(name)).catch(() => undefined);
+      if (text === undefined) return { state: "unreadable" };
+      if (text === null) return { state: "missing" };
       try {
-        const text = await files.read(pathOf(name));
-        if (text === null) return { state: "missing" };
         const { version, data } = JSON.parse(text);
+        if (version > FORMAT_VERSION) return { state: "unreadable" };
         if (version === FORMAT_VERSION && isWhole(data)) return { state: "whole", data };
       } catch {}
       return { state: "damaged" };
