@@ -3,17 +3,6 @@ import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { ANA, renderApp, resetPhone } from "../testing/render-app";
 
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  getPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-}));
-
 const REQUEST = {
   id: "7",
   kind: "friend.request",
