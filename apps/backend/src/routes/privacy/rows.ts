@@ -39,6 +39,7 @@ const SEEN_BY_A_FRIEND = { name: FRIEND, friendsOnly: FRIEND };
 const WRONG_SIGN_IN = { email: "odile@example.com", password: "not the password" };
 
 const EDITOR_ROUTES = [
+  "POST /editor/imports",
   "GET /reports",
   "PATCH /reports/:id",
   "GET /festival-suggestions",
@@ -112,7 +113,7 @@ const WRITES: Row[] = [
   { route: "POST /auth/login", input: withBody({ ...WRONG_SIGN_IN, email: "no@example.com" }), status: anyone(401) },
   { route: "POST /auth/refresh", input: withBody({ refreshToken: "made up" }), status: anyone(401) },
   { route: "POST /auth/logout", input: withBody({ refreshToken: "made up" }), status: anyone(204) },
-  { route: "POST /auth/reset-password", input: withBody({ ...WRONG_SIGN_IN, code: "made up" }), status: anyone(400) },
+  { route: "POST /auth/reset-password", input: withBody({ ...WRONG_SIGN_IN, code: "made up" }), status: anyone(403) },
   { route: "PUT /me/password", input: withBody({ currentPassword: "wrong", newPassword: "long enough" }), status: signedIn(403) },
   { route: "PUT /me/contacts", input: withBody({ hashes: [hashOf("odile@example.com")] }), status: signedIn(200) },
   { route: "PUT /me/phone-number", input: () => ({ body: { hash: hashOf(randomUUID()) } }), status: signedIn(200) },
