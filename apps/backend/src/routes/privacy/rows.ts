@@ -39,6 +39,17 @@ const SEEN_BY_A_FRIEND = { name: FRIEND, friendsOnly: FRIEND };
 const WRONG_SIGN_IN = { email: "odile@example.com", password: "not the password" };
 
 const EDITOR_ROUTES = [
+  "POST /editor/festivals",
+  "PUT /editor/festivals/:id",
+  "POST /editor/festivals/:id/stages",
+  "PUT /editor/stages/:id",
+  "DELETE /editor/stages/:id",
+  "POST /editor/festivals/:id/sets",
+  "PUT /editor/sets/:id",
+  "POST /editor/artists",
+  "PUT /editor/artists/:id",
+  "PUT /editor/festivals/:id/lineup/:artistId",
+  "DELETE /editor/festivals/:id/lineup/:artistId",
   "POST /editor/imports",
   "GET /reports",
   "PATCH /reports/:id",
