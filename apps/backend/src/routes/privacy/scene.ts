@@ -6,12 +6,23 @@ import { putPastEdition } from "@festival/shared/contract/plans";
 import { createReply } from "@festival/shared/contract/posts";
 import { eq } from "drizzle-orm";
 import { users } from "../../db/schema/accounts";
+import { transact } from "../../services";
+import { welcomeToContacts } from "../../services/contacts/being-found";
+import { indexNames } from "../../services/search/name-index";
 import type { TestBackend } from "../../testing/backend";
 import { addFestival, befriend } from "../../testing/fixtures";
 import { actionsOn, uploadPicture } from "../../testing/social";
 
 /** How each caller stands to the owner, who is `self`. */
-export const ROLES = ["self", "friend", "pending", "ex-friend", "blocked", "stranger", "nobody"] as const;
+export const ROLES = [
+  "self",
+  "friend",
+  "pending",
+  "ex-friend",
+  "blocked",
+  "stranger",
+  "nobody",
+] as const;
 export type Role = (typeof ROLES)[number];
 
 export const hashOf = (text: string): string => createHash("sha256").update(text).digest("hex");
@@ -27,6 +38,10 @@ const setsOn = (day: string) =>
 export async function setScene(backend: TestBackend) {
   const { attend, pick, post, stamp } = actionsOn(backend);
   const owner = await backend.signUp("odile", "Odile Quenneville");
+  await transact(backend.services, async (work) => {
+    await indexNames(work, "people", [owner.id]);
+    await welcomeToContacts(work, backend.services.secret, owner);
+  });
   const people = {
     self: owner,
     friend: await backend.signUp(),
@@ -43,7 +58,12 @@ export async function setScene(backend: TestBackend) {
   await pending.call(requestFriendship, { body: { addresseeId: owner.id } });
 
   backend.clock.set("2026-07-01");
-  const past = await addFestival(backend, { name: "Bygone", startDate: "2026-07-02", endDate: "2026-07-04", sets: setsOn("2026-07-02") });
+  const past = await addFestival(backend, {
+    name: "Bygone",
+    startDate: "2026-07-02",
+    endDate: "2026-07-04",
+    sets: setsOn("2026-07-02"),
+  });
   await pick(owner, past.sets[0]!, { note: "A shared note", sharedWithFriends: true });
   await pick(owner, past.sets[1]!, { note: "A private note", companions: [companion.id] });
   backend.clock.set("2027-01-10");
@@ -56,9 +76,15 @@ export async function setScene(backend: TestBackend) {
 
   const [avatarUrl, photoUrl] = [await uploadPicture(owner), await uploadPicture(owner)];
   await backend.services.db.update(users).set({ avatarUrl }).where(eq(users.id, owner.id));
-  const posted = await post(owner, "A post for friends", { photoUrls: [photoUrl], festivalId: coming.id });
+  const posted = await post(owner, "A post for friends", {
+    photoUrls: [photoUrl],
+    festivalId: coming.id,
+  });
   const reply = (user: typeof owner, postId: string) =>
-    user.call(createReply, { params: { id: postId }, body: { id: randomUUID(), text: "A reply", createdAt: stamp() } });
+    user.call(createReply, {
+      params: { id: postId },
+      body: { id: randomUUID(), text: "A reply", createdAt: stamp() },
+    });
   const replied = await reply(owner, posted.id);
 
   // What was shared while they were friends must not outlast the friendship.
@@ -79,7 +105,12 @@ export async function setScene(backend: TestBackend) {
     traces: {
       name: [owner.id, owner.handle, owner.displayName],
       friendsOnly: [avatarUrl, photoUrl, posted.text, "A shared note", '"year":2011'],
-      own: [owner.email, "A private note", '"alertMinutes":30', `"companions":[{"id":"${companion.id}"`],
+      own: [
+        owner.email,
+        "A private note",
+        '"alertMinutes":30',
+        `"companions":[{"id":"${companion.id}"`,
+      ],
     },
   };
 }

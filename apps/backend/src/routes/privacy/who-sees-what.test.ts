@@ -7,7 +7,9 @@ import { FRIENDS, ROWS, SELF, UNBLOCKED } from "./rows";
 import { ROLES, type Scene, setScene } from "./scene";
 
 const backend = backendForSuite();
-const endpoints = new Map(ROUTES.map(({ endpoint }) => [`${endpoint.method} ${endpoint.path}`, endpoint]));
+const endpoints = new Map(
+  ROUTES.map(({ endpoint }) => [`${endpoint.method} ${endpoint.path}`, endpoint]),
+);
 
 let scene: Scene;
 beforeAll(async () => {
@@ -32,7 +34,10 @@ test("the owner's socket events reach their own devices and their friend, and no
   const { pick, post } = actionsOn(backend);
   expect(await (await openSocket(backend, "")).closed).toBe(SOCKET_CLOSE.unauthorized);
   const sockets = await Promise.all(
-    Object.entries(people).map(async ([role, person]) => ({ role, ...(await openSocket(backend, await person.accessToken())) })),
+    Object.entries(people).map(async ([role, person]) => ({
+      role,
+      ...(await openSocket(backend, await person.accessToken())),
+    })),
   );
   // Everyone is going, so everyone hears this, and by then has heard all that came before.
   const lineupChanged = async (lineupVersion) => {
@@ -41,7 +46,8 @@ test("the owner's socket events reach their own devices and their friend, and no
     for (const { events } of sockets) await expect.poll(() => events).toContainEqual(event);
     return sockets.map(({ role, events }) => ({ role, text: JSON.stringify(events.splice(0)) }));
   };
-  const whoHeard = (heard, text) => heard.filter((each) => each.text.includes(text)).map(({ role }) => role);
+  const whoHeard = (heard, text) =>
+    heard.filter((each) => each.text.includes(text)).map(({ role }) => role);
   await lineupChanged(2);
 
   await pick(owner, coming.sets[1]);
@@ -65,7 +71,8 @@ test.each(ROWS)("$route", async ({ route, input, status, shows, tells }) => {
     byRole((role) => status[role] ?? (role === "nobody" ? 401 : status.others)),
   );
 
-  const whoFinds = (texts) => ROLES.filter((role) => texts.some((text) => answers[role].text.includes(text)));
+  const whoFinds = (texts) =>
+    ROLES.filter((role) => texts.some((text) => answers[role].text.includes(text)));
   const found = Object.entries(scene.traces).map(([kind, texts]) => [kind, whoFinds(texts)]);
   expect(Object.fromEntries(found)).toEqual({ name: [], friendsOnly: [], own: [], ...shows });
   if (tells) expect(whoFinds([tells[0]])).toEqual(tells[1]);

@@ -78,9 +78,12 @@ const newsRows = ({ viewer, kinds, festivalId, after, limit }: Params): SQL => s
 const trueCards = (rows: SQL, isTrue: SQL, limit: SQL): SQL =>
   sql`select * from (${rows} offset 0) card where ${isTrue} limit ${limit}`;
 
-/** One statement that finds a range of a feed. `select` sees the row `card`. */
+/**
+ * One statement that finds a range of a feed. `select` sees the row `card`. `isWithinPage` is false
+ * for the last row allowed, which a page reads only to learn that there is more.
+ */
 export function cardQuery<Row>(
-  select: (reading: Reading) => SQL,
+  select: (reading: Reading, isWithinPage: SQL) => SQL,
 ): (services: Services, range: CardRange, nowMs?: number) => Promise<Row[]> {
   const run = hotQuery(PARAMS, (given) => {
     // With the values out of the planner's sight, one plan serves every reader and is kept.
@@ -99,7 +102,7 @@ export function cardQuery<Row>(
           least(head, ${params.before} - 1) top),
       people as materialized (${trueCards(activityRows(params), isTrue, limit)}),
       news as (${trueCards(newsRows(params), newsCard.isTrue(reading), limit)})
-      select ${select(reading)}
+      select ${select(reading, sql`row_number() over (order by card.position desc) < ${limit}`)}
       from (select * from people union all select * from news
             order by position desc limit ${limit}) card
       order by card.position desc`;

@@ -32,9 +32,8 @@ interface CardRow {
 }
 
 const readCards = cardQuery<CardRow>(
-  (
-    reading,
-  ) => sql`card.kind, card.position, card.at, ${byKind((type) => type.facts(reading))} as facts,
+  (reading, isWithinPage) => sql`card.kind, card.position, card.at,
+    case when ${isWithinPage} then ${byKind((type) => type.facts(reading))} end as facts,
     ${reading.head} as head, ${readPositionOf(reading.viewer)} as "readPosition"`,
 );
 
