@@ -14,6 +14,9 @@ import type { Route } from "./route";
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 const COMPRESS_FROM_LENGTH = 1024;
+// An answer this large is a lineup, which must get through on one bar of signal.
+const LARGE_LENGTH = 512 * 1024;
+const TIGHTEST = { level: 9, memLevel: 9 };
 const gzipped = promisify(gzip);
 
 async function admit(
@@ -40,7 +43,7 @@ async function sendJson(http: Context, value: unknown, status: 200 | 201): Promi
     return http.body(json, status);
   }
   http.header("content-encoding", "gzip");
-  return http.body(await gzipped(json), status);
+  return http.body(await gzipped(json, json.length > LARGE_LENGTH ? TIGHTEST : {}), status);
 }
 
 export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Services): void {

@@ -16,6 +16,7 @@ import { Header } from "../../ui/Header";
 import { IconButton } from "../../ui/IconButton";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
+import { AlertPermissionBanner } from "../sync/AlertPermissionBanner";
 import { DayChips } from "../timeline/DayChips";
 import { festivalDays, openingDay, setsByDay } from "../timeline/days";
 import { SetSheet } from "../timeline/SetSheet";
@@ -79,6 +80,7 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
       {festival.cancelled && (
         <Banner tone="danger" message="This festival is cancelled" style={styles.banner} />
       )}
+      {picks.length > 0 && <AlertPermissionBanner style={styles.banner} />}
       {sets ? (
         <DayTimeline
           key={day}

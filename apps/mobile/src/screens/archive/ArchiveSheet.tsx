@@ -1,0 +1,139 @@
+import type { ArchivedFestival } from "@festival/shared/contract/archive";
+import { MOST_COMPANIONS } from "@festival/shared/contract/plans";
+import { LIMITS } from "@festival/shared/limits";
+import { foldName } from "@festival/shared/names/fold";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import type { ArchiveChange } from "../../offline/plans/actions";
+import { useStoredFriends } from "../../offline/react/use-archive";
+import { usePlanActions } from "../../offline/react/use-plans";
+import { Button } from "../../ui/Button";
+import { Chip, ChipRow } from "../../ui/Chip";
+import { confirm } from "../../ui/confirm";
+import { space } from "../../ui/metrics";
+import { Sheet } from "../../ui/Sheet";
+import { SwitchRow } from "../../ui/SwitchRow";
+import { Text } from "../../ui/Text";
+import { TextField } from "../../ui/TextField";
+
+/** One set, or all the sets of a festival. */
+export type ArchiveSelection = ArchivedFestival;
+
+const FRIENDS_SHOWN = 12;
+
+/** Saves only the fields that were touched, so each set keeps the rest of its own. */
+export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
+  const { festival, entries, onClosed } = props;
+  const { editArchive } = usePlanActions();
+  const [isOpen, setOpen] = useState(true);
+  const [change, setChange] = useState<ArchiveChange>({});
+  const edit = (fields: ArchiveChange) => setChange({ ...change, ...fields });
+  const only = entries.length === 1 ? entries[0] : undefined;
+  const isTouched = Object.keys(change).length > 0;
+  const note = change.note ?? only?.note ?? "";
+  const commonCompanions = entries
+    .map((entry) => entry.companions.map(({ id }) => id))
+    .reduce((common, ids) => common.filter((id) => ids.includes(id)));
+
+  async function save() {
+    const { companions, ...rest } = change;
+    if (!isTouched) return setOpen(false);
+    const saves = entries.map((entry) => {
+      const own = entry.companions
+        .map(({ id }) => id)
+        .filter((id) => !commonCompanions.includes(id));
+      const fields = companions ? { ...rest, companions: [...own, ...companions] } : rest;
+      return editArchive(festival.id, [entry.set.id], fields);
+    });
+    if ((await Promise.all(saves)).every(Boolean)) setOpen(false);
+  }
+
+  async function close() {
+    const question = { title: "Discard your changes?", confirmLabel: "Discard", destructive: true };
+    if (!isTouched || (await confirm(question))) setOpen(false);
+  }
+
+  return (
+    <Sheet
+      open={isOpen}
+      onClose={close}
+      onClosed={onClosed}
+      title={only ? only.set.billing : `All sets at ${festival.name}`}
+      footer={<Button label="Save" onPress={save} />}
+      flush
+    >
+      <SwitchRow
+        title={only ? "I saw this set" : "I saw all of them"}
+        value={change.attended ?? entries.every((entry) => entry.attended !== false)}
+        onChange={(attended) => edit({ attended })}
+      />
+      <SwitchRow
+        title="Share with friends"
+        subtitle="They can read your notes and who you went with."
+        value={change.sharedWithFriends ?? entries.every((entry) => entry.sharedWithFriends)}
+        onChange={(sharedWithFriends) => edit({ sharedWithFriends })}
+      />
+      {only && (
+        <TextField
+          label="Note"
+          multiline
+          maxLength={LIMITS.noteLength}
+          hint={`${note.length} of ${LIMITS.noteLength}`}
+          value={note}
+          onChangeText={(text) => edit({ note: text })}
+          containerStyle={styles.margins}
+        />
+      )}
+      <Companions
+        chosen={change.companions ?? commonCompanions}
+        onChange={(companions) => edit({ companions })}
+      />
+    </Sheet>
+  );
+}
+
+function Companions({ chosen, onChange }: { chosen: string[]; onChange(ids: string[]): void }) {
+  const friends = useStoredFriends();
+  const [typed, setTyped] = useState("");
+  const sought = foldName(typed);
+  const offered = friends
+    .filter(({ displayName }) => foldName(displayName).includes(sought))
+    .slice(0, FRIENDS_SHOWN);
+  const shown = friends.filter((friend) => chosen.includes(friend.id) || offered.includes(friend));
+  if (friends.length === 0) return null;
+  return (
+    <>
+      {friends.length > FRIENDS_SHOWN ? (
+        <TextField
+          label="Went with"
+          placeholder="Find a friend"
+          value={typed}
+          onChangeText={setTyped}
+          containerStyle={styles.margins}
+        />
+      ) : (
+        <Text variant="label" tone="quiet" style={styles.margins}>
+          Went with
+        </Text>
+      )}
+      <ChipRow wrap style={styles.margins}>
+        {shown.map(({ id, displayName }) => {
+          const isChosen = chosen.includes(id);
+          return (
+            <Chip
+              key={id}
+              label={displayName}
+              selected={isChosen}
+              disabled={!isChosen && chosen.length >= MOST_COMPANIONS}
+              onPress={() =>
+                onChange(isChosen ? chosen.filter((each) => each !== id) : [...chosen, id])
+              }
+            />
+          );
+        })}
+      </ChipRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ margins: { marginHorizontal: space.lg } });

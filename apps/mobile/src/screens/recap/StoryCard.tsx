@@ -1,0 +1,88 @@
+import type { Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../ui/metrics";
+import { Text } from "../../ui/Text";
+import { useTheme } from "../../ui/use-theme";
+import type { Story, StoryPage } from "./story";
+
+const MOST_BARS = 24;
+const RING_SIZES = [130, 230, 330];
+
+function headlineSize(headline: string): number {
+  const longestWord = Math.max(...headline.split(" ").map((word) => word.length));
+  if (headline.length > 28 || longestWord > 11) return 26;
+  return headline.length > 14 || longestWord > 7 ? 34 : 52;
+}
+
+interface StoryCardProps {
+  story: Story;
+  page: StoryPage;
+  ref?: Ref<View>;
+}
+
+/** Plain views only, so that it is captured alike on a phone and in a browser. */
+export function StoryCard({ story, page, ref }: StoryCardProps) {
+  const { fill, onFill: ink } = useTheme().tint(page.hue);
+  const { note, companions } = page.personal ?? {};
+  const fontSize = headlineSize(page.headline);
+  const position = story.bars.findIndex(({ setId }) => setId === page.key);
+  const firstBar = position < 0 ? 0 : position - (position % MOST_BARS);
+  return (
+    <View ref={ref} collapsable={false} style={[styles.card, { backgroundColor: fill }]}>
+      {RING_SIZES.map((size) => (
+        <View
+          key={size}
+          style={[
+            styles.ring,
+            { borderColor: ink, width: size, height: size, top: -size / 2, right: -size / 2 },
+          ]}
+        />
+      ))}
+      <View style={styles.words}>
+        <Text variant="label" color={ink} style={styles.kicker}>
+          {page.kicker}
+        </Text>
+        <Text
+          variant="heading"
+          color={ink}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.headline, { fontSize, lineHeight: fontSize * 1.12 }]}
+        >
+          {page.headline}
+        </Text>
+        <Text variant="rowTitle" color={ink}>
+          {page.detail}
+        </Text>
+        {note ? <Text color={ink} style={styles.note}>{`“${note}”`}</Text> : null}
+        {companions ? <Text color={ink}>{companions}</Text> : null}
+      </View>
+      <View style={styles.bars}>
+        {story.bars.slice(firstBar, firstBar + MOST_BARS).map(({ setId, height }) => (
+          <View
+            key={setId}
+            style={[
+              styles.bar,
+              { backgroundColor: ink, height: `${Math.max(height, 0.15) * 100}%` },
+              position >= 0 && setId !== page.key && styles.faint,
+            ]}
+          />
+        ))}
+      </View>
+      <Text variant="caption" bold color={ink}>
+        {story.title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 400, padding: space.xl, gap: space.md, overflow: "hidden" },
+  ring: { position: "absolute", borderWidth: 24, borderRadius: 999, opacity: 0.08 },
+  words: { flexGrow: 1, justifyContent: "center", gap: space.sm },
+  kicker: { textTransform: "uppercase", letterSpacing: 1.5 },
+  headline: { fontWeight: "800", letterSpacing: -1 },
+  note: { fontSize: 17, lineHeight: 24, fontStyle: "italic", marginTop: space.sm },
+  bars: { height: 64, flexDirection: "row", alignItems: "flex-end", gap: space.xs },
+  bar: { flex: 1, maxWidth: 18, borderRadius: 4 },
+  faint: { opacity: 0.25 },
+});
