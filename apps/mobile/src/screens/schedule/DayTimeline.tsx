@@ -1,7 +1,7 @@
 import type { Festival, FestivalSet } from "@festival/shared/contract/catalog";
 import { clashingSetIds, progressOf } from "@festival/shared/rules/sets";
 import { formatTimeRange } from "@festival/shared/time/format";
-import { HOUR_MS, toMs } from "@festival/shared/time/zone";
+import { HOUR_MS, MINUTE_MS, toMs } from "@festival/shared/time/zone";
 import { useState } from "react";
 import type { PickedSet } from "../../offline/plans/selectors";
 import { useFestivalFriends } from "../../offline/react/use-downloads";
@@ -14,6 +14,7 @@ import { useGridScale } from "../timeline/use-grid-scale";
 const POINTS_PER_MINUTE = 1.6;
 /** Earlier than this before the first set, a now line would only push the sets out of view. */
 const NOW_LINE_LEAD_MS = 3 * HOUR_MS;
+const AWAY_MS = 15 * MINUTE_MS;
 
 interface DayTimelineProps {
   festival: Festival;
@@ -42,7 +43,13 @@ export function DayTimeline({
     sets.some((set) => nowMs < toMs(set.endsAt) + HOUR_MS);
   const shownNowMs = isUnderWay ? nowMs : undefined;
   const layout = layOutGrid([{ id: "mine", sets }], festival.timezone, scale, shownNowMs);
-  const [focus] = useState({ atMs: shownNowMs ?? layout.axis.startMs });
+  const [focus, setFocus] = useState({ atMs: shownNowMs ?? layout.axis.startMs });
+  // Taken out of a pocket some sets later, the phone shows what is on now.
+  const [lastTickMs, setLastTickMs] = useState(nowMs);
+  if (lastTickMs !== nowMs) {
+    setLastTickMs(nowMs);
+    if (isUnderWay && Math.abs(nowMs - lastTickMs) > AWAY_MS) setFocus({ atMs: nowMs });
+  }
   const clashing = clashingSetIds(picks.map(({ set }) => set));
 
   function renderBlock(block: Block) {

@@ -4,7 +4,7 @@ import { formatDate } from "@festival/shared/time/format";
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import type { Lineup } from "../../offline/downloads/lineup";
@@ -28,7 +28,7 @@ interface FestivalScheduleProps {
   /** The timeline needs none; it only names the artists of a set. */
   lineup: Lineup | null;
   chosenDay: string | undefined;
-  onChooseDay(day: string): void;
+  onChooseDay(day: string | undefined): void;
   onChooseFestival(): void;
 }
 
@@ -49,6 +49,13 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
   const today = festivalDayOf(nowMs, festival);
   const day = days.find((each) => each === chosenDay) ?? openingDay(days, [...byDay.keys()], today);
   const sets = day ? byDay.get(day) : undefined;
+
+  // The tab stays open for days, and yesterday's choice must not hide today.
+  const lastToday = useRef(today);
+  useEffect(() => {
+    if (lastToday.current !== today && chosenDay) onChooseDay(undefined);
+    lastToday.current = today;
+  }, [today]);
 
   const open = (screen: "lineup" | "compare") =>
     router.push(`/festival/${festival.id}/${screen}${day ? `?day=${day}` : ""}`);

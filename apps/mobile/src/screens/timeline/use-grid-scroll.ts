@@ -29,12 +29,21 @@ export function useGridScroll(layout: GridLayout, focus: GridFocus) {
   const [scrolled] = useState(() => new Animated.ValueXY(opening));
   const [steps, setSteps] = useState(() => stepsAt(opening));
 
-  // Only a new focus moves the view; a changed layout must not.
-  useLayoutEffect(() => {
+  function goToFocus(): void {
     const { x, y } = scrollFor(layout, focus, roomWidth);
     views.x.current?.scrollTo({ x, animated: false });
     views.y.current?.scrollTo({ y, animated: false });
-  }, [focus]);
+  }
+  // Only a new focus moves the view; a changed layout must not.
+  useLayoutEffect(goToFocus, [focus]);
+
+  // A grid that was mounted behind another screen could not scroll then.
+  const hasAppeared = useRef(false);
+  function onContentSizeChange(_width: number, height: number): void {
+    if (hasAppeared.current || height === 0) return;
+    hasAppeared.current = true;
+    goToFocus();
+  }
 
   const handlers = useMemo(() => {
     const follow = (axis: keyof Point) =>
@@ -62,5 +71,10 @@ export function useGridScroll(layout: GridLayout, focus: GridFocus) {
     onScroll: handlers[axis],
     scrollEventThrottle: 16,
   });
-  return { scrolled, drawn, across: propsFor("x"), down: propsFor("y") };
+  return {
+    scrolled,
+    drawn,
+    across: propsFor("x"),
+    down: { ...propsFor("y"), onContentSizeChange },
+  };
 }
