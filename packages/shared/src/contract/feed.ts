@@ -9,7 +9,7 @@ export const CARD_KINDS = ["post", "going", "schedule", "recap", "history", "new
 export type CardKind = (typeof CARD_KINDS)[number];
 
 /** `artists`: more names joined a lineup that was already out. */
-export const NEWS_TOPICS = ["dates", "lineup", "artists", "timetable", "cancelled"] as const;
+const NEWS_TOPICS = ["dates", "lineup", "artists", "timetable", "cancelled"] as const;
 export type NewsTopic = (typeof NEWS_TOPICS)[number];
 
 const card = <Kind extends CardKind>(kind: Kind) =>

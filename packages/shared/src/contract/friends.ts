@@ -3,9 +3,9 @@ import { endpoint } from "./endpoint";
 import { instant, pageOf, pageQuery, uuid, uuidParams } from "./fields";
 import { personSchema } from "./people";
 
-export const FRIENDSHIP_STATUSES = ["pending", "accepted", "declined"] as const;
+const FRIENDSHIP_STATUSES = ["pending", "accepted", "declined"] as const;
 
-export const friendshipSchema = z
+const friendshipSchema = z
   .object({
     id: uuid,
     requesterId: uuid,

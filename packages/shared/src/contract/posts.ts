@@ -12,7 +12,7 @@ const writtenText = (most: number) =>
     .min(1, "Write something")
     .max(most, `Use at most ${most} characters`);
 
-export const postTextField = writtenText(LIMITS.postLength);
+const postTextField = writtenText(LIMITS.postLength);
 export const replyTextField = writtenText(LIMITS.replyLength);
 
 /** Its URLs are paths on our server, and need the bearer token. */
