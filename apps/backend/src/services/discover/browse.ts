@@ -7,7 +7,7 @@ import type { OutputOf } from "@festival/shared/contract/endpoint";
 import type { Services } from "../../services";
 import { countOptions } from "./counts";
 import { FESTIVAL_COLUMNS, FRIEND_JSON, festivalsListedIn, playingAmong } from "./festival-sql";
-import { squaredChord, toVector } from "./index/rows";
+import { listOf, squaredChord, toVector } from "./index/rows";
 import { matchesOf, passesOf } from "./matching";
 import { firstInOrder, monthOf, type Order, readCursor, writeCursor } from "./ordering";
 import { readScene, type Scene } from "./scene";
@@ -16,14 +16,33 @@ import { FOLLOWED_ARTISTS, FRIENDS_GOING } from "./viewer-sql";
 
 const FRIENDS_SHOWN = 3;
 
+// $2 is the page. Of it, only $3 can have friends going and only $4 artists that I follow.
 const CARDS_SQL = `
-  select ${FESTIVAL_COLUMNS}, ${playingAmong(FOLLOWED_ARTISTS)} as "followedArtists", (
-    select json_build_object('count', count(*), 'people', coalesce(
-      (array_agg(${FRIEND_JSON} order by users.display_name, users.id))[1:${FRIENDS_SHOWN}], '{}'))
-    from (${FRIENDS_GOING}) going join users on users.id = going.user_id
-    where going.festival_id = festivals.id
-  ) as "friendsGoing"
+  with going as materialized (
+    select festival_id, user_id from (${FRIENDS_GOING}) theirs
+    where cardinality($3::bigint[]) > 0 and festival_id = any($3::bigint[])
+  )
+  select ${FESTIVAL_COLUMNS},
+    case when festivals.id = any($4::bigint[]) then ${playingAmong(FOLLOWED_ARTISTS)}
+      else '{"count": 0, "names": []}' end as "followedArtists",
+    case when festivals.id = any($3::bigint[]) then (
+      select json_build_object('count', count(*), 'people', coalesce(
+        (array_agg(${FRIEND_JSON} order by users.display_name, users.id))[1:${FRIENDS_SHOWN}], '{}'))
+      from going join users on users.id = going.user_id where going.festival_id = festivals.id
+    ) else '{"count": 0, "people": []}' end as "friendsGoing"
   from ${festivalsListedIn("$2")}`;
+
+async function readCards(
+  { database }: Services,
+  userId: string,
+  { index, ties }: Scene,
+  ids: number[],
+) {
+  if (ids.length === 0) return [];
+  const tiedBy = (rows: number[]) => ids.filter((id) => rows.includes(index.rowById.get(id)!));
+  const lists = [ids, tiedBy(ties.friends), tiedBy(ties.followed)].map((list) => list.map(String));
+  return database.query<FestivalCard>(CARDS_SQL, [userId, ...lists]);
+}
 
 function rankerOf(scene: Scene, query: FestivalListQuery): Order["rankOf"] {
   if (query.sort === "soonest") return undefined;
@@ -43,13 +62,13 @@ export async function browseFestivals(
 ): Promise<OutputOf<typeof listFestivals>> {
   const cursor = query.cursor ? readCursor(query.cursor) : undefined;
   const scene = await readScene(services, userId, {
-    friends: query.counts || query.friendsGoing || query.sort === "friends",
-    followed: query.counts || query.followedArtists || query.sort === "match",
+    friends: true,
+    followed: true,
     seen: query.sort === "match",
   });
   const passes = passesOf(scene, query);
   const rows = matchesOf(passes);
-  const listed = rows.array();
+  const listed = listOf(rows);
   const order = {
     rankOf: rankerOf(scene, query),
     latestFirst: query.when === "past",
@@ -57,11 +76,14 @@ export async function browseFestivals(
   };
   const found = firstInOrder(scene.index, listed, order, query.limit + 1, cursor?.after);
   const page = found.slice(0, query.limit);
-  const ids = page.map(({ id }) => String(id));
 
   return {
-    items:
-      ids.length > 0 ? await services.database.query<FestivalCard>(CARDS_SQL, [userId, ids]) : [],
+    items: await readCards(
+      services,
+      userId,
+      scene,
+      page.map(({ id }) => id),
+    ),
     nextCursor: found.length > page.length ? writeCursor(page.at(-1)!, order) : null,
     total: listed.length,
     ...(query.counts && { counts: countOptions(scene, passes, { rows, listed }) }),

@@ -1,5 +1,5 @@
 import type { FestivalCounts, FilterGroup } from "@festival/shared/contract/discover";
-import type { Rows } from "./index/rows";
+import { listOf, type Rows } from "./index/rows";
 import { matchesOf, type Passes, rowsAmong, rowsAt } from "./matching";
 import type { Scene } from "./scene";
 
@@ -9,7 +9,7 @@ type Group = Exclude<FilterGroup, "when">;
 export function countOptions(
   scene: Scene,
   passes: Passes,
-  matches: { rows: Rows; listed: readonly number[] },
+  matches: { rows: Rows; listed: Int32Array },
 ): FestivalCounts {
   const { facets, real } = scene.index;
   const { when: _, ...groups } = passes;
@@ -19,7 +19,8 @@ export function countOptions(
       .map((group) => [group, matchesOf({ ...passes, [group]: [] })]),
   );
   const without = (group: Group): Rows => widened.get(group) ?? matches.rows;
-  const listWithout = (group: Group) => widened.get(group)?.array() ?? matches.listed;
+  const listWithout = (group: Group) =>
+    widened.has(group) ? listOf(without(group)) : matches.listed;
   const totalAt = (when: "upcoming" | "past") =>
     matchesOf({ ...passes, when: [rowsAt(scene, when)] }).size();
   const anyDates = listWithout("dates");

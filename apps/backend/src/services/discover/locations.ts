@@ -1,6 +1,7 @@
 import type { FestivalFilter } from "@festival/shared/contract/discover";
 import type { Services } from "../../services";
-import { cityKey, type Entry } from "./index/catalog-index";
+import { type CatalogIndex, cityKey, type Entry } from "./index/catalog-index";
+import { intersect, type Rows } from "./index/rows";
 import { matchesOf, passesOf } from "./matching";
 import { readScene } from "./scene";
 
@@ -9,12 +10,14 @@ const WHOLE_WORLD_KM = 20_000;
 /** Points are merged on a grid of about this many cells from the centre to the edge. */
 const CELLS_PER_RADIUS = 16;
 
-async function findEntries(services: Services, userId: string, filter: FestivalFilter) {
+async function findMatches(services: Services, userId: string, filter: FestivalFilter) {
   const needs = { friends: filter.friendsGoing, followed: filter.followedArtists };
   const scene = await readScene(services, userId, needs);
-  const rows = matchesOf(passesOf(scene, filter)).array();
-  return { entries: rows.map((row) => scene.index.entries[row]!), index: scene.index };
+  return { rows: matchesOf(passesOf(scene, filter)), index: scene.index };
 }
+
+const entriesAt = ({ entries }: CatalogIndex, rows: Rows): Entry[] =>
+  rows.array().map((row) => entries[row]!);
 
 function countBy(entries: readonly Entry[], keyOf: (entry: Entry) => string | number) {
   const groups = new Map<string | number, { first: Entry; count: number }>();
@@ -33,14 +36,15 @@ export async function findCities(
   userId: string,
   { q, limit, ...filter }: FestivalFilter & { q: string; limit: number },
 ) {
-  const { entries, index } = await findEntries(services, userId, filter);
+  const { rows, index } = await findMatches(services, userId, filter);
+  const { cities } = index.facets;
   const typed = cityKey(q);
   const laterWord = ` ${typed}`;
+  const keys = cities.values.filter(
+    (key) => key && (key.startsWith(typed) || key.includes(laterWord)),
+  );
+  const named = entriesAt(index, intersect([rows, cities.rowsWithAny(keys)]));
   const keyOf = ({ city }: Entry) => index.cityKeys.get(city)!;
-  const named = entries.filter((entry) => {
-    const key = keyOf(entry);
-    return key !== "" && (key.startsWith(typed) || key.includes(laterWord));
-  });
   return countBy(named, (entry) => entry.country + keyOf(entry))
     .sort((a, b) => b.count - a.count || (keyOf(a.first) < keyOf(b.first) ? -1 : 1))
     .slice(0, limit)
@@ -48,12 +52,12 @@ export async function findCities(
 }
 
 export async function findPoints(services: Services, userId: string, filter: FestivalFilter) {
-  const { entries } = await findEntries(services, userId, filter);
+  const { rows, index } = await findMatches(services, userId, filter);
   const idealCell = (filter.radiusKm ?? WHOLE_WORLD_KM) / KM_PER_DEGREE / CELLS_PER_RADIUS;
   // A power of two keeps the grid, and so the points, still while the map moves.
   const cell = 2 ** Math.ceil(Math.log2(idealCell));
   return countBy(
-    entries,
+    entriesAt(index, rows),
     ({ lat, lng }) => `${Math.floor(lat / cell)} ${Math.floor(lng / cell)}`,
   ).map(({ first: { lat, lng }, count }) => ({ lat, lng, count }));
 }

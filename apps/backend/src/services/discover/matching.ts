@@ -8,10 +8,8 @@ import type { Scene } from "./scene";
 /** The rows that pass each filter that is set, by group. */
 export type Passes = { when: [Rows] } & Record<Exclude<FilterGroup, "when">, Rows[]>;
 
-export function rowsAt({ index, nowMs }: Scene, when: FestivalFilter["when"] = "upcoming"): Rows {
-  const least = when === "upcoming" ? nowMs + 1 : -Infinity;
-  return rowsBetween(index.endsAtMs, least, when === "past" ? nowMs : Infinity);
-}
+export const rowsAt = ({ index, nowMs }: Scene, when: FestivalFilter["when"] = "upcoming"): Rows =>
+  index.splitAt(nowMs)[when];
 
 export function rowsAmong({ index }: Scene, listed: readonly number[]): Rows {
   const rows = noRows(index.entries.length);

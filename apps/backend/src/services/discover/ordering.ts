@@ -35,7 +35,7 @@ const compare = (rank: number, date: number, id: number, other: Position): numbe
 /** The first `count` of the rows that come after a position, in one pass and without sorting all. */
 export function firstInOrder(
   index: CatalogIndex,
-  rows: readonly number[],
+  rows: Int32Array,
   order: Order,
   count: number,
   after?: Position,

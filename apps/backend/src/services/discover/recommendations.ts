@@ -4,7 +4,7 @@ import { toIso } from "@festival/shared/time/zone";
 import type { Services } from "../../services";
 import { FESTIVAL_COLUMNS, festivalsListedIn, playingAmong } from "./festival-sql";
 import { withFamilies } from "./index/catalog-index";
-import { intersect } from "./index/rows";
+import { intersect, listOf } from "./index/rows";
 import { rowsAt } from "./matching";
 import { firstInOrder, monthOf } from "./ordering";
 import { readScene } from "./scene";
@@ -34,7 +34,7 @@ export async function recommendFestivals(
   const scene = await readScene(services, userId, { followed: true, seen: true });
   const { index, nowMs } = scene;
   const scores = matchScores(scene);
-  const candidates = intersect([rowsAt(scene, "upcoming"), index.goingAhead]).array();
+  const candidates = listOf(intersect([rowsAt(scene, "upcoming"), index.goingAhead]));
   const order = { rankOf: (row: number) => -scores[row]!, firstMonth: monthOf(nowMs) };
   const scoreById = new Map(
     firstInOrder(index, candidates, order, MOST_RECOMMENDATIONS)

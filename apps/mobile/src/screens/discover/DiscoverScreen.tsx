@@ -2,6 +2,7 @@ import ListFilter from "lucide-react-native/icons/list-filter";
 import { useMemo, useState } from "react";
 import { useIsReachable } from "../../api/use-api";
 import { useNow } from "../../api/use-now";
+import { useAccount } from "../../session/use-account";
 import { Chip } from "../../ui/Chip";
 import { Header } from "../../ui/Header";
 import { Screen } from "../../ui/Screen";
@@ -15,7 +16,6 @@ import { OfflineShelf } from "./shelves/OfflineShelf";
 import { Shelves } from "./shelves/Shelves";
 import { useDiscoverView } from "./use-discover-view";
 import { useHomeCity } from "./use-home-city";
-import { useRefreshAfterEdits } from "./use-refresh-after-edits";
 
 export function DiscoverScreen() {
   const nowMs = useNow();
@@ -29,7 +29,7 @@ export function DiscoverScreen() {
     home,
     isReady && !(isByDistance && !home),
   );
-  useRefreshAfterEdits();
+  const { genres } = useAccount();
 
   const { lat, lng } = (isByDistance && home) || view;
   const origin = useMemo(
@@ -63,7 +63,9 @@ export function DiscoverScreen() {
         header={
           <>
             {!isReachable && <OfflineShelf loadedAtMs={list.dataUpdatedAt} nowMs={nowMs} />}
-            {isReady && filterCount === 0 && !view.sort && <Shelves onChange={setView} />}
+            {isReady && filterCount === 0 && !view.sort && (
+              <Shelves key={String(genres)} onChange={setView} />
+            )}
           </>
         }
       />

@@ -2,6 +2,7 @@ import type { LineupState } from "@festival/shared/contract/catalog";
 import { genreFamily } from "@festival/shared/genres";
 import { wordsOf } from "@festival/shared/names/fold";
 import { DAY_MS } from "@festival/shared/time/zone";
+import { splitByEnd } from "./ended-rows";
 import { Facet } from "./facet";
 import { noRows, type Rows, toVector } from "./rows";
 
@@ -66,7 +67,7 @@ export function buildIndex(entries: readonly Entry[], revision: number) {
     ids: column(({ id }) => id),
     startDays: column(({ startDate }) => (startDate ? dayNumber(startDate) : Number.NaN)),
     endDays: column(({ endDate }) => (endDate ? dayNumber(endDate) : Number.NaN)),
-    endsAtMs: column(({ endsAtMs }) => endsAtMs ?? Number.POSITIVE_INFINITY),
+    splitAt: splitByEnd(column(({ endsAtMs }) => endsAtMs ?? Number.POSITIVE_INFINITY)),
     usualMonths: column(({ usualMonth }) => usualMonth ?? Number.NaN),
     popularity: column(({ popularity }) => popularity),
     places,

@@ -2,7 +2,7 @@ import { noRows, type Rows } from "./rows";
 
 /** A column in which each row has any number of values, kept both ways round. */
 export class Facet {
-  private readonly values: string[] = [];
+  readonly values: string[] = [];
   private readonly codeByValue = new Map<string, number>();
   private readonly rowsByCode: number[][] = [];
   /** A row's codes are `codes[starts[row]]` up to `codes[starts[row + 1]]`. */
@@ -41,10 +41,11 @@ export class Facet {
   }
 
   /** How many of these rows have each value. */
-  tally(rows: readonly number[]): Record<string, number> {
+  tally(rows: Int32Array): Record<string, number> {
     const { starts, codes } = this;
     const counts = new Uint32Array(this.values.length);
-    for (const row of rows) {
+    for (let step = 0; step < rows.length; step++) {
+      const row = rows[step]!;
       for (let at = starts[row]!, end = starts[row + 1]!; at < end; at++) counts[codes[at]!]!++;
     }
     const tally: Record<string, number> = {};

@@ -11,6 +11,18 @@ export const noRows = (rowCount: number): Rows => TypedFastBitSet.fromWords(word
 export const intersect = ([first, ...others]: readonly [Rows, ...Rows[]]): Rows =>
   others.reduce((rows, other) => rows.intersection(other) as Rows, first.clone());
 
+/** In order. It takes a fraction of the time of the library's `array`. */
+export function listOf(rows: Rows): Int32Array {
+  const { words } = rows;
+  const list = new Int32Array(rows.size());
+  for (let at = 0, next = 0; at < words.length; at++) {
+    for (let word = words[at]! | 0; word !== 0; word &= word - 1) {
+      list[next++] = (at << 5) + 31 - Math.clz32(word & -word);
+    }
+  }
+  return list;
+}
+
 // The scans below set bits without branching, which is several times quicker than `add` in an `if`.
 
 /** The rows whose value is from `least` to `most`. NaN is in no range. */
