@@ -8,13 +8,17 @@ test("acceptance check 3: offline, a 10-minute alert for a set 12 minutes away c
   backend,
   openApp,
 }) => {
-  const sets = [{ artist: "Oda Mint", startsAt: "2027-07-02T19:00Z", endsAt: "2027-07-02T20:00Z" }];
+  const sets = [
+    { artist: "Oda Mint", startsAt: "2027-07-02T19:00Z", endsAt: "2027-07-02T20:00Z" },
+    { artist: "Kilo Vera", startsAt: "2027-07-02T20:00Z", endsAt: "2027-07-02T21:00Z" },
+  ];
   const festival = await addFestival(backend, { sets });
   const page = await openApp(await backend.signUp(), "/icon-amber.png");
   await page.clock.install();
   await page.goto(`/app/festival/${festival.id}/lineup`);
   await expect(blockOf(page, "Oda Mint")).toBeVisible();
   await cutNetwork(page);
+  await blockOf(page, "Kilo Vera").tap();
   await blockOf(page, "Oda Mint").click({ delay: 700 });
   await page.getByRole("button", { name: "10 min before" }).click();
   await page.getByRole("button", { name: "Close" }).click();

@@ -136,4 +136,4 @@ function Companions({ chosen, onChange }: { chosen: string[]; onChange(ids: stri
   );
 }
 
-const styles = StyleSheet.create({ margins: { marginHorizontal: space.lg } });
+const styles = StyleSheet.create({ margins: { marginHorizontal: space.lg, marginTop: space.sm } });

@@ -1,6 +1,6 @@
 import type { Ref } from "react";
-import { StyleSheet, View } from "react-native";
-import { space } from "../../ui/metrics";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { COLUMN_WIDTH, space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/use-theme";
 import type { Story, StoryPage } from "./story";
@@ -8,10 +8,17 @@ import type { Story, StoryPage } from "./story";
 const MOST_BARS = 24;
 const RING_SIZES = [130, 230, 330];
 
-function headlineSize(headline: string): number {
-  const longestWord = Math.max(...headline.split(" ").map((word) => word.length));
-  if (headline.length > 28 || longestWord > 11) return 26;
-  return headline.length > 14 || longestWord > 7 ? 34 : 52;
+const SIDE_MARGINS = 2 * (space.lg + space.xl);
+const LETTER_WIDTH_EM = 0.68;
+
+/** As large as lets the longest word fit on a line, and the whole on about three. */
+function headlineSize(headline: string, windowWidth: number): number {
+  const letters = Math.max(
+    headline.length / 2.5,
+    ...headline.split(" ").map((word) => word.length),
+  );
+  const fitting = (Math.min(windowWidth, COLUMN_WIDTH) - SIDE_MARGINS) / letters / LETTER_WIDTH_EM;
+  return Math.round(Math.min(Math.max(fitting, 22), 64));
 }
 
 interface StoryCardProps {
@@ -24,7 +31,7 @@ interface StoryCardProps {
 export function StoryCard({ story, page, ref }: StoryCardProps) {
   const { fill, onFill: ink } = useTheme().tint(page.hue);
   const { note, companions } = page.personal ?? {};
-  const fontSize = headlineSize(page.headline);
+  const fontSize = headlineSize(page.headline, useWindowDimensions().width);
   const position = story.bars.findIndex(({ setId }) => setId === page.key);
   const firstBar = position < 0 ? 0 : position - (position % MOST_BARS);
   return (
