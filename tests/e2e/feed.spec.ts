@@ -33,7 +33,7 @@ test("every kind of card says what friends are doing, and one tap acts on it", a
   backend,
   openApp,
 }) => {
-  const { me, nachtwerk, fjordlyd, hollowOak, ana } = await livelyFeed(backend);
+  const { me, nachtwerk, fjordlyd, hollowOak, ana, sam } = await livelyFeed(backend);
   const page = await openApp(me, "/feed");
   const card = (kind: string, text = "") =>
     page.getByTestId(`${kind}-card`).filter({ hasText: text });
@@ -74,6 +74,10 @@ test("every kind of card says what friends are doing, and one tap acts on it", a
     .toEqual(["going", 6]);
   await button(page, "Undo").click();
   await expect(card("schedule", "Fjordlyd")).toContainText("2 match yours");
+
+  await card("schedule", "Fjordlyd").getByRole("button", { name: "Compare" }).click();
+  await expect(page).toHaveURL(new RegExp(`/festival/${fjordlyd.id}/compare\\?with=${sam.id}$`));
+  await page.goBack();
 
   await button(page, "Open photo 2 of 2").click();
   await expect(page.getByText("2 of 2")).toBeVisible();

@@ -9,6 +9,7 @@ import { cardsOf, showNewest, shownKey } from "../../../apps/mobile/src/offline/
 import { createOutbox } from "../../../apps/mobile/src/offline/outbox/outbox";
 import { createSeenPhotos } from "../../../apps/mobile/src/offline/photos/seen-photos";
 import { createOfflineStore } from "../../../apps/mobile/src/offline/store";
+import { createMemoryFiles } from "../../../apps/mobile/src/offline/testing/memory-files";
 import { followEvents } from "../../../apps/mobile/src/realtime/follow-events";
 import { followFriends } from "../../../apps/mobile/src/realtime/follow-friends";
 import { createSocket } from "../../../apps/mobile/src/realtime/socket";
@@ -50,13 +51,7 @@ const NO_ALERTS = {
 
 /** The app's outbox, feed and socket on the real server. Its storage outlasts each `launch`. */
 export function socialPhone(backend, user) {
-  const documents = new Map();
-  const files = {
-    read: async (name) => documents.get(name) ?? null,
-    write: async (name, text) => void documents.set(name, text),
-    remove: async (name) => void documents.delete(name),
-    list: async (prefix) => [...documents.keys()].filter((name) => name.startsWith(prefix)),
-  };
+  const files = createMemoryFiles();
   let credentials = { accessToken: null, refreshToken: user.refreshToken, user };
   let stops = [];
 

@@ -30,16 +30,6 @@ jest.mock("expo-secure-store", () => {
 });
 
 jest.mock("expo-contacts", () => ({}));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
-  scheduleNotificationAsync: jest.fn(),
-}));
 
 // A socket that connects to nothing. A test plays the server through `WebSocket.mock.instances`.
 global.WebSocket = jest.fn(function () {

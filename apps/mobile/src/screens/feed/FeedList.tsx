@@ -1,8 +1,7 @@
 import type { FeedFilter } from "@festival/shared/contract/feed";
 import { useScrollToTop } from "expo-router";
 import { use, useEffect, useMemo, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { AccessibilityInfo, FlatList, StyleSheet, View } from "react-native";
 import { messageOf } from "../../api/errors";
 import { useIsReachable } from "../../api/use-api";
 import { useNow } from "../../api/use-now";
@@ -76,9 +75,9 @@ export function FeedList({
     setRefreshing(false);
   }
 
-  const animated = !useReducedMotion();
-  function showArrivals() {
+  async function showArrivals() {
     feed.showArrivals();
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
     list.current?.scrollToOffset({ offset: 0, animated });
   }
 
