@@ -91,6 +91,7 @@ test("a radius is chosen by city or on the map, and Nearest asks for home once",
 
   await button(page, /^Remove Within 250 km/).click();
   await button(page, "10 festivals · Soonest").click();
+  await look(page, "discover-sort");
   await button(page, /^Nearest/).click();
   await page.getByRole("searchbox", { name: "City" }).fill("lisbon");
   await expect(button(page, /^Lisbon/)).toBeVisible();
@@ -137,6 +138,10 @@ test("acceptance check 8: following an artist recommends the festival, and it al
   await expect(shelf(page, "Downloaded")).toContainText("Nachtwerk");
   await expect(cards(page).first()).toContainText("Winterlicht");
   await look(page, "discover-offline");
+  await button(page, "Summer").click();
+  await expect(page.getByRole("heading", { name: "No connection" })).toBeVisible();
+  await expect(shelf(page, "Downloaded")).toContainText("Nachtwerk");
+  await look(page, "discover-not-loaded");
   await page.goto(`/app/artist/${nachtwerk.artists[1].id}`);
   await button(page, "Follow Kilo Vera").click();
   await expect(button(page, "Following Kilo Vera")).toBeVisible();
@@ -155,6 +160,10 @@ test("a shared link opens after signing up, and each state of a festival can be 
   });
   await expect(button(page, "Follow Juno Reyes")).toBeVisible();
   await look(page, "festival-lineup");
+  await button(page, "Ana, Mei and Sam are going").click();
+  await expect(button(page, "Sam Going")).toBeVisible();
+  await look(page, "festival-friends");
+  await button(page, "Close").click();
   await button(page, "Share").click();
   await expect(page.getByText("Link copied")).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
