@@ -8,7 +8,7 @@ const SHARED_SLOT = / (?:b[2-9]b|f2f|back[ -](?:2|to)[ -]back|feat\.?|ft\.?|feat
 const PERFORMANCE_NOTE =
   / ?[([][^()[\]]*\b(?:live|set|dj|acoustic|a\/?v|takeover|presents)\b[^()[\]]*[)\]]$| (?:- )?dj[ -]set$| - live$/i;
 const PLACEHOLDER =
-  /^(?:tb[acd]|t b [acd]|to be (?:announced|confirmed)|(?:(?:very )?special|secret|surprise|mystery) (?:guests?|acts?|set|headliner)|guests?|dj set)$/;
+  /^(?:(?:more )?(?:tb[acd]|t b [acd]|to be (?:announced|confirmed))|(?:(?:very )?special|secret|surprise|mystery) (?:guests?|acts?|set|headliner)|guests?|dj set)$/;
 
 const isPlaceholder = (name: string): boolean =>
   /^[?\s–—-]*$/.test(name) || PLACEHOLDER.test(foldName(name));

@@ -9,7 +9,7 @@ export type Columns = Map<string, number>;
 /** A title, a credit or Clashfinder's settings may come first. */
 const ROWS_ABOVE_HEADER = 30;
 
-export const isColumnNumber = (choice: string): boolean => /^\d+$/.test(choice);
+const isColumnNumber = (choice: string): boolean => /^\d+$/.test(choice);
 
 function chosenColumn(choice: string, header: string[]): number {
   const exact = header.findIndex((cell) => cell.trim() === choice);

@@ -9,7 +9,7 @@ import { quote, RowProblem } from "../findings";
 
 import { SAME_FESTIVAL_KM } from "./likeness";
 
-export type Place = Pick<FestivalRow, "city" | "country" | "lat" | "lng" | "timezone">;
+type Place = Pick<FestivalRow, "city" | "country" | "lat" | "lng" | "timezone">;
 type PlaceCells = Partial<
   Record<"city" | "country" | "lat" | "lng" | "coordinates" | "timezone", string>
 >;

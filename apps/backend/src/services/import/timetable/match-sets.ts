@@ -110,13 +110,11 @@ class Pairing {
   }
 }
 
-/** "A" became "A b2b B" or "A (DJ set)", or "TBA" got its name. */
+/** "A" became "A b2b B", "A & B" or "A (DJ set)", or "TBA" got its name. */
 function isSameBooking(set: FileSet, slot: StoredSlot): boolean {
   const stored = artistsInBilling(slot.billing).map(looseKey);
-  return (
-    isUnnamed(slot.billing) ||
-    artistsInBilling(set.billing).some((name) => stored.includes(looseKey(name)))
-  );
+  const billed = artistsInBilling(set.billing).flatMap((name) => [name, ...name.split(" & ")]);
+  return isUnnamed(slot.billing) || billed.some((name) => stored.includes(looseKey(name)));
 }
 
 /**
