@@ -53,7 +53,7 @@ describe("a billing", () => {
     ["Live", ["Live"]],
     ["T.B.A.", []],
     ["Special Guests", []],
-["More to be announced", []],
+    ["More to be announced", []],
     ["???", []],
   ])("%s names %j", (billing, names) => expect(artistsInBilling(billing)).toEqual(names));
 });
