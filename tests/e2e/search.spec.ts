@@ -1,10 +1,20 @@
 import type { Page } from "@playwright/test";
 import { addArtist, addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
+import { SERVER_TIME_HEADER } from "../../packages/shared/src/contract/headers";
 import { putAttendance } from "../../packages/shared/src/contract/plans";
-import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
+import {
+  capture,
+  cutNetwork,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  stallNetwork,
+  test,
+} from "./fixtures";
 
 test.use({ now: "2027-01-06T12:00:00Z" });
 
+const isSearch = (url: URL) => url.pathname === "/search";
 const field = (page: Page) => page.getByRole("searchbox", { name: "Search" });
 const results = (page: Page) => page.getByTestId("search-results");
 const row = (page: Page, name: string | RegExp) =>
@@ -44,7 +54,7 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
   await befriend(backend, me, jamie);
   await befriend(backend, jamie, jana);
   await addFestival(backend, NACHTWERK);
-  await addArtist(backend, "The Jackdaws", { genres: ["indie-rock"] });
+  await addArtist(backend, "The Jackdaws", { genres: ["rock"] });
   const jazz = await addFestival(backend, { name: "Blue Quay Jazz", city: "Porto", country: "PT" });
   const going = { status: "going", updatedAt: backend.clock.iso() } as const;
   await jamie.call(putAttendance, { params: { id: jazz.id }, body: going });
@@ -53,15 +63,12 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
   const asked: (string | null)[] = [];
   let release = () => {};
   let held = Promise.resolve();
-  await page.route(
-    (url) => url.pathname === "/search",
-    async (route) => {
-      const q = new URL(route.request().url()).searchParams.get("q");
-      asked.push(q);
-      if (q === "ja") await held;
-      await route.continue().catch(() => {});
-    },
-  );
+  await page.route(isSearch, async (route) => {
+    const q = new URL(route.request().url()).searchParams.get("q");
+    asked.push(q);
+    if (q === "ja") await held;
+    await route.continue().catch(() => {});
+  });
   await expect(page.getByRole("heading", { name: "Coming up" })).toBeVisible();
   await field(page).fill("j");
   await inspect(page, "before-typing");
@@ -70,7 +77,7 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
 
   await field(page).fill("ja");
   await expect(row(page, /Blue Quay Jazz/)).toContainText("1 friend going");
-  await expect(row(page, /^Jade Fontaine/)).toContainText("Nachtwerk · Sat 3 Jul, 22:00 · Kiln");
+  await expect(row(page, /^Jade Fontaine/)).toContainText("Nachtwerk Sat 3 Jul, 22:00 · Kiln");
   await expect(row(page, /^Jana L/)).toContainText("1 mutual friend");
   await expect(results(page).getByTestId("matched").first()).toHaveText("Ja");
   await inspect(page, "all");
@@ -158,4 +165,18 @@ test("offline, downloads are searched with the same matching, and a set is added
   await expect(row(page, /^Bjorkman/)).toBeHidden();
   await restoreNetwork(page);
   await expect(row(page, /^Bjorkman/)).toBeVisible();
+
+  await stallNetwork(page);
+  await field(page).fill("nachtw");
+  await expect(page.getByText("The server hasn't answered yet")).toBeVisible();
+  await expect(row(page, /^Nachtwerk/)).toBeVisible();
+  await inspect(page, "slow");
+
+  const headers = { [SERVER_TIME_HEADER]: String(backend.clock.now()) };
+  const json = { code: "rate_limited", message: "Too many tries. Wait a minute." };
+  await page.route(isSearch, (route) => route.fulfill({ status: 429, headers, json }));
+  await field(page).fill("jarl");
+  await expect(page.getByText(json.message)).toBeVisible();
+  await expect(row(page, /^Jarl Østby/)).toBeVisible();
+  await inspect(page, "failed");
 });

@@ -2,7 +2,7 @@ import type { FestivalSet } from "@festival/shared/contract/catalog";
 import { hueAt } from "@festival/shared/hues";
 import { festivalSpan } from "@festival/shared/rules/festival-time";
 import { toIso } from "@festival/shared/time/zone";
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import {
   artists,
   bookings,
@@ -14,6 +14,7 @@ import {
 } from "../db/schema/catalog";
 import { friendLinks, friendships } from "../db/schema/social";
 import { type Services, transact, type Work } from "../services";
+import { indexNames } from "../services/search/name-index";
 
 type HasServices = { services: Services };
 type ArtistRow = typeof artists.$inferSelect;
@@ -34,15 +35,13 @@ type FestivalFixture = Partial<typeof festivals.$inferInsert> & {
 
 async function artistNamed(work: Work, name: string, fields: Partial<ArtistRow> = {}) {
   const nameKey = name.toLowerCase();
-  const [known] = await work.db
-    .select()
-    .from(artists)
-    .where(and(eq(artists.nameKey, nameKey)));
+  const [known] = await work.db.select().from(artists).where(eq(artists.nameKey, nameKey));
   if (known) return known;
   const [added] = await work.db
     .insert(artists)
     .values({ name, nameKey, updatedAt: work.now, ...fields })
     .returning();
+  await indexNames(work, "artists", [added!.id]);
   return added!;
 }
 
@@ -126,6 +125,7 @@ export const addFestival = (
       const [added] = await db.insert(sets).values(set).returning({ id: sets.id });
       addedSets.push({ ...set, artistId, id: added!.id });
     }
+    await indexNames(work, "festivals", [festivalId]);
     await db
       .insert(catalogRevision)
       .values({ revision: 1 })

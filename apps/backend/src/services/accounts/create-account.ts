@@ -2,6 +2,7 @@ import { violatedConstraint } from "../../db/errors";
 import { users } from "../../db/schema/accounts";
 import { Refusal } from "../../errors";
 import { type Services, transact } from "../../services";
+import { indexNames } from "../search/name-index";
 import { hashPassword } from "./passwords";
 
 interface NewAccount {
@@ -28,6 +29,7 @@ export async function createAccount(
         .insert(users)
         .values({ ...profile, passwordHash, createdAt: work.now })
         .returning({ id: users.id });
+      await indexNames(work, "people", [user!.id]);
       return user!.id;
     });
   } catch (error) {

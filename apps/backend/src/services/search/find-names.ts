@@ -4,7 +4,6 @@ import type { NameQuery } from "@festival/shared/names/query";
 import { fewestTypos, isSpelledRight, type Ranking, rankHits } from "@festival/shared/names/rank";
 import { MOST_TYPOS } from "@festival/shared/names/typos";
 import { readAsTyped } from "./as-typed";
-import { readBestKnown } from "./best-known";
 import { type CandidateHit, Candidates } from "./candidates";
 import { allWordsQuery, asKey } from "./keys";
 import { NARROW_SWEEP, readNearMisses, WIDE_SWEEP } from "./near-misses";
@@ -52,11 +51,7 @@ async function weigh(
   const known = candidates.hits([kind]);
   if (known.length <= 1 && !crowd) return known;
   const ids = known.map(({ item }) => item.id);
-  const [ties, bestKnown] = await Promise.all([
-    readTies(database, viewerId, kind, { ids, crowd, most: 4 * reach }),
-    crowd && !crowd.words ? readBestKnown(database, kind, crowd.prefix, reach) : [],
-  ]);
-  candidates.add(bestKnown);
+  const ties = await readTies(database, viewerId, kind, { ids, crowd, reach });
 
   const closenessById = new Map<string, number>();
   const blocked = new Set<string>();

@@ -1,5 +1,5 @@
 import { SECTION_SIZE, type SearchResults } from "@festival/shared/contract/search";
-import { readBookedArtists, readFestivalRows, withNextShows } from "./rows";
+import { asArtistRow, readBookedArtists, readFestivalRows } from "./rows";
 import type { Searcher } from "./searcher";
 
 /** How far into the calendar to look for well-known festivals. */
@@ -43,6 +43,6 @@ export async function searchIdeas(
   const booked = await readBookedArtists(searcher, await idsFrom(ARTIST_IDS, festivalIds));
   return {
     festivals: await readFestivalRows(searcher, festivalIds),
-    artists: await withNextShows(searcher, booked),
+    artists: booked.map(asArtistRow),
   };
 }

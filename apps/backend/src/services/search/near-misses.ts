@@ -84,6 +84,13 @@ const tails = ({ words }: NameQuery): string[] =>
 const longWords = ({ words }: NameQuery): string[] =>
   words.length > 1 ? words.filter((word) => word.length >= 4).slice(0, MOST_WORDS) : [];
 
+/** A letter or two starts so many words that, among several, they cost much and tell little. */
+function tellingWords({ words }: NameQuery): string[] {
+  const distinct = [...new Set(words)];
+  const longer = distinct.filter((word) => word.length > 2);
+  return (distinct.length === 2 && longer.length > 0 ? distinct : longer).slice(0, MOST_WORDS);
+}
+
 const reversed = (letters: string): string => [...letters].reverse().join("");
 
 /** One statement's worth of places to look. */
@@ -108,7 +115,7 @@ function sweep(parts: Omit<Sweep, "statement">): Sweep {
 /** Words in any order, or one typo: few keys share all the rest, so this reads few rows. */
 export const NARROW_SWEEP = sweep({
   wordSets: (words) => [words],
-  isPartial: (word, words) => word === words.at(-1) || word.length === 1,
+  isPartial: (word, words) => word.length === 1 || (word === words.at(-1) && word.length <= 4),
   walks: [
     {
       order: BY_KEY,
@@ -168,7 +175,7 @@ export async function readNearMisses(
 ): Promise<KeyRow[]> {
   const query = typed.edition?.rest ?? typed;
   const mayHaveTypos = typosAllowedIn(query.letters) > 0;
-  const words = [...new Set(typed.words)].slice(0, MOST_WORDS);
+  const words = tellingWords(typed);
   if (!mayHaveTypos && words.length < 2) return [];
 
   const wordQueries = (words.length > 1 ? kinds : []).map((kind) =>

@@ -36,46 +36,45 @@ const FESTIVALS = `
     end as "friendsGoing"
   from ${eachOf("festivals", "bigint")}`;
 
-const ARTISTS = `
-  select id, name, mbid, genres, aliases, is_sample as "isSample",
-    coalesce(
-      (select following from artist_follows where user_id = ${ME} and artist_id = found.id), false
-    ) as following,
-    array(
-      select festival.id::text from bookings, lateral (
-        select * from festivals where id = festival_id offset 0
-      ) festival
-      where artist_id = found.id and ${isComing("festival")}
-      order by festival.starts_at, festival.id
-    ) as "festivalIds"
-  from ${eachOf("artists", "bigint")}`;
-
 // A festival that is under way counts only while the artist still has a set to play there.
-const NEXT_SHOWS = `
-  select distinct on (artist) artist::text as id, json_build_object(
+const NEXT_SHOW = `
+  select json_build_object(
     'festival', json_build_object(
-      'id', festival.id::text, 'name', name, 'timezone', timezone, 'dayStartHour', day_start_hour
+      'id', place::text, 'name', festival.name, 'timezone', timezone, 'dayStartHour', day_start_hour
     ),
-    'day', day,
+    'day', (select day from bookings where festival_id = place and artist_id = found.id),
     'set', case when slot.id is not null then json_build_object(
       'id', slot.id::text,
       'startsAt', ${isoOf("slot.starts_at")},
       'stageName', (select name from stages where id = slot.stage_id)
     ) end
-  ) as next
-  from unnest(${opaque(1, "bigint[]")}, ${opaque(2, "bigint[]")}) show(artist, place)
+  )
+  from unnest(coming[1:${SHOWS_CONSIDERED}]) place
   cross join lateral (select * from festivals where id = place offset 0) festival
-  cross join lateral (
-    select day from bookings where festival_id = place and artist_id = artist offset 0
-  ) booking
   left join lateral (
     select id, stage_id, starts_at, ends_at from sets
-    where state = 'timetable' and artist_ids @> array[artist]
+    where state = 'timetable' and artist_ids @> array[found.id]
       and (festival_id = place and not sets.cancelled) is true
     order by sets.ends_at <= ${NOW}, sets.starts_at limit 1
   ) slot on true
   where (slot.ends_at > ${NOW}) is not false
-  order by artist, coalesce(slot.starts_at, festival.starts_at), festival.id`;
+  order by coalesce(slot.starts_at, festival.starts_at), place limit 1`;
+
+const ARTISTS = `
+  select id, name, mbid, genres, aliases, is_sample as "isSample",
+    coalesce(
+      (select following from artist_follows where user_id = ${ME} and artist_id = found.id), false
+    ) as following,
+    coming::text[] as "festivalIds", (${NEXT_SHOW}) as next
+  from ${eachOf("artists", "bigint")}, lateral (
+    select array(
+      select festival.id from bookings, lateral (
+        select * from festivals where id = festival_id offset 0
+      ) festival
+      where artist_id = found.id and ${isComing("festival")}
+      order by festival.starts_at, festival.id
+    ) as coming offset 0
+  ) booked`;
 
 const PEOPLE = `
   select found.id, handle, display_name as "displayName", is_sample as "isSample",
@@ -127,29 +126,12 @@ export const readPersonRows = (searcher: Searcher, ids: readonly string[]) =>
   readRows<FoundPerson>(searcher, PEOPLE, ids);
 
 /** `festivalIds` are the coming festivals that they play, soonest first. */
-export type BookedArtist = Omit<FoundArtist, "next" | "festivalCount"> & { festivalIds: string[] };
+export type BookedArtist = Omit<FoundArtist, "festivalCount"> & { festivalIds: string[] };
 
 export const readBookedArtists = (searcher: Searcher, ids: readonly string[]) =>
   readRows<BookedArtist>(searcher, ARTISTS, ids);
 
-export async function withNextShows(
-  { database, now }: Searcher,
-  artists: BookedArtist[],
-): Promise<FoundArtist[]> {
-  const shows = artists.flatMap(({ id, festivalIds }) =>
-    festivalIds.slice(0, SHOWS_CONSIDERED).map((festivalId) => ({ id, festivalId })),
-  );
-  const nextShows =
-    shows.length === 0
-      ? []
-      : await database.query<Pick<FoundArtist, "id" | "next">>(NEXT_SHOWS, [
-          shows.map((show) => show.id),
-          shows.map((show) => show.festivalId),
-          now,
-        ]);
-  return artists.map(({ festivalIds, ...artist }) => ({
-    ...artist,
-    festivalCount: festivalIds.length,
-    next: nextShows.find(({ id }) => id === artist.id)?.next ?? null,
-  }));
-}
+export const asArtistRow = ({ festivalIds, ...artist }: BookedArtist): FoundArtist => ({
+  ...artist,
+  festivalCount: festivalIds.length,
+});

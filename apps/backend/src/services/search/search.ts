@@ -9,11 +9,11 @@ import { meantHit } from "@festival/shared/names/rank";
 import type { CandidateHit } from "./candidates";
 import { findNames, type Rankings } from "./find-names";
 import {
+  asArtistRow,
   type BookedArtist,
   readBookedArtists,
   readFestivalRows,
   readPersonRows,
-  withNextShows,
 } from "./rows";
 import type { Searcher } from "./searcher";
 
@@ -77,10 +77,10 @@ export async function describeSections(
     meant.then((artist) =>
       festivalsFeaturing(searcher, first(festivalIdsOf(list, artist)), artist),
     ),
-    booked.then((found) => withNextShows(searcher, found)),
+    booked,
     readPersonRows(searcher, first(list.people)),
   ]);
-  return { festivals, artists, people, nextCursor: null };
+  return { festivals, artists: artists.map(asArtistRow), people, nextCursor: null };
 }
 
 export async function searchAll(searcher: Searcher, query: NameQuery): Promise<SearchResults> {
@@ -121,6 +121,6 @@ export async function searchKind(
   if (kind === "festivals") {
     return { ...results, festivals: await festivalsFeaturing(searcher, page, near.artist) };
   }
-  const artists = await withNextShows(searcher, await readBookedArtists(searcher, page));
+  const artists = (await readBookedArtists(searcher, page)).map(asArtistRow);
   return { ...results, artists };
 }

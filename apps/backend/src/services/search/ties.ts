@@ -1,6 +1,7 @@
 import type { SearchKind } from "@festival/shared/contract/search";
 import { CLOSENESS } from "@festival/shared/names/rank";
 import type { Database } from "../../db/database";
+import { STEM_LENGTHS } from "../../db/schema/search";
 import { opaque, startsWith } from "./key-rows";
 import { HIDDEN_FROM_ME, ME, MY_FRIENDS } from "./viewer-sql";
 
@@ -19,9 +20,13 @@ interface Tie {
   entry: string | null;
 }
 
+const TIES_PER_REACH = 4;
+
 // Bounds on finding friends of friends in a crowd.
 const MOST_LINKS = 25_000;
 const MOST_KEYS = 25_000;
+/** Up to this many, looking each one up is quicker than reading the crowd. */
+const FEW_LINKS = 400;
 
 const PREFIX = opaque(3, "text");
 const WORDS = opaque(4, "text");
@@ -49,19 +54,21 @@ const OWNERS: Record<SearchKind, string> = {
     ) from unnest(${opaque(2, "text[]")}::uuid[]) candidate
     union all
     select friend_id, count(*)::int from (
-      select theirs.friend_id from ${MY_FRIENDS} mine, lateral (
-        select friend_id from friend_links where user_id = mine.friend_id offset 0
-      ) theirs
-      where ${PREFIX} is not null limit ${MOST_LINKS}
+      select friend_id, count(*) over () as total from (
+        select theirs.friend_id from ${MY_FRIENDS} mine, lateral (
+          select friend_id from friend_links where user_id = mine.friend_id offset 0
+        ) theirs
+        where ${PREFIX} is not null limit ${MOST_LINKS}
+      ) reached
     ) links
-    where friend_id <> ${ME} and (friend_id in (
+    where friend_id <> ${ME} and (total <= ${FEW_LINKS} or friend_id in (
       select id::uuid from search_keys
       where kind = 'people' and ${startsWith("key", PREFIX)} limit ${MOST_KEYS}
-    )) is true
+    ))
     group by friend_id`,
 };
 
-const statementFor = (kind: SearchKind, most: number): string => `
+const tiesSql = (kind: SearchKind, reach: number): string => `
   select id, closeness, standing, entry
   from (${OWNERS[kind]}) owners
   cross join lateral (select owner::text collate "C" as id) named
@@ -74,18 +81,29 @@ const statementFor = (kind: SearchKind, most: number): string => `
   ) found on true
   where closeness <> 0 and (entry is not null or id = any(${opaque(2, "text[]")}::text[]))
   order by closeness < 0 desc, depth nulls first, closeness desc, standing, id
-  limit ${most}`;
+  limit ${TIES_PER_REACH * reach}`;
 
-/** How close the viewer is to each of `ids`, and to everything of theirs in the crowd. */
-export const readTies = (
+/** Of the many keys that start with the prefix, those that rank first for someone with no ties. */
+const bestKnownSql = (kind: SearchKind, reach: number, stem: number): string => `
+  select id, 0, standing, entry from search_keys
+  where kind = '${kind}' and left(key, ${stem}) = left(${PREFIX}, ${stem})
+    and ${startsWith("key", PREFIX)}
+  order by depth, standing limit ${reach}`;
+
+function statementFor(kind: SearchKind, reach: number, stem: number | undefined): string {
+  const ties = tiesSql(kind, reach);
+  return stem ? `(${ties}) union all (${bestKnownSql(kind, reach, stem)})` : ties;
+}
+
+/** How close the viewer is to each of `ids`; and of a crowd, what is theirs and the best known. */
+export function readTies(
   database: Database,
   viewerId: string,
   kind: SearchKind,
-  { ids, crowd, most }: { ids: string[]; crowd: Crowd | null; most: number },
-): Promise<Tie[]> =>
-  database.query(statementFor(kind, most), [
-    viewerId,
-    ids,
-    crowd?.prefix ?? null,
-    crowd?.words ?? "",
-  ]);
+  { ids, crowd, reach }: { ids: string[]; crowd: Crowd | null; reach: number },
+): Promise<Tie[]> {
+  const prefixLength = crowd && !crowd.words ? [...crowd.prefix].length : 0;
+  const stem = STEM_LENGTHS.findLast((length) => length <= prefixLength);
+  const params = [viewerId, ids, crowd?.prefix ?? null, crowd?.words ?? ""];
+  return database.query(statementFor(kind, reach, stem), params);
+}

@@ -19,7 +19,7 @@ export function FilterIdeaCard({ view, labels, onOpen }: FilterIdeaCardProps) {
       icon={SlidersHorizontal}
       tone="accent"
       title={labels.join(" · ")}
-      subtitle="Show these festivals in Discover"
+      subtitle="Open in Discover"
       chevron
       onPress={() => {
         onOpen();

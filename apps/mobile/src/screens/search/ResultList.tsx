@@ -43,7 +43,6 @@ export function ResultList({
   const { text } = answer;
   const catalog = useStoredCatalog(answer.artists.some(({ next }) => next !== null));
   const list = useRef<FlatList<ReactElement>>(null);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a new search starts at the top
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, kind]);
 
   const shared = { text, onOpen };

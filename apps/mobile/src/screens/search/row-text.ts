@@ -21,7 +21,8 @@ export function showTimeText({ festival, day, set }: NextShow): string {
 export function artistText({ next, genres, festivalCount }: FoundArtist): string {
   if (!next) return genresText(genres, 2);
   const others = festivalCount > 1 && `+${countText(festivalCount - 1, "festival")}`;
-  return dotted(next.festival.name, showTimeText(next), next.set?.stageName, others);
+  if (!next.set) return dotted(next.festival.name, showTimeText(next), others);
+  return `${dotted(next.festival.name, others)}\n${dotted(showTimeText(next), next.set.stageName)}`;
 }
 
 const STATES = { self: "You", friend: "Friend", incoming: "Wants to be friends" } as const;
