@@ -1,4 +1,3 @@
-import type { Artist } from "@festival/shared/contract/catalog";
 import { hasEnded } from "@festival/shared/rules/festival-time";
 import { type Observable, observable } from "../../lib/observable";
 import type { Documents } from "../storage/documents";
@@ -26,8 +25,6 @@ export interface Downloads {
   /** Refreshes what can still change, and fetches `attending`. Says whether all went well. */
   refreshAll(attending: readonly string[]): Promise<boolean>;
   keepOnlyFriends(isFriend: (userId: string) => boolean): Promise<void>;
-  /** Everyone on a kept lineup. */
-  readArtists(): Promise<Artist[]>;
 }
 
 type DownloadsOptions = Pick<CopyContext, "api" | "warn" | "onLineup"> & { documents: Documents };
@@ -112,14 +109,6 @@ export function createDownloads({ documents, ...options }: DownloadsOptions): Do
     },
     async keepOnlyFriends(isFriend) {
       await Promise.all([...copies.values()].map((copy) => copy.keepOnlyFriends(isFriend)));
-    },
-    async readArtists() {
-      const artists = new Map<string, Artist>();
-      for (const [id, { isKept }] of Object.entries(states.get())) {
-        if (!isKept) continue;
-        for (const artist of (await read(id)).lineup?.artists ?? []) artists.set(artist.id, artist);
-      }
-      return [...artists.values()];
     },
   };
 }

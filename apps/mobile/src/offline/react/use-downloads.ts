@@ -1,6 +1,6 @@
-import type { Artist, Festival } from "@festival/shared/contract/catalog";
+import type { Festival } from "@festival/shared/contract/catalog";
 import type { Person } from "@festival/shared/contract/people";
-import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { type CopyState, NO_COPY } from "../downloads/festival-copy";
 import { type FestivalFriends, indexFriends } from "../downloads/friend-plans";
 import type { Lineup } from "../downloads/lineup";
@@ -91,24 +91,3 @@ export const useDownloads = (): KeptFestival[] =>
       )
       .sort((a, b) => a.festival.name.localeCompare(b.festival.name)),
   );
-
-/** The artists of every download, read from storage once `enabled`. */
-export function useDownloadedArtists(enabled: boolean): Artist[] {
-  const { downloads } = useOfflineStore();
-  const kept = useDownloads();
-  const versions = useMemo(
-    () => kept.map(({ festival }) => `${festival.id}@${festival.lineupVersion}`).join(),
-    [kept],
-  );
-  const [artists, setArtists] = useState<Artist[]>([]);
-  useEffect(() => {
-    if (!enabled) return;
-    let isCurrent = true;
-    const reading = versions ? downloads.readArtists() : Promise.resolve([]);
-    reading.then((read) => isCurrent && setArtists(read));
-    return () => {
-      isCurrent = false;
-    };
-  }, [downloads, enabled, versions]);
-  return artists;
-}
