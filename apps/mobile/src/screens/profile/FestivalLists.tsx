@@ -13,6 +13,7 @@ import { SectionHeading } from "../../ui/SectionHeading";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
+import { withoutYear } from "../catalog/festival-text";
 
 export function Upcoming({ plans }: { plans: NonNullable<Profile["upcoming"]> }) {
   if (plans.length === 0) return null;
@@ -42,7 +43,9 @@ interface HistoryProps {
 
 export function History({ personId, entries, empty, action, onRemove }: HistoryProps) {
   function row(entry: HistoryEntry) {
-    const { id, name, year, festival, hasRecap } = entry;
+    const { id, year, festival, hasRecap } = entry;
+    // A series can carry the name of its first edition, year and all.
+    const name = withoutYear(entry.name);
     const trailing = hasRecap ? (
       <Chip
         label="Recap"
