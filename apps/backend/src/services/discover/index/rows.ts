@@ -35,7 +35,7 @@ export function rowsBetween(column: Float64Array, least: number, most: number): 
   return TypedFastBitSet.fromWords(words);
 }
 
-export type Vector = [x: number, y: number, z: number];
+type Vector = [x: number, y: number, z: number];
 
 /** On a sphere of radius one, where the date line and the poles are nothing special. */
 export function toVector({ lat, lng }: LatLng): Vector {

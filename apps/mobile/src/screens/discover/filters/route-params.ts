@@ -44,7 +44,7 @@ export const paramsFromView = (view: DiscoverView): Record<string, string | unde
   );
 
 /** Empty for the default view. */
-export const queryStringOf = (view: DiscoverView): string =>
+const queryStringOf = (view: DiscoverView): string =>
   Object.entries(paramsFromView(view))
     .flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []))
     .join("&");
