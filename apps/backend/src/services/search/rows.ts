@@ -87,7 +87,7 @@ const PEOPLE = `
       when status = 'pending' then 'incoming'
       else 'none'
     end as relationship,
-    case when status <> 'declined' or requester_id = ${ME} then friendship.id end as "friendshipId",
+    friendship.id as "friendshipId",
     (
       select count(*)::int from friend_links
       where found.id <> ${ME} and user_id = found.id and (friend_id in ${MY_FRIENDS}) is true
@@ -104,7 +104,7 @@ const PEOPLE = `
   left join lateral (
     select id, requester_id, status from friendships
     where least(requester_id, addressee_id) = least(found.id, ${ME})
-      and greatest(requester_id, addressee_id) = greatest(found.id, ${ME})
+      and greatest(requester_id, addressee_id) = greatest(found.id, ${ME}) and status <> 'declined'
     offset 0
   ) friendship on true
   where found.id not in ${HIDDEN_FROM_ME}`;

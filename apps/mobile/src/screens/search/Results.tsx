@@ -1,6 +1,7 @@
 import type { SearchKind } from "@festival/shared/contract/search";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import SearchX from "lucide-react-native/icons/search-x";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -21,7 +22,13 @@ interface ResultsProps {
   onSuggest(): void;
 }
 
-export function Results({ search, kind, onKind, onOpen, onSuggest }: ResultsProps) {
+export const Results = memo(function Results({
+  search,
+  kind,
+  onKind,
+  onOpen,
+  onSuggest,
+}: ResultsProps) {
   const { answer, fallback } = search;
   const coversFestivals = !kind || kind === "festivals";
   const idea = useFilterIdea(coversFestivals ? answer : null);
@@ -83,7 +90,7 @@ export function Results({ search, kind, onKind, onOpen, onSuggest }: ResultsProp
       onEndReached={search.isMoreFailed ? undefined : search.loadMore}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { marginHorizontal: space.lg, marginVertical: space.xs },

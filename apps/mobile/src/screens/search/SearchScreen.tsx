@@ -1,6 +1,6 @@
 import { SEARCH_KINDS, type SearchKind } from "@festival/shared/contract/search";
 import { LIMITS } from "@festival/shared/limits";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
@@ -24,6 +24,7 @@ export function SearchScreen() {
   const [isSuggesting, setSuggesting] = useState(false);
   const search = useSearch(typed, kind);
   const recent = useRecentSearches();
+  const suggest = useCallback(() => setSuggesting(true), []);
 
   const header = (
     <View style={styles.header}>
@@ -52,7 +53,7 @@ export function SearchScreen() {
           kind={kind}
           onKind={setKind}
           onOpen={recent.add}
-          onSuggest={() => setSuggesting(true)}
+          onSuggest={suggest}
         />
       ) : (
         <BeforeTyping kind={kind} recent={recent} onSearch={setTyped} />

@@ -11,6 +11,8 @@ import type { Answer } from "./search-answer";
 import { useOfflineSearch } from "./use-offline-search";
 
 const TYPING_PAUSE_MS = 70;
+/** Offline, the server is tried only when typing stops. */
+const OFFLINE_PAUSE_MS = 600;
 /** After this long, what is on the device is shown while the server is still waited for. */
 const PATIENCE_MS = 1500;
 const TIMEOUT_MS = 8000;
@@ -33,7 +35,7 @@ export interface Search {
 }
 
 /** The value, once it has stayed the same for a while. */
-function useSettled<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+function useSettled<Value>(value: Value, delayMs: number): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), delayMs);
@@ -72,11 +74,11 @@ function useServerSearch(text: string, kind: SearchKind | undefined) {
 export function useSearch(typed: string, kind?: SearchKind): Search {
   const isActive = isSearchable(typed);
   const text = isActive ? typed.trim().slice(0, LIMITS.searchLength) : "";
-  const settled = useSettled(text);
-  const read = useServerSearch(isActive ? settled : "", kind);
-  const { data, error, isPlaceholderData, refetch } = read;
-
   const isReachable = useIsReachable();
+  const settled = useSettled(text, isReachable ? TYPING_PAUSE_MS : OFFLINE_PAUSE_MS);
+  const read = useServerSearch(isActive ? settled : "", kind);
+  const { data, error, isPlaceholderData, refetch, fetchNextPage } = read;
+
   const isAnswered = data !== undefined && !isPlaceholderData;
   const isWaiting = isActive && !isAnswered && !error;
   const isSlow = useSettled(isWaiting, isWaiting ? PATIENCE_MS : 0) && isWaiting;
@@ -103,14 +105,21 @@ export function useSearch(typed: string, kind?: SearchKind): Search {
   }, [data]);
 
   const hasMore = !fallback && isAnswered && read.hasNextPage;
-  return {
-    isActive,
-    answer: isActive ? (fallback ? stored : served) : null,
-    fallback,
-    error,
-    hasMore,
-    isMoreFailed: read.isFetchNextPageError,
-    loadMore: () => void (hasMore && !read.isFetching && read.fetchNextPage()),
-    retry: () => void refetch(),
-  };
+  const answer = isActive ? (fallback ? stored : served) : null;
+  const failure = fallback === "failed" ? error : null;
+  const isMoreFailed = read.isFetchNextPageError;
+  // The same object until something in it changes, so that a keystroke redraws only the field.
+  return useMemo(
+    () => ({
+      isActive,
+      answer,
+      fallback,
+      error: failure,
+      hasMore,
+      isMoreFailed,
+      loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
+      retry: () => void refetch(),
+    }),
+    [isActive, answer, fallback, failure, hasMore, isMoreFailed, fetchNextPage, refetch],
+  );
 }
