@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { freePort } from "./free-port";
@@ -7,6 +7,7 @@ import { freePort } from "./free-port";
 /** A throwaway PostgreSQL on loopback, for tests and benchmarks. */
 export interface PostgresCluster {
   url: string;
+  folder: string;
   /** "immediate" is a crash: the next start replays the log. */
   stop(mode?: "fast" | "immediate"): void;
   start(): void;
@@ -28,11 +29,14 @@ function program(name: string): string {
 const NOBODY = 65_534;
 const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
 
+/** `template` is the folder of a stopped cluster to start from a copy of. */
 export async function startPostgresCluster(
   settings: Record<string, string> = {},
+  template?: string,
 ): Promise<PostgresCluster> {
   const folder = mkdtempSync(join(tmpdir(), "festival-postgres-"));
-  if (owner) chownSync(folder, owner.uid, owner.gid);
+  if (template) cpSync(template, folder, { recursive: true });
+  if (owner) execFileSync("chown", ["-R", `${owner.uid}:${owner.gid}`, folder]);
   const run = (name: string, ...args: string[]): void =>
     void execFileSync(program(name), ["-D", folder, ...args], {
       ...owner,
@@ -49,6 +53,7 @@ export async function startPostgresCluster(
   }).map(([name, value]) => `-c ${name}=${value}`);
   const cluster: PostgresCluster = {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    folder,
     start: () => run("pg_ctl", "-l", join(folder, "log"), "-o", options.join(" "), "start"),
     stop: (mode = "fast") => run("pg_ctl", "-m", mode, "stop"),
     remove() {
@@ -57,7 +62,8 @@ export async function startPostgresCluster(
       rmSync(folder, { recursive: true, force: true });
     },
   };
-  run("initdb", "-U", "postgres", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync");
+  if (!template)
+    run("initdb", "-U", "postgres", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync");
   cluster.start();
   process.once("exit", cluster.remove);
   return cluster;

@@ -1,6 +1,6 @@
 import { runThroughServer } from "./cli/through-server";
 import { type Config, readConfig } from "./config";
-import { OperatorError } from "./errors";
+import { reportingOperatorErrors } from "./errors";
 import { closeServices, openServices } from "./open-services";
 import type { Services } from "./services";
 
@@ -28,13 +28,9 @@ async function runCli(args: string[], config: Config): Promise<number> {
   }
 }
 
-try {
+await reportingOperatorErrors(async () => {
   const args = process.argv.slice(2);
-  const config = readConfig(process.env);
-  if (args.join() === "serve") await serve(config);
-  else process.exitCode = await runCli(args, config);
-} catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+  if (args.join() === "start") await (await import("./start")).start();
+  else if (args.join() === "serve") await serve(readConfig(process.env));
+  else process.exitCode = await runCli(args, readConfig(process.env));
+});

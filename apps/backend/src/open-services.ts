@@ -9,8 +9,8 @@ import { openEventBus } from "./realtime/event-bus";
 import type { Clock, Services } from "./services";
 import { folderMediaStore } from "./services/media/media-store";
 
-export const databaseFolder = (config: Config): string => join(config.dataDir, "database");
-export const secretFile = (config: Config): string => join(config.dataDir, "secret");
+const databaseFolder = (config: Config): string => join(config.dataDir, "database");
+const secretFile = (config: Config): string => join(config.dataDir, "secret");
 
 async function openDatabase(config: Config): Promise<Database> {
   if (!config.databaseUrl) {

@@ -1,12 +1,13 @@
 import { acceptCommands } from "./cli/through-server";
+import type { Route } from "./http/route";
 import { startJobs } from "./jobs/scheduler";
 import { listen } from "./listener";
 import { closeServices } from "./open-services";
 import type { Services } from "./services";
 
 /** Serves until SIGINT or SIGTERM, then finishes open work and closes. Returns the address. */
-export async function runServer(services: Services): Promise<string> {
-  const listener = await listen(services);
+export async function runServer(services: Services, routes?: Route[]): Promise<string> {
+  const listener = await listen(services, routes);
   const stopCommands =
     services.database.kind === "embedded" ? await acceptCommands(services) : undefined;
   const stopJobs = startJobs(services);

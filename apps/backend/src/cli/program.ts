@@ -3,6 +3,7 @@ import { OperatorError, Refusal } from "../errors";
 import { addAccountCommands } from "./accounts";
 import type { CliContext } from "./context";
 import { addImportCommands } from "./import";
+import { addSampleCommands } from "./sample";
 
 /** Runs one command line and returns its exit code. */
 export async function runCommand(args: string[], context: CliContext): Promise<number> {
@@ -14,6 +15,7 @@ export async function runCommand(args: string[], context: CliContext): Promise<n
   program.command("start").description("Serve, first filling an empty embedded database");
   program.command("serve").description("Serve whatever the database holds");
   addImportCommands(program, context);
+  addSampleCommands(program, context);
   addAccountCommands(program, context);
 
   try {

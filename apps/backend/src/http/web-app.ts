@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 import { compress } from "hono/compress";
@@ -11,6 +12,10 @@ const HASHED_FILE = /[-.][0-9a-f]{32}\./;
 export function webApp(): Hono {
   const app = new Hono();
   const everyPath = `${WEB_APP_PATH}/*`;
+  if (!existsSync(WEB_APP_DIR)) {
+    const advice = "The web app is not built. Run `npm run build:web`, then restart the server.";
+    return app.on("GET", ["/", everyPath], (http) => http.text(advice, 404));
+  }
   app.get("/", (http) => http.redirect(`${WEB_APP_PATH}/`));
   // The service worker's scope needs the final slash.
   app.get(WEB_APP_PATH, (http) => http.redirect(`${WEB_APP_PATH}/`));
@@ -28,7 +33,6 @@ export function webApp(): Hono {
     }),
     (http, next) => (HASHED_FILE.test(http.req.path) ? Promise.resolve(http.notFound()) : next()),
     serveStatic({ root: WEB_APP_DIR, path: "index.html" }),
-    (http) => http.text("The web app has not been built. Run: npm run build:web", 404),
   );
   return app;
 }

@@ -20,6 +20,7 @@ async function migratedDump(): Promise<Blob> {
   for (const name of readdirSync(MIGRATIONS_DIR).filter((file) => file.endsWith(".sql"))) {
     hash.update(readFileSync(join(MIGRATIONS_DIR, name)));
   }
+  hash.update(readFileSync(join(MIGRATIONS_DIR, "meta/_journal.json")));
   const file = join(MIGRATIONS_DIR, `../node_modules/.cache/${hash.digest("hex")}.tar`);
   if (!existsSync(file)) {
     const database = await openEmbedded({});
@@ -33,7 +34,7 @@ async function migratedDump(): Promise<Blob> {
 }
 
 /** Makes an empty database on the PostgreSQL server at `serverUrl`, and returns its URL. */
-export async function createPostgresDatabase(serverUrl: string): Promise<string> {
+async function createPostgresDatabase(serverUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const admin = postgres(serverUrl, { max: 1 });
   await admin`create database ${admin(name)}`;

@@ -1,5 +1,3 @@
-// Loaded before `renderRouter` fakes the timers, after which TZDate would ignore its zone.
-import "@date-fns/tz";
 import "react-native-gesture-handler/jestSetup";
 
 // Stand-ins for native modules, each its library's own where it has one.

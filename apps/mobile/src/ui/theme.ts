@@ -54,7 +54,7 @@ type ColorRole =
   | "dangerWash";
 
 /** One identity hue, made fit for each use in this theme. */
-export interface Tint {
+interface Tint {
   fill: string;
   onFill: string;
   /** A faint opaque ground; plain and quiet text stay readable on it. */

@@ -10,7 +10,7 @@ export const emailField = z
   .max(254, "That address is too long")
   .regex(z.regexes.unicodeEmail, "Enter an e-mail address such as ana@example.com");
 
-export const handleField = z
+const handleField = z
   .string("Choose a handle")
   .overwrite((typed) => typed.trim().replace(/^@\s*/, "").toLowerCase())
   .regex(/^[a-z0-9_]{3,20}$/, "Use 3 to 20 letters, digits or underscores");
@@ -21,12 +21,12 @@ export const displayNameField = z
   .min(1, "Enter your name")
   .max(50, "Use at most 50 characters");
 
-export const passwordField = z
+const passwordField = z
   .string("Enter your password")
   .min(1, "Enter your password")
   .max(200, "Use at most 200 characters");
 
-export const newPasswordField = z
+const newPasswordField = z
   .string("Choose a password")
   .min(8, "Use at least 8 characters")
   .max(200, "Use at most 200 characters");

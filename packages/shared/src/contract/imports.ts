@@ -55,7 +55,7 @@ const count = z.int().min(0);
 /** Lines count from 1. `sheet` is set for a workbook. */
 const rowRemark = z.object({ line: z.int(), sheet: z.string().optional(), reason: z.string() });
 
-export const importReportSchema = z
+const importReportSchema = z
   .object({
     format: z.string(),
     /** False for a preview, and when there is a `problem`. */

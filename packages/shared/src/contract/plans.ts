@@ -14,7 +14,7 @@ export const ATTENDANCE_STATUSES = ["going", "interested", "went"] as const;
 export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
 const statusField = z.enum(ATTENDANCE_STATUSES, "Use going, interested or went");
 
-export const noteField = z
+const noteField = z
   .string()
   .trim()
   .max(LIMITS.noteLength, `Use at most ${LIMITS.noteLength} characters`);

@@ -38,7 +38,7 @@ function spell(name: string, respell: Spelling["respell"]): Spelling {
   return { letters, starts, respell };
 }
 
-export function spellingsOf(name: string): Spelling[] {
+function spellingsOf(name: string): Spelling[] {
   if (PLAIN.test(name)) return [spell(name, String)];
   return RESPELLINGS.map((respell) => spell(name, respell)).filter(
     ({ letters }, position, all) =>

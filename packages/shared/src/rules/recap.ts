@@ -13,7 +13,7 @@ export interface RecapFigures {
 }
 
 /** Nobody hears two sets at once, so overlapping time counts once. */
-export function minutesOfMusic(sets: readonly Pick<RecapSet, "startsAt" | "endsAt">[]): number {
+function minutesOfMusic(sets: readonly Pick<RecapSet, "startsAt" | "endsAt">[]): number {
   let totalMs = 0;
   let countedUntilMs = Number.NEGATIVE_INFINITY;
   for (const set of [...sets].sort(byStartTime)) {

@@ -1,5 +1,3 @@
-import { tzOffset } from "@date-fns/tz";
-
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -12,6 +10,28 @@ export const toMs = (moment: Moment): number =>
 
 export const toIso = (moment: Moment): string => new Date(moment).toISOString();
 
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Found by reading the zone's clock. @date-fns/tz asks Intl for the offset by name, which Hermes
+ * does not give reliably, and then answers NaN.
+ */
+function offsetMsAt(timeZone: string, ms: number): number {
+  if (!clocks.has(timeZone)) {
+    const date = { year: "numeric", month: "2-digit", day: "2-digit" } as const;
+    const time = { hour: "2-digit", minute: "2-digit", hour12: false } as const;
+    clocks.set(timeZone, new Intl.DateTimeFormat("en-US", { timeZone, ...date, ...time }));
+  }
+  const [month, day, year, hour, minute] = clocks
+    .get(timeZone)!
+    .format(ms)
+    .match(/\d+/g)!
+    .map(Number);
+  // Some engines write midnight as hour 24.
+  const wallMs = Date.UTC(year!, month! - 1, day, hour! % 24, minute);
+  return wallMs - Math.floor(ms / MINUTE_MS) * MINUTE_MS;
+}
+
 const OFFSET_CACHE_SIZE = 20_000;
 const offsetCache = new Map<string, number>();
 
@@ -20,7 +40,7 @@ function offsetAtDayStart(timezone: string, utcDay: number): number {
   let offset = offsetCache.get(key);
   if (offset === undefined) {
     if (offsetCache.size >= OFFSET_CACHE_SIZE) offsetCache.clear();
-    offset = tzOffset(timezone, new Date(utcDay * DAY_MS));
+    offset = offsetMsAt(timezone, utcDay * DAY_MS);
     offsetCache.set(key, offset);
   }
   return offset;
@@ -30,34 +50,30 @@ function offsetAtDayStart(timezone: string, utcDay: number): number {
 function steadyOffsetMs(timezone: string, fromMs: number, toMs: number): number | undefined {
   const before = offsetAtDayStart(timezone, Math.floor(fromMs / DAY_MS));
   const after = offsetAtDayStart(timezone, Math.floor(toMs / DAY_MS) + 1);
-  return before === after ? before * MINUTE_MS : undefined;
+  return before === after ? before : undefined;
 }
 
 /** What a clock in the zone reads, as `YYYY-MM-DDTHH:mm`. */
 export function wallClock(moment: Moment, timezone: string): string {
   const ms = toMs(moment);
-  const offsetMs = steadyOffsetMs(timezone, ms, ms) ?? tzOffset(timezone, new Date(ms)) * MINUTE_MS;
+  const offsetMs = steadyOffsetMs(timezone, ms, ms) ?? offsetMsAt(timezone, ms);
   return toIso(ms + offsetMs).slice(0, 16);
 }
 
 export const dateInZone = (moment: Moment, timezone: string): string =>
   wallClock(moment, timezone).slice(0, 10);
 
-/**
- * Epoch milliseconds at which a clock in the zone reads `minutes` past midnight on `date`. Around a
- * clock change, a repeated time is its first, and a skipped one moves forward.
- */
+/** Epoch milliseconds at which a clock in the zone reads `minutes` past midnight on `date`. */
 export function momentInZone(date: string, minutes: number, timezone: string): number {
   const wallMs = Date.parse(date) + minutes * MINUTE_MS;
   const offsetMs = steadyOffsetMs(timezone, wallMs - DAY_MS, wallMs + DAY_MS);
   if (offsetMs !== undefined) return wallMs - offsetMs;
-  // Not TZDate: which of a repeated hour it gives depends on the zone of the machine.
-  const offsetAt = (ms: number): number => tzOffset(timezone, new Date(ms)) * MINUTE_MS;
-  const before = offsetAt(wallMs - DAY_MS);
-  const fitting = [before, offsetAt(wallMs + DAY_MS)].find(
-    (offset) => offsetAt(wallMs - offset) === offset,
+  // A repeated hour means its first time; a skipped one moves forward.
+  const [before, after] = [-DAY_MS, DAY_MS].map(
+    (shift) => wallMs - offsetMsAt(timezone, wallMs + shift),
   );
-  return wallMs - (fitting ?? before);
+  const readsRight = (ms: number): boolean => ms + offsetMsAt(timezone, ms) === wallMs;
+  return !readsRight(before!) && readsRight(after!) ? after! : before!;
 }
 
 export const addDays = (date: string, days: number): string =>

@@ -179,6 +179,13 @@ const READS: Row[] = [
 
 const WRITES: Row[] = [
   {
+    route: "PATCH /me",
+    input: ({ avatarUrl }) => ({ body: { avatarUrl } }),
+    status: { self: 200, others: 400 },
+    shows: { name: SELF, friendsOnly: SELF, own: SELF },
+  },
+  { route: "DELETE /me", input: withBody({ password: "wrong" }), status: signedIn(403) },
+  {
     route: "POST /auth/register",
     input: withBody({ ...WRONG_SIGN_IN, displayName: "Twin", handle: "twin" }),
     status: anyone(409),

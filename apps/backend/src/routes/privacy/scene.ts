@@ -6,9 +6,6 @@ import { putPastEdition } from "@festival/shared/contract/plans";
 import { createReply } from "@festival/shared/contract/posts";
 import { eq } from "drizzle-orm";
 import { users } from "../../db/schema/accounts";
-import { transact } from "../../services";
-import { welcomeToContacts } from "../../services/contacts/being-found";
-import { indexNames } from "../../services/search/name-index";
 import type { TestBackend } from "../../testing/backend";
 import { addFestival, befriend } from "../../testing/fixtures";
 import { actionsOn, uploadPicture } from "../../testing/social";
@@ -38,10 +35,6 @@ const setsOn = (day: string) =>
 export async function setScene(backend: TestBackend) {
   const { attend, pick, post, stamp } = actionsOn(backend);
   const owner = await backend.signUp("odile", "Odile Quenneville");
-  await transact(backend.services, async (work) => {
-    await indexNames(work, "people", [owner.id]);
-    await welcomeToContacts(work, backend.services.secret, owner);
-  });
   const people = {
     self: owner,
     friend: await backend.signUp(),

@@ -44,7 +44,7 @@ export const issueAccessToken = async (
     .setExpirationTime(Math.floor(services.clock.now() / 1000) + LIFETIME_SECONDS)
     .sign(await keyOf(services));
 
-export async function isSessionLive({ database }: Services, sessionId: string): Promise<boolean> {
+async function isSessionLive({ database }: Services, sessionId: string): Promise<boolean> {
   const rows = await database.query("select 1 from sessions where id = $1", [sessionId]);
   return rows.length > 0;
 }

@@ -2,6 +2,7 @@ import { violatedConstraint } from "../../db/errors";
 import { users } from "../../db/schema/accounts";
 import { Refusal } from "../../errors";
 import { type Services, transact } from "../../services";
+import { welcomeToContacts } from "../contacts/being-found";
 import { indexNames } from "../search/name-index";
 import { hashPassword } from "./passwords";
 
@@ -30,6 +31,7 @@ export async function createAccount(
         .values({ ...profile, passwordHash, createdAt: work.now })
         .returning({ id: users.id });
       await indexNames(work, "people", [user!.id]);
+      await welcomeToContacts(work, services.secret, { id: user!.id, email: profile.email });
       return user!.id;
     });
   } catch (error) {

@@ -7,8 +7,6 @@ import type { Services } from "../../services";
 
 const { passwordHash: _, ...accountColumns } = getTableColumns(users);
 
-export { accountColumns };
-
 export async function readAccount(services: Services, userId: string): Promise<Account> {
   const [account] = await services.db
     .select(accountColumns)

@@ -1,6 +1,6 @@
 import { SplashScreen, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,6 +20,7 @@ import { ToastHost } from "../../ui/ToastHost";
 import { useTheme } from "../../ui/use-theme";
 import { OnboardingScreen } from "../onboarding/OnboardingScreen";
 import { SignInScreen } from "../sign-in/SignInScreen";
+import { Coverable } from "./Coverable";
 
 startCrashReports();
 enableOfflineStart();
@@ -84,7 +85,15 @@ function Gate({ session }: { session: Session }) {
 
 function Routes() {
   const { needsOnboarding } = useObservable(useUserScope().profile);
-  return needsOnboarding ? <OnboardingScreen /> : <Stack screenOptions={{ headerShown: false }} />;
+  if (needsOnboarding) return <OnboardingScreen />;
+  // On the web, any other presentation collapses the screen below, and its list loses its place.
+  const presentation = Platform.OS === "web" ? "transparentModal" : undefined;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, presentation }}
+      screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
