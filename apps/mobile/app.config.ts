@@ -55,9 +55,9 @@ const config: ExpoConfig = {
     ],
     // Without these an alert can come many minutes late.
     permissions: ["SCHEDULE_EXACT_ALARM", "USE_EXACT_ALARM"],
+    // WRITE_EXTERNAL_STORAGE must stay: up to Android 12, the photo picker is refused without it.
     blockedPermissions: [
       "android.permission.WRITE_CONTACTS",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },

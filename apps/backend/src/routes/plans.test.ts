@@ -96,8 +96,16 @@ describe("schedule items", () => {
     expect((await ana.call(getMyPlans)).items).toMatchObject([{ note: "at 9" }]);
   });
 
+  test("a stranger is refused as a companion", async () => {
+    const companions = [(await backend.signUp()).id];
+    expect(await ana.send(putScheduleItem, itemCall({ companions }))).toMatchObject({
+      status: 400,
+      body: { field: "companions" },
+    });
+    expect(await ana.call(getMyPlans)).toMatchObject({ items: [], attendance: [] });
+  });
+
   test.each([
-    ["companions", { companions: [randomUUID()] }],
     ["note", { note: "x".repeat(281) }],
     ["alertMinutes", { alertMinutes: 7 }],
     ["setId", { setId: "999999" }],

@@ -79,7 +79,11 @@ it("asks Android only for the permissions that the app uses", () => {
     "SCHEDULE_EXACT_ALARM",
     "USE_EXACT_ALARM",
     "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
+  for (const line of lines.filter((each) => each.includes("EXTERNAL_STORAGE"))) {
+    expect(line).toContain('android:maxSdkVersion="32"');
+  }
   expect(named(true)).toEqual(expect.arrayContaining(["RECORD_AUDIO", "WRITE_CONTACTS"]));
 });
 

@@ -1,8 +1,9 @@
 import type { ItemWrite, ScheduleItem } from "@festival/shared/contract/plans";
 import { applyItemWrite } from "@festival/shared/rules/last-write";
-import { type SQL, sql } from "drizzle-orm";
+import { inArray, type SQL, sql } from "drizzle-orm";
 import { rowsOf } from "../../db/database";
 import { hotQuery } from "../../db/hot-query";
+import { users } from "../../db/schema/accounts";
 import { invalidField, Refusal } from "../../errors";
 import { type Services, transact } from "../../services";
 import { recordPicksChange } from "../feed/plan-activity";
@@ -75,12 +76,19 @@ function announce({ bus }: Services, item: ScheduleItem, held: ScheduleItem | un
   bus.publish({ kind: "socket", to, event: { type: "schedule.changed", userId, festivalId } });
 }
 
-function requireFriends({ companions = [] }: ItemWrite, { held, friendIds }: Standing): void {
+/** Refuses a stranger. A deleted account is left out, since a phone offline could not know of it. */
+async function checkCompanions(
+  { db }: Services,
+  { companions }: ItemWrite,
+  { held, friendIds }: Standing,
+): Promise<string[] | undefined> {
   // Someone who was a friend at the time stays in the archive.
   const allowed = new Set([...friendIds, ...(held?.companions ?? [])]);
-  if (!companions.every((id) => allowed.has(id))) {
+  const others = companions?.filter((id) => !allowed.has(id)) ?? [];
+  if (others.length > 0 && (await db.$count(users, inArray(users.id, others))) > 0) {
     throw invalidField("companions", "Only friends can be companions");
   }
+  return companions?.filter((id) => allowed.has(id));
 }
 
 /** Gives the item that won, which is the held one if this write came too late. */
@@ -101,10 +109,14 @@ export async function writeScheduleItem(
       clock.now(),
     );
     if (!stamps) return held!;
-    requireFriends(write, standing);
+    const companions = await checkCompanions(services, write, standing);
 
     const { festivalId } = standing;
-    const item = applyItemWrite(held, { ...write, ...stamps }, { id, userId, festivalId });
+    const item = applyItemWrite(
+      held,
+      { ...write, ...stamps, companions },
+      { id, userId, festivalId },
+    );
     const row = JSON.stringify({
       ...item,
       ...stamps,
