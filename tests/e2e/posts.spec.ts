@@ -56,6 +56,7 @@ test("acceptance check 11: a post with a photo is pending offline, then sent", a
 
   const unsent = page.getByTestId("unsent-post");
   await expect(unsent).toContainText("Pending");
+  await expect(page).toHaveURL(/\/app\/feed$/);
   await page.reload();
   await expect(unsent).toContainText("Pending");
   await expect(page.getByText(/^Offline · 1 change/)).toBeVisible();

@@ -33,6 +33,8 @@ test("creates an account, shows a taken handle inline, and keeps the link that o
   await fill(page, { Handle: "ana_two" });
   await button(page, "Create account").click();
   await button(page, "Skip").click();
+  await expect(page.getByLabel("Search artists")).toBeVisible();
+  await button(page, "Skip").click();
   await expect(page.getByRole("tab", { name: "Search" })).toHaveAttribute("aria-selected", "true");
   await expect(page).toHaveURL(/\/app\/search\?q=jamie$/);
 });

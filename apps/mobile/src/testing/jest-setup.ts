@@ -27,7 +27,12 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
-jest.mock("expo-contacts", () => ({}));
+jest.mock("expo-contacts", () => ({
+  Contact: { getAllDetails: jest.fn(async () => []) },
+  ContactField: { EMAILS: "emails", PHONES: "phones" },
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+}));
 
 // A socket that connects to nothing. A test plays the server through `WebSocket.mock.instances`.
 global.WebSocket = jest.fn(function () {
