@@ -1,13 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import type { ContactDetails } from "./address-book";
+import { loadRules } from "./load-rules";
 
 const sha256 = (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 
 const region = (): string | null => getLocales()[0]?.regionCode ?? null;
-
-// The world's numbering plans are large, so they load only when needed.
-const loadRules = () => import("./normalise");
 
 export async function hashContacts(details: ContactDetails): Promise<string[]> {
   const { normaliseContacts } = await loadRules();

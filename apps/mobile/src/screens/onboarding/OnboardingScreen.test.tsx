@@ -3,6 +3,10 @@ import * as Contacts from "expo-contacts";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { renderApp, resetPhone } from "../../testing/render-app";
 
+// Jest cannot run `import()`.
+jest.mock("../../contacts/load-rules", () => ({
+  loadRules: async () => require("../../contacts/normalise"),
+}));
 jest.mock("expo-localization", () => ({ getLocales: () => [{ regionCode: "GB" }] }));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),

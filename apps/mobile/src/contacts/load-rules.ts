@@ -1,0 +1,2 @@
+/** The world's numbering plans are large, so they load only when needed. */
+export const loadRules = () => import("./normalise");
