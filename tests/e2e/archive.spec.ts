@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
+import { deleteMe } from "../../packages/shared/src/contract/accounts";
 import { getArchive } from "../../packages/shared/src/contract/archive";
 import { putScheduleItem } from "../../packages/shared/src/contract/plans";
 import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
@@ -86,4 +87,29 @@ test("the archive is edited offline, and a friend reads what is shared", async (
   const friend = await openApp(sam, `/person/${ana.id}/archive`);
   await expect(friend.getByText("Best hour of the summer")).toBeVisible();
   await expect(friend.getByText("Cried a bit")).toBeHidden();
+});
+
+test("a friend's open archive and recap are gone once their account is", async ({
+  backend,
+  openApp,
+}) => {
+  const { festival, ana, sam } = await afterThreeSets(backend);
+  const setId = festival.sets[0].id;
+  const body = { setId, alertMinutes: 15, sharedWithFriends: true, updatedAt: backend.clock.iso() };
+  await ana.call(putScheduleItem, { params: { id: randomUUID() }, body });
+  const pages = [
+    await openApp(sam, `/person/${ana.id}/archive`),
+    await openApp(sam, `/person/${ana.id}/recap/${festival.id}`),
+  ];
+  for (const page of pages) {
+    await expect(page.getByText("Nachtwerk").first()).toBeVisible();
+    await cutNetwork(page);
+  }
+
+  await ana.call(deleteMe, { body: { password: ana.password } });
+  for (const page of pages) {
+    await restoreNetwork(page);
+    await expect(page.getByText("Person not found")).toBeVisible();
+    await expect(page.getByText("Nachtwerk")).toHaveCount(0);
+  }
 });

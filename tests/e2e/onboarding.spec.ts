@@ -51,6 +51,7 @@ test("a new account picks genres, follows an artist and matches contacts, and ea
   await button(page, "Continue").click();
 
   await expect(heading(page, "Find your friends")).toBeVisible();
+  await page.getByLabel("My phone number").fill("07911 123456");
   await expectAccessible(page);
   await capture(page, "onboarding-contacts");
   const upload = page.waitForRequest(
@@ -68,6 +69,7 @@ test("a new account picks genres, follows an artist and matches contacts, and ea
   await expect(page.getByText("Sam Okafor")).toBeVisible();
   await page.goto("/app/settings/contacts");
   await expect(page.getByText("Numbers and addresses stored: 1")).toBeVisible();
+  await expect(button(page, "Replace my number")).toBeVisible();
   await capture(page, "settings-contacts");
 });
 

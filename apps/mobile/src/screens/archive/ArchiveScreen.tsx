@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { isNotFound } from "../../api/errors";
 import { usePagedRead } from "../../api/use-read";
 import { useMyArchive } from "../../offline/react/use-archive";
 import { useIsAwaitingPlans } from "../../offline/react/use-sync-status";
@@ -53,7 +54,8 @@ function MyArchive({ ownerId }: { ownerId: string }) {
 
 function FriendsArchive({ ownerId }: { ownerId: string }) {
   const read = usePagedRead(getArchive, { params: { id: ownerId } }, { staleTime: 0 });
-  if (!read.data) {
+  // A stored archive must not outlast the friendship.
+  if (!read.data || isNotFound(read.error)) {
     return read.error ? <ErrorState error={read.error} onRetry={read.refetch} /> : <SkeletonRows />;
   }
   const message = "Sets that they share with friends appear here.";

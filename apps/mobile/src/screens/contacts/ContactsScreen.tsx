@@ -18,6 +18,7 @@ import { numberText } from "../catalog/festival-text";
 import { OwnNumberForm } from "./OwnNumberForm";
 import { PRIVACY_NOTE } from "./privacy-note";
 import { useContactAccess, useContactMatching, useShowContactStatus } from "./use-contact-matching";
+import { useOwnNumber } from "./use-own-number";
 
 export function ContactsScreen() {
   const { discoverable } = useAccount();
@@ -27,6 +28,7 @@ export function ContactsScreen() {
   const matching = useContactMatching(
     (outcome) => outcome === "matched" && router.push("/friends?tab=suggestions"),
   );
+  const ownNumber = useOwnNumber();
   const removal = useWrite(removeContactHashes, { onSuccess: useShowContactStatus() });
 
   async function removeAll() {
@@ -74,7 +76,7 @@ export function ContactsScreen() {
           onChange={(value) => updateAccount.mutate({ body: { discoverable: value } })}
         />
       </RowGroup>
-      {discoverable && <OwnNumberForm hasNumber={hasOwnNumber} />}
+      {discoverable && <OwnNumberForm ownNumber={ownNumber} hasNumber={hasOwnNumber} />}
       {(hashCount > 0 || hasOwnNumber) && (
         <Button
           variant="danger"

@@ -1,31 +1,15 @@
-import { setOwnNumber } from "@festival/shared/contract/contacts";
-import { z } from "zod";
-import { useApi } from "../../api/use-api";
-import { useApiForm } from "../../api/use-api-form";
-import { hashPhoneNumber } from "../../contacts/hashes";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
-import { showToast } from "../../ui/toast";
-import { useShowContactStatus } from "./use-contact-matching";
+import type { useOwnNumber } from "./use-own-number";
 
-const NOT_A_NUMBER = "Enter a number with its country code, such as +44 7700 900123";
+interface OwnNumberFormProps {
+  ownNumber: ReturnType<typeof useOwnNumber>;
+  hasNumber?: boolean;
+}
 
-const numberForm = z.object({
-  number: z.string().transform(hashPhoneNumber).pipe(z.string(NOT_A_NUMBER)),
-});
-
-export function OwnNumberForm({ hasNumber }: { hasNumber?: boolean }) {
-  const api = useApi();
-  const showStatus = useShowContactStatus();
-  const { form, control, submit, isSubmitting, failure } = useApiForm(numberForm, {
-    defaultValues: { number: "" },
-    async onSubmit({ number: hash }) {
-      showStatus(await api.call(setOwnNumber, { body: { hash } }));
-      form.reset();
-      showToast("Friends who have your number can find you");
-    },
-  });
+export function OwnNumberForm({ ownNumber, hasNumber }: OwnNumberFormProps) {
+  const { control, submit, isSubmitting, failure } = ownNumber;
   return (
     <>
       <FormField

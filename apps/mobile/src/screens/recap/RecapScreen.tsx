@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { isNotFound } from "../../api/errors";
 import { useNow } from "../../api/use-now";
 import { useRead } from "../../api/use-read";
 import { useMyArchive } from "../../offline/react/use-archive";
@@ -35,7 +36,9 @@ export function RecapScreen() {
   const [chosenPosition, setPosition] = useState(0);
   const [destination, setDestination] = useState<Destination>();
 
-  const archived = isMine ? mine : theirs.data;
+  // A stored recap must not outlast the friendship.
+  const stillShared = isNotFound(theirs.error) ? undefined : theirs.data;
+  const archived = isMine ? mine : stillShared;
   const name = theirs.data?.person.displayName ?? me.displayName;
   const story = archived && storyOf(archived, name, nowMs);
   const openArchive = () => router.push(`/person/${id}/archive?festival=${festivalId}`);
