@@ -93,7 +93,7 @@ const config: ExpoConfig = {
     [
       "expo-alternate-app-icons",
       Object.entries(ALTERNATE_ICONS).map(([name, ground]) => ({
-        name,
+        name: name.charAt(0).toUpperCase() + name.slice(1),
         ios: `./assets/icon-${name}.png`,
         android: adaptiveIcon(name, ground),
       })),

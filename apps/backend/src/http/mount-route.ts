@@ -46,20 +46,32 @@ async function sendJson(http: Context, value: unknown, status: 200 | 201): Promi
   return http.body(await gzipped(json, json.length > LARGE_LENGTH ? TIGHTEST : {}), status);
 }
 
-export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Services): void {
-  const limitBytes = endpoint.uploadLimitBytes ?? LIMITS.jsonBodyBytes;
-  const limitBody = bodyLimit({
-    maxSize: endpoint.uploadLimitBytes ? limitBytes + FORM_OVERHEAD_BYTES : limitBytes,
-    onError() {
-      const field = endpoint.uploadLimitBytes ? "file" : "body";
-      throw new Refusal("too_large", `${field}: Larger than ${limitBytes / 2 ** 20} MB`, { field });
-    },
-  });
+async function limitBody({ uploadLimitBytes }: Endpoint, http: Context): Promise<void> {
+  const limitBytes = uploadLimitBytes ?? LIMITS.jsonBodyBytes;
+  const maxSize = uploadLimitBytes ? limitBytes + FORM_OVERHEAD_BYTES : limitBytes;
+  const field = uploadLimitBytes ? "file" : "body";
+  const tooLarge = (): Refusal =>
+    new Refusal("too_large", `${field}: Larger than ${limitBytes / 2 ** 20} MB`, { field });
 
+  // Hono's middleware opens the body as a stream. Left unread, that stalls the connection, and the
+  // caller's next request on it is lost. So it is used only when the length is not declared.
+  const declaredBytes = http.req.header("content-length");
+  if (declaredBytes !== undefined) {
+    if (Number(declaredBytes) > maxSize) throw tooLarge();
+    return;
+  }
+  const onError = (): never => {
+    http.header("connection", "close");
+    throw tooLarge();
+  };
+  await bodyLimit({ maxSize, onError })(http, async () => {});
+}
+
+export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Services): void {
   app.on(endpoint.method, endpoint.path, async (http) => {
     // Sign-in comes first, so that a stranger's upload is never read.
     const viewer = await admit(endpoint, http, services);
-    if (endpoint.body) await limitBody(http, async () => {});
+    if (endpoint.body) await limitBody(endpoint, http);
     const input = await readInput(endpoint, http);
     const answer = await handle({ ...input, viewer, http } as never, services);
     if (answer instanceof Response) return answer;

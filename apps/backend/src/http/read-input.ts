@@ -30,9 +30,7 @@ function validated(schema: z.ZodType, value: unknown, part: string): unknown {
 async function readBody(http: Context, isUpload: boolean): Promise<unknown> {
   try {
     return isUpload ? await http.req.parseBody() : JSON.parse((await http.req.text()) || "{}");
-  } catch (error) {
-    // The size limit ends the stream with an error of its own, which must reach its middleware.
-    if (error instanceof Error && error.name === "BodyLimitError") throw error;
+  } catch {
     throw invalidField("body", isUpload ? "Not a multipart form" : "Not valid JSON");
   }
 }

@@ -5,7 +5,7 @@ import type { Launcher } from "./launcher";
 
 type IconLibrary = { setAlternateAppIcon(name: string | null): Promise<unknown> };
 
-/** The config plugin capitalises the names; the standard icon has none. */
+/** The native names are capitalised; the standard icon has none. */
 const nativeName = (icon: Accent): string | null =>
   icon === "amber" ? null : icon.charAt(0).toUpperCase() + icon.slice(1);
 

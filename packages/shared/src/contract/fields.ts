@@ -31,6 +31,10 @@ export const queryNumber = z.coerce.number<number | string>("Must be a number");
 
 export const queryFlag = z.union([z.boolean(), z.stringbool()], "Must be true or false");
 
+/** A file in a multipart form. The OpenAPI generator cannot describe one by itself. */
+export const fileField = (message: string) =>
+  z.file(message).meta({ type: "string", format: "binary" });
+
 export const pageQuery = {
   cursor: z.string().max(400).optional(),
   limit: queryNumber.int().min(1).max(LIMITS.pageSize).default(20),

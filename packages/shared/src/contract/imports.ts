@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { endpoint } from "./endpoint";
-import { catalogId, plainDate, queryFlag, queryNumber } from "./fields";
+import { catalogId, fileField, plainDate, queryFlag, queryNumber } from "./fields";
 
 export const IMPORT_KINDS = ["festivals", "artists", "timetable"] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -117,7 +117,7 @@ export const importFile = endpoint({
   access: "editor",
   uploadLimitBytes: LIMITS.importBytes + LIMITS.jsonBodyBytes,
   body: readingOptionsSchema.extend({
-    file: z.file("Choose a file"),
+    file: fileField("Choose a file"),
     kind: z.enum(IMPORT_KINDS),
     /** Needed for a timetable. */
     festivalId: catalogId.optional(),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { endpoint } from "./endpoint";
 import { festivalBriefSchema } from "./festival-brief";
-import { catalogId, instant, uuid, uuidParams } from "./fields";
+import { catalogId, fileField, instant, uuid, uuidParams } from "./fields";
 import { personSchema } from "./people";
 
 const writtenText = (most: number) =>
@@ -72,7 +72,7 @@ export const uploadPhoto = endpoint({
   path: "/media",
   summary: "Upload a photo; the same file gets the same URL",
   access: "user",
-  body: z.object({ file: z.file("Attach a photo as the field “file”") }),
+  body: z.object({ file: fileField("Attach a photo as the field “file”") }),
   uploadLimitBytes: LIMITS.photoBytes,
   response: z.object({ url: z.string() }),
   status: 201,
