@@ -137,6 +137,16 @@ describe("recommendations", () => {
     ]);
   });
 
+  test("going to a festival that was cancelled is no history", async () => {
+    await add("Nachtwerk", { genres: ["techno"] });
+    await like(me, ["techno"]);
+    await attend(me, await add("Called off", { ...dated("2026-07-03"), cancelled: true }));
+    expect(await recommended()).toEqual([]);
+
+    await attend(me, await add("Took place", dated("2026-07-10")));
+    expect(await recommended()).toHaveLength(1);
+  });
+
   test("an artist counts once however often they play or were seen, and ties go by date", async () => {
     const day = "2026-07-03";
     const past = await add("Last year", {

@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { artists, bookings, festivals, sets } from "../../db/schema/catalog";
+import { artists, bookings, festivals, series, sets } from "../../db/schema/catalog";
 import { backendForSuite } from "../../testing/suite";
 import { findOrAddArtists } from "./artists";
 import { artistsInBilling } from "./billing";
@@ -140,4 +140,15 @@ it("keeps sample artists apart from real ones, and removes only samples", async 
   expect(await write(removeSampleCatalog)).toEqual({ festivals: 1, artists: 1 });
   expect(await lineupOf(real)).toEqual(["Twin"]);
   expect(await backend.services.db.$count(sets, eq(sets.festivalId, sample))).toBe(0);
+});
+
+it.each([
+  ["Fern 2027", "Fern"],
+  ["Fern (2027)", "Fern"],
+  ["2000trees", "2000trees"],
+  ["1999", "1999"],
+])("names the series of %s without the edition's year", async (name, expected) => {
+  const { seriesId } = await stored(await newFestival({ name }));
+  const found = await backend.services.db.select().from(series).where(eq(series.id, seriesId));
+  expect(found).toMatchObject([{ name: expected }]);
 });

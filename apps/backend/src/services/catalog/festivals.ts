@@ -1,3 +1,4 @@
+import { seriesNameOf } from "@festival/shared/names/series-name";
 import { DEFAULT_DAY_START_HOUR, festivalSpan } from "@festival/shared/rules/festival-time";
 import { sql } from "drizzle-orm";
 import { festivalSources, festivals, series } from "../../db/schema/catalog";
@@ -57,13 +58,13 @@ export const draftFestival = (festival: NewFestival, now: string): FestivalRow =
   endsAt: null,
 });
 
-/** Returns the ids in order. */
+/** Takes the names of first editions, and returns the ids in order. */
 export async function addSeries(
   change: CatalogChange,
   names: readonly string[],
 ): Promise<string[]> {
   const ids = await reserveIds(change.work.db, series, names.length);
-  const rows = names.map((name, at) => ({ id: ids[at]!, name }));
+  const rows = names.map((name, at) => ({ id: ids[at]!, name: seriesNameOf(name) }));
   await insertRows(change.work.db, series, rows);
   return ids;
 }

@@ -1,7 +1,10 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import type { Names, Recommendation } from "@festival/shared/contract/discover";
 import { toIso } from "@festival/shared/time/zone";
+import { sql } from "drizzle-orm";
+import { textOf } from "../../db/hot-query";
 import type { Services } from "../../services";
+import { wentBy } from "../friends/history";
 import { FESTIVAL_COLUMNS, festivalsListedIn, playingAmong } from "./festival-sql";
 import { withFamilies } from "./index/catalog-index";
 import { intersect, listOf } from "./index/rows";
@@ -14,8 +17,8 @@ import { FOLLOWED_ARTISTS, SEEN_ARTISTS, SEEN_SETS } from "./viewer-sql";
 const MOST_RECOMMENDATIONS = 10;
 
 const HAS_FOLLOWS_OR_HISTORY = `exists (${FOLLOWED_ARTISTS}) or exists (${SEEN_SETS}) or exists (
-  select from attendance join festivals on festivals.id = festival_id
-  where user_id = $1 and status in ('going', 'went') and ends_at <= $2::timestamptz)`;
+  select from attendance join festivals festival on festival.id = festival_id
+  where user_id = $1 and ${textOf(wentBy(sql.raw("$2::timestamptz")))})`;
 
 const REASONS_SQL = `
   with seen_artists as materialized (${SEEN_ARTISTS}),

@@ -1,7 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 
 /** For rows named `attendance` and `festival`: Going turns into Went at the end, unless cancelled. */
-const wentBy = (now: string | SQL): SQL => sql`(festival.ends_at <= ${now}
+export const wentBy = (now: string | SQL): SQL => sql`(festival.ends_at <= ${now}
   and (attendance.status = 'went' or (attendance.status = 'going' and not festival.cancelled)))`;
 
 /** For the row named `festival`. An undated edition is still to come. */

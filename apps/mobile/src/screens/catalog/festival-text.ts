@@ -59,6 +59,3 @@ export function namesText({ names, count }: Names): string {
 }
 
 export const STATUS_LABELS = { going: "Going", interested: "Interested", went: "Went" } as const;
-
-/** "Glastonbury" for "Glastonbury 2025". */
-export const withoutYear = (name: string): string => name.replace(/\s+(19|20)\d\d$/, "");

@@ -1,12 +1,12 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import { createFestival, editFestival, festivalForm } from "@festival/shared/contract/editor";
 import { countryName } from "@festival/shared/countries";
+import { seriesNameOf } from "@festival/shared/names/series-name";
 import { DEFAULT_DAY_START_HOUR } from "@festival/shared/rules/festival-time";
 import { router } from "expo-router";
 import { useRef } from "react";
 import { View } from "react-native";
 import { FormField } from "../../ui/FormField";
-import { withoutYear } from "../catalog/festival-text";
 import { EditSheet } from "./EditSheet";
 import { CODE_INPUT, DATE_INPUT, GenresField, pair, SwitchField } from "./fields";
 import { useCatalogWrites } from "./use-catalog-writes";
@@ -32,7 +32,7 @@ const valuesOf = (festival: Partial<Festival> = {}) => ({
 
 const nextEditionOf = (festival: Festival): Partial<Festival> => ({
   ...festival,
-  name: withoutYear(festival.name),
+  name: seriesNameOf(festival.name),
   startDate: null,
   endDate: null,
   cancelled: false,

@@ -12,6 +12,7 @@ import { showToast } from "../../ui/toast";
 import { FestivalRow } from "../catalog/FestivalRow";
 import { datesAndPlaceText, namesText } from "../catalog/festival-text";
 import { PartHeading } from "../catalog/PartHeading";
+import { NearbyAlike } from "./NearbyAlike";
 
 const EDITIONS_AT_FIRST = 4;
 
@@ -49,6 +50,7 @@ export function FestivalLinks({ festival, detail, nowMs }: FestivalLinksProps) {
           subtitle={`${datesAndPlaceText(other, { nowMs })}\nAlso has ${namesText(sharedArtists)}`}
         />
       ))}
+      {["undated", "dates"].includes(festival.state) && <NearbyAlike festival={festival} />}
       <PartHeading title="About" />
       {website && host ? (
         <ListRow

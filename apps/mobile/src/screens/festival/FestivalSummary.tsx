@@ -1,5 +1,6 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import { ATTENDANCE_STATUSES } from "@festival/shared/contract/plans";
+import { tookPlace } from "@festival/shared/rules/attendance";
 import { hasEnded } from "@festival/shared/rules/festival-time";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -53,7 +54,7 @@ export function FestivalSummary({
           value,
           label: STATUS_LABELS[value],
           // Whatever is chosen stays tappable, so that it can be undone.
-          disabled: value !== status && (value === "went") !== isOver,
+          disabled: value !== status && (value === "went" ? !tookPlace(festival, nowMs) : isOver),
         }))}
         onChange={(chosen) => {
           tick();

@@ -1,6 +1,7 @@
 import { getFestival } from "@festival/shared/contract/discover";
 import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import type { FoundFestival } from "@festival/shared/contract/search";
+import { seriesNameOf } from "@festival/shared/names/series-name";
 import { hasEnded } from "@festival/shared/rules/festival-time";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,7 +15,7 @@ import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
 import { showToast } from "../../ui/toast";
 import { FestivalRow } from "../catalog/FestivalRow";
-import { placeText, withoutYear } from "../catalog/festival-text";
+import { placeText } from "../catalog/festival-text";
 import { SearchPicker } from "../search/SearchPicker";
 import { readPastYear } from "./past-year";
 
@@ -54,7 +55,7 @@ function YearChoice({ found, onBack, onAdded }: YearChoiceProps) {
   const { data, isLoading } = useRead(getFestival, { params: { id: found.id } });
   const [typed, setTyped] = useState(hasEnded(found, nowMs) ? found.startDate!.slice(0, 4) : "");
   const [problem, setProblem] = useState<string>();
-  const name = withoutYear(found.name);
+  const name = seriesNameOf(found.name);
 
   async function add() {
     const editions: FestivalBrief[] = data ? [data.festival, ...data.editions] : [found];

@@ -1,5 +1,6 @@
 import type { HistoryEntry, Profile } from "@festival/shared/contract/users";
 import { hueFor } from "@festival/shared/hues";
+import { seriesNameOf } from "@festival/shared/names/series-name";
 import { router } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -13,7 +14,6 @@ import { SectionHeading } from "../../ui/SectionHeading";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
-import { withoutYear } from "../catalog/festival-text";
 
 export function Upcoming({ plans }: { plans: NonNullable<Profile["upcoming"]> }) {
   if (plans.length === 0) return null;
@@ -44,8 +44,8 @@ interface HistoryProps {
 export function History({ personId, entries, empty, action, onRemove }: HistoryProps) {
   function row(entry: HistoryEntry) {
     const { id, year, festival, hasRecap } = entry;
-    // A series can carry the name of its first edition, year and all.
-    const name = withoutYear(entry.name);
+    // The row gives the year by itself.
+    const name = seriesNameOf(entry.name);
     const trailing = hasRecap ? (
       <Chip
         label="Recap"

@@ -332,3 +332,9 @@ describe("MusicBrainz's event dump", () => {
     expect((await importText("festivals", dump)).counts).toMatchObject({ unchanged: 2 });
   });
 });
+
+it("keeps a town in its country when a row with no town names another", async () => {
+  await run([{ name: "Fern" }]);
+  await run([{ name: "Fern", city: "", country: "BE", venue: "The Yard" }], { source: "other" });
+  expect(await all()).toMatchObject([{ city: "Utrecht", country: "NL", venueName: "The Yard" }]);
+});

@@ -1,5 +1,6 @@
 import { distanceKm } from "@festival/shared/geo";
 import type { FestivalPatch, FestivalRow } from "../../catalog/festivals";
+import { nearestCity } from "../../places/cities";
 import { looseKey, union, withAliases } from "../cells";
 import { SAME_FESTIVAL_KM } from "./likeness";
 import type { FileFestival } from "./read-festivals";
@@ -31,7 +32,17 @@ function mergedPlace(stored: FestivalRow, { given, place }: FileFestival): Parti
   const isLocated =
     given.lat !== undefined || !isSameCity || (given.country ?? stored.country) !== stored.country;
   if (place && isLocated && distanceKm(place, stored) > SAME_FESTIVAL_KM) return place;
-  return { ...given, city: isSameCity ? undefined : given.city };
+  // A row that names no town cannot put the stored one in a country where it does not lie.
+  const isMisplaced =
+    !given.city &&
+    given.country !== undefined &&
+    given.country !== stored.country &&
+    nearestCity(stored.lat, stored.lng).country === stored.country;
+  return {
+    ...given,
+    city: isSameCity ? undefined : given.city,
+    country: isMisplaced ? undefined : given.country,
+  };
 }
 
 /**

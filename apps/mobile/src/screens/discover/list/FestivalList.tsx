@@ -52,7 +52,8 @@ export function FestivalList(props: FestivalListProps) {
   function renderItem({ item, index }: { item: ListItem; index: number }) {
     if (item.kind === "card")
       return <FestivalListCard festival={item.festival} nowMs={nowMs} origin={origin} />;
-    if (item.kind === "undated") return <UndatedRow offer={item} view={view} onChange={onChange} />;
+    if (item.kind === "undated")
+      return <UndatedRow offer={item} alone={item.alone} view={view} onChange={onChange} />;
     return (
       <View style={styles.heading}>
         <Text variant="heading">{item.title}</Text>

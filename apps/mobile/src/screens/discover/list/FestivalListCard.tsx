@@ -1,6 +1,6 @@
 import type { FestivalCard } from "@festival/shared/contract/discover";
 import { distanceKm, type LatLng } from "@festival/shared/geo";
-import { hasEnded } from "@festival/shared/rules/festival-time";
+import { effectiveStatus } from "@festival/shared/rules/attendance";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Star from "lucide-react-native/icons/star";
@@ -78,7 +78,7 @@ export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListC
                 <FriendStack people={friendsGoing.people} size={22} />
                 <Text variant="caption" style={styles.name}>
                   {countText(friendsGoing.count, "friend")}{" "}
-                  {hasEnded(festival, nowMs) ? "went" : "going"}
+                  {effectiveStatus("going", festival, nowMs)}
                 </Text>
               </View>
             )}

@@ -19,8 +19,19 @@ test("months end with their undated ones, and a running festival is under this m
   expect(outline([dated("2027-05-30"), dated("2027-07-02"), usually(7), usually(null)])).toEqual([
     ...["June 2027", "2027-05-30"],
     ...["July 2027", "2027-07-02", "31 more in 7"],
+    ...["August to September", "6 more in 8,9"],
     ...["Usually in July", "month 7", "Dates not announced", "month null"],
   ]);
+});
+
+test("a month with no dated festival still offers its undated ones, in its place", () => {
+  expect(outline([dated("2027-08-06"), dated("2027-10-01")])).toEqual([
+    ...["July", "31 more in 7"],
+    ...["August 2027", "2027-08-06", "4 more in 8"],
+    ...["September", "2 more in 9"],
+    ...["October 2027", "2027-10-01"],
+  ]);
+  expect(outline([usually(7)])).toEqual(["Usually in July", "month 7"]);
 });
 
 test("a month that may go on in the next page does not end yet", () => {

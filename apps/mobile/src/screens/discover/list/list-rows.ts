@@ -1,5 +1,5 @@
 import type { FestivalCard } from "@festival/shared/contract/discover";
-import { formatDate } from "@festival/shared/time/format";
+import { formatDate, monthName } from "@festival/shared/time/format";
 import { datesText } from "../../catalog/festival-text";
 import { monthAt, monthOfYear, yearFrom } from "../filters/months";
 import type { DiscoverView } from "../filters/route-params";
@@ -13,7 +13,7 @@ export interface UndatedOffer {
 export type ListItem = { key: string } & (
   | { kind: "heading"; title: string }
   | { kind: "card"; festival: FestivalCard }
-  | ({ kind: "undated" } & UndatedOffer)
+  | ({ kind: "undated"; alone?: boolean } & UndatedOffer)
 );
 
 /** The months of the year that the date filter touches. */
@@ -77,6 +77,24 @@ export function listItems({
     for (const month of months) offered.add(month);
   }
 
+  /** Months with no dated festival would otherwise be passed over, undated ones and all. */
+  function offerMonthsPassed(before?: string): void {
+    if (view.when || filteredMonths(view, nowMs).length > 0) return;
+    const passed = yearFrom(monthAt(nowMs))
+      .filter((month) => !before || month < before)
+      .map(monthOfYear)
+      .filter((month) => !offered.has(month));
+    const undated = undatedOffer(passed, undatedByMonth);
+    if (!undated) return;
+    const { months } = undated;
+    const title = [...new Set([months[0]!, months.at(-1)!])].map((month) => monthName(month));
+    items.push(
+      { kind: "heading", key: `above undated ${months}`, title: title.join(" to ") },
+      { kind: "undated", key: `undated ${months}`, alone: true, ...undated },
+    );
+    for (const month of months) offered.add(month);
+  }
+
   const sortHeading = view.sort && view.sort !== "soonest" && SORT_HEADINGS[view.sort];
   // A festival that an editor moves while the list is being read can arrive twice.
   const unique = new Map(cards.map((card) => [card.id, card]));
@@ -87,6 +105,7 @@ export function listItems({
     const key = sortHeading || month || datesText(festival);
     if (key !== section?.key) {
       offer(section?.months ?? []);
+      if (month || section?.months.length) offerMonthsPassed(month || undefined);
       section = { key, months: month ? [monthOfYear(month)] : [] };
       const title = month ? formatDate(`${month}-01`, "MMMM yyyy") : key;
       items.push({ kind: "heading", key: `above ${festival.id}`, title });

@@ -12,22 +12,11 @@ import { RowGroup } from "../../../ui/RowGroup";
 import { SectionHeading } from "../../../ui/SectionHeading";
 import { Sheet } from "../../../ui/Sheet";
 import { TextField } from "../../../ui/TextField";
+import { labelOf } from "./import-text";
 import type { ImportChoices } from "./use-import";
 
 type Column = ImportReport["columns"][number];
 
-const LABELS: Record<string, string> = {
-  id: "Source id",
-  lat: "Latitude",
-  lng: "Longitude",
-  timezone: "Time zone",
-  aliases: "Other names",
-  mbid: "MusicBrainz id",
-  time: "Start and end in one",
-  endDay: "End day",
-};
-const labelOf = (field: string): string =>
-  LABELS[field] ?? field[0]!.toUpperCase() + field.slice(1);
 const nameOf = ({ header, number }: Column): string => header || `Column ${number}`;
 
 interface ColumnChoiceProps {

@@ -14,6 +14,7 @@ import { Segmented } from "../../../ui/Segmented";
 import { Text } from "../../../ui/Text";
 import { SearchPicker } from "../../search/SearchPicker";
 import { ColumnChoice } from "./ColumnChoice";
+import { withControlNames } from "./import-text";
 import { ReadingChoices } from "./ReadingChoices";
 import { ReportCounts, ReportRows } from "./Report";
 import { useImport } from "./use-import";
@@ -87,7 +88,7 @@ function FileImport({ kind, festivalId, header, kinds }: FileImportProps) {
           Choose a {KINDS[kind].files} file. You see what would change before anything does.
         </Text>
       )}
-      {problem ? <Banner tone="danger" message={problem} /> : null}
+      {problem ? <Banner tone="danger" message={withControlNames(problem)} /> : null}
       {report && !report.problem && <ReportCounts report={report} />}
       {fileName && !report?.applied && (
         <>

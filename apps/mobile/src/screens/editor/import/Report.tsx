@@ -7,6 +7,7 @@ import { space } from "../../../ui/metrics";
 import { SectionHeading } from "../../../ui/SectionHeading";
 import { Text } from "../../../ui/Text";
 import { countText, numberText } from "../../catalog/festival-text";
+import { withControlNames } from "./import-text";
 
 const COUNTED = ["added", "changed", "cancelled", "unchanged", "skipped"] as const;
 const LINES_AT_FIRST = 10;
@@ -23,17 +24,19 @@ export function ReportCounts({
     <Card role="status" style={styles.lines}>
       <Text variant="heading">{applied ? "Imported" : "Preview"}</Text>
       <Text>{parts.join(" · ") || "Nothing to import"}</Text>
-      {[`${countText(counts.rows, "row")} · ${format}`, ...notes].map((note) => (
-        <Text key={note} variant="caption" tone="quiet">
-          {note}
-        </Text>
-      ))}
+      {[`${countText(counts.rows, "row")} · ${format}`, ...notes.map(withControlNames)].map(
+        (note) => (
+          <Text key={note} variant="caption" tone="quiet">
+            {note}
+          </Text>
+        ),
+      )}
     </Card>
   );
 }
 
 const remarkText = ({ line, sheet, reason }: ImportReport["skipped"][number]): string =>
-  `${sheet ? `${sheet}, line` : "Line"} ${line}: ${reason}`;
+  `${sheet ? `${sheet}, line` : "Line"} ${line}: ${withControlNames(reason)}`;
 
 export function ReportRows({ report }: { report: ImportReport }) {
   const changes = report.changes.map(({ action, name, detail }) => `${name} (${action}) ${detail}`);
