@@ -5,7 +5,7 @@ import { endFriendship } from "../../packages/shared/src/contract/friends";
 import { getMyPlans } from "../../packages/shared/src/contract/plans";
 import { deletePost } from "../../packages/shared/src/contract/posts";
 import { DAY_MS } from "../../packages/shared/src/time/zone";
-import { capture, cutNetwork, expect, expectAccessible, test } from "./fixtures";
+import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
 import { livelyFeed, uploadLight } from "./support/feed-world";
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
@@ -188,4 +188,29 @@ test("the feed and its photos outlast a month offline, but an ex-friend's do not
   await capture(page, "feed-offline");
   await button(page, /^Plans$/).click();
   await expect(page.getByTestId(/-card$/)).toHaveCount(1);
+});
+
+test("the tab counts new cards, which are stored before it is ever opened", async ({
+  backend,
+  openApp,
+}) => {
+  const ana = await backend.signUp("ana");
+  const sam = await backend.signUp("sam");
+  await befriend(backend, ana, sam);
+  backend.clock.set("2027-06-01T12:00Z");
+  const festival = await addFestival(backend, {
+    sets: [{ artist: "Kilo Vera", startsAt: "2027-07-02T17:00Z", endsAt: "2027-07-02T18:00Z" }],
+  });
+  await actionsOn(backend).pick(sam, festival.sets[0]);
+  const page = await openApp(ana, "/search");
+  const tab = page.getByRole("tab", { name: "Feed", exact: true });
+  await expect(tab).toHaveText(/^Feed\d$/);
+  await expect.poll(() => storedReads(page)).toContain('"kind":"schedule"');
+
+  await cutNetwork(page);
+  await page.reload();
+  await tab.click();
+  await expect(page.getByTestId("schedule-card")).toContainText("Sam planned 1 set");
+  await restoreNetwork(page);
+  await expect(tab).toHaveText("Feed");
 });

@@ -60,7 +60,8 @@ it.each([
   await outbox.flush();
   expect(await cardsOf(user)).toMatchObject([{ post: { text: "Behind it" } }]);
 
-  const { outbox: restarted } = await phone.launch();
+  const { outbox: restarted, store } = await phone.launch();
+  expect([store.lanes.unsentCount.get(), store.lanes.sendableCount.get()]).toEqual([1, 0]);
   const [failed] = restarted.unsent.get().posts;
   expect(failed).toMatchObject({ text: "Worth keeping", syncState: "failed" });
   expect(failed.failure).toMatch(message);

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { CountBadge } from "./CountBadge";
 import { type Glyph, Icon } from "./Icon";
-import { radius, space, TARGET_SIZE } from "./metrics";
-import { Text, type Tone } from "./Text";
+import { TARGET_SIZE } from "./metrics";
+import type { Tone } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { useTheme } from "./use-theme";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
   icon: Glyph;
@@ -22,21 +22,14 @@ export function IconButton({
   tone,
   size = 22,
   filled,
-  badge,
+  badge = 0,
   style,
   ...rest
 }: IconButtonProps) {
-  const { colors } = useTheme();
   return (
     <Touchable aria-label={label} {...rest} style={[styles.button, style]}>
       <Icon icon={icon} size={size} tone={tone} filled={filled} />
-      {badge ? (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.accent }]}>
-          <Text variant="micro" tone="onAccent" centered maxFontSizeMultiplier={1.2}>
-            {badge > 99 ? "99+" : badge}
-          </Text>
-        </View>
-      ) : null}
+      <CountBadge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
@@ -48,13 +41,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  badge: {
-    position: "absolute",
-    top: 4,
-    right: 2,
-    minWidth: 16,
-    paddingHorizontal: space.xs,
-    paddingVertical: 1,
-    borderRadius: radius.pill,
-  },
+  badge: { top: 4, right: 2 },
 });

@@ -8,6 +8,8 @@ type AnyLane = Pick<Lane<unknown>, "entries" | "flush" | "start">;
 export interface Lanes {
   /** Across the attached lanes, held entries included. */
   unsentCount: Observable<number>;
+  /** The unsent entries that will leave by themselves: held ones wait for the user. */
+  sendableCount: Observable<number>;
   /** A lane stored with this person's other data. Load it, then attach it. */
   create<Payload>(options: LaneOptions<Payload>): Lane<Payload>;
   /** Lets a lane send, now and on every reconnect, and counts it, until the result is called. */
@@ -18,9 +20,13 @@ export interface Lanes {
 export function createLanes(context: Omit<LaneContext, "onDamaged">, problems: Problems): Lanes {
   const attached = new Set<AnyLane>();
   const unsentCount = observable(0);
+  const sendableCount = observable(0);
 
-  const count = (): void =>
-    unsentCount.set([...attached].reduce((sum, lane) => sum + lane.entries.get().length, 0));
+  function count(): void {
+    const entries = [...attached].flatMap((lane) => lane.entries.get());
+    unsentCount.set(entries.length);
+    sendableCount.set(entries.filter(({ failure }) => failure === null).length);
+  }
 
   async function onDamaged(damaged: number): Promise<void> {
     const title = `${damaged} unsent ${damaged === 1 ? "change" : "changes"} couldn't be read`;
@@ -30,6 +36,7 @@ export function createLanes(context: Omit<LaneContext, "onDamaged">, problems: P
 
   return {
     unsentCount,
+    sendableCount,
     create: (options) => createLane({ ...context, onDamaged }, options),
     attach(lane) {
       attached.add(lane);

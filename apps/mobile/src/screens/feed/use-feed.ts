@@ -16,7 +16,7 @@ import {
   shownKey,
 } from "../../offline/feed/stored-feed";
 
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
 /** An answer this soon after opening the feed still counts as how the feed opened. */
 const OPENING_MS = 2_500;
@@ -39,7 +39,7 @@ interface Feed {
   loadMore(): void;
 }
 
-function useShown(filter: FeedFilter): ShownFeed | undefined {
+export function useShown(filter: FeedFilter): ShownFeed | undefined {
   const isWhole = !filter.kinds && !filter.festivalId;
   return useQuery<ShownFeed>({
     queryKey: shownKey(filter),

@@ -5,11 +5,14 @@ import Search from "lucide-react-native/icons/search";
 import Rows from "lucide-react-native/icons/stretch-horizontal";
 import User from "lucide-react-native/icons/user";
 import { StyleSheet, View } from "react-native";
+import { useBadges } from "../../realtime/use-badges";
+import { CountBadge } from "../../ui/CountBadge";
 import { Icon } from "../../ui/Icon";
 import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { useTheme } from "../../ui/use-theme";
+import { useFeedPrefetch } from "../feed/use-feed-prefetch";
 import { TabContent } from "./TabContent";
 
 const TABS = [
@@ -36,6 +39,9 @@ export function TabsLayout() {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const { newCards, friendRequests } = useBadges();
+  const counts: Record<string, number> = { feed: newCards, profile: friendRequests };
+  useFeedPrefetch(state.routes[state.index]?.name === "feed");
   return (
     <View
       role="tablist"
@@ -49,6 +55,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const route = state.routes.find((each) => each.name === name)!;
         const isCurrent = route === state.routes[state.index];
         const tone = isCurrent ? "accent" : "quiet";
+        const count = counts[name] ?? 0;
         function open() {
           // Lists listen for this, to scroll to the top when their own tab is tapped.
           navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -58,6 +65,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={name}
             role="tab"
+            aria-label={label}
+            accessibilityHint={count > 0 ? `${count} new` : undefined}
             aria-selected={isCurrent}
             onPress={open}
             style={styles.tab}
@@ -72,6 +81,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {label}
             </Text>
+            <CountBadge count={count} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -89,5 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.xs,
   },
+  badge: { top: 3, left: "50%", marginLeft: space.xs },
   label: { fontWeight: "500", letterSpacing: -0.2, maxWidth: "120%" },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useIsReachable } from "../../api/use-api";
-import { useUnsentCount } from "../../offline/react/use-sync-status";
+import { useSendableCount } from "../../offline/react/use-sync-status";
 import { Banner } from "../../ui/Banner";
 import { countText } from "../catalog/festival-text";
 
@@ -9,7 +9,7 @@ const SLOW_AFTER_MS = 4_000;
 
 export function OfflineBanner() {
   const isReachable = useIsReachable();
-  const unsentCount = useUnsentCount();
+  const unsentCount = useSendableCount();
   const hasUnsent = unsentCount > 0;
   const [isSlow, setSlow] = useState(false);
 
