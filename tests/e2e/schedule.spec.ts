@@ -185,6 +185,8 @@ test("acceptance check 7: Compare highlights shared sets, and adds a friend's se
   await cutNetwork(page);
   await button(page, "Add to mine: Pale Harbour").click();
   await expect(blockIn(page, "your set", "Pale Harbour")).toContainText("Together");
+  await button(page, "Back").click();
+  await expect(page.getByText(/^Friends' plans as of /)).toBeVisible();
   await restoreNetwork(page);
   await expect.poll(async () => (await me.call(getMyPlans)).items).toHaveLength(3);
 

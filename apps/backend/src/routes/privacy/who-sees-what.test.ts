@@ -1,4 +1,9 @@
 import { SOCKET_CLOSE } from "@festival/shared/contract/events";
+import {
+  answerFriendship,
+  endFriendship,
+  requestFriendship,
+} from "@festival/shared/contract/friends";
 import { beforeAll, expect, test } from "vitest";
 import { actionsOn, openSocket } from "../../testing/social";
 import { backendForSuite } from "../../testing/suite";
@@ -57,6 +62,15 @@ test("the owner's socket events reach their own devices and their friend, and no
 
   await pick(owner, coming.sets[1], { alertMinutes: 5, note: "Not their business" });
   expect(whoHeard(await lineupChanged(4), owner.id)).toEqual(SELF);
+
+  const passerBy = await backend.signUp();
+  const { id } = await passerBy.call(requestFriendship, { body: { addresseeId: owner.id } });
+  await owner.call(answerFriendship, { params: { id }, body: { status: "accepted" } });
+  await passerBy.call(endFriendship, { params: { id } });
+  const overheard = await lineupChanged(5);
+  for (const text of [passerBy.id, "friend.", "notice.added"]) {
+    expect(whoHeard(overheard, text), text).toEqual(SELF);
+  }
 });
 
 test.each(ROWS)("$route", async ({ route, input, status, shows, tells }) => {

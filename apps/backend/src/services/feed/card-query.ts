@@ -33,7 +33,7 @@ const PARAMS = {
 type Params = Record<keyof typeof PARAMS, SQL>;
 
 /** Looking up one friend's rows costs about as much as scanning this many of anyone's. */
-const ROWS_SCANNED_A_FRIEND = sql.raw("40");
+const ROWS_SCANNED_A_FRIEND = sql.raw("80");
 
 const COLUMNS = sql`position, kind, actor_id, festival_id, post_id, at, status`;
 

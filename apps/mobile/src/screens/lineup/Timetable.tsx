@@ -8,6 +8,7 @@ import { Header } from "../../ui/Header";
 import { IconButton } from "../../ui/IconButton";
 import { Screen } from "../../ui/Screen";
 import { DayChips } from "../timeline/DayChips";
+import { FriendPicksAge } from "../timeline/FriendPicksAge";
 import { SetSheet } from "../timeline/SetSheet";
 import { LineupFinder } from "./LineupFinder";
 import { PickSummary } from "./PickSummary";
@@ -44,6 +45,7 @@ export function Timetable({ festival, lineup, link }: TimetableProps) {
         onOpenSet={setOpenSetId}
         onStageInView={view.noteStageInView}
       />
+      <FriendPicksAge festivalId={festival.id} />
       <PickSummary festivalId={festival.id} day={view.day} />
       <LineupFinder
         open={isFinding}

@@ -65,7 +65,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={name}
             role="tab"
-            aria-label={label}
             accessibilityHint={count > 0 ? `${count} new` : undefined}
             aria-selected={isCurrent}
             onPress={open}

@@ -19,6 +19,7 @@ import { Screen } from "../../ui/Screen";
 import { AlertPermissionBanner } from "../sync/AlertPermissionBanner";
 import { DayChips } from "../timeline/DayChips";
 import { festivalDays, openingDay, setsByDay } from "../timeline/days";
+import { FriendPicksAge } from "../timeline/FriendPicksAge";
 import { SetSheet } from "../timeline/SetSheet";
 import { DayTimeline } from "./DayTimeline";
 import { NoSetsYet } from "./NoSetsYet";
@@ -108,6 +109,7 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
           onOpenLineup={() => open("lineup")}
         />
       )}
+      <FriendPicksAge festivalId={festival.id} />
       <SetSheet
         festival={festival}
         lineup={lineup}

@@ -9,10 +9,8 @@ import { Banner } from "../../ui/Banner";
 import { ListRow } from "../../ui/ListRow";
 import { RowGroup } from "../../ui/RowGroup";
 import { SwitchRow } from "../../ui/SwitchRow";
+import { alertText } from "../timeline/set-text";
 import { Section } from "./Section";
-
-const alertText = (minutes: number): string =>
-  minutes === 0 ? "At the start" : `${minutes} min before`;
 
 export function NotificationSettings() {
   const { defaultAlertMinutes, notifyFriendJoin, notifyFriendRequests } = useSettings();
