@@ -15,6 +15,11 @@ export default defineConfig({
           include: ["apps/backend/src/**/*.test.ts", "tests/integration/**/*.test.ts"],
         },
       },
+      // These need PostgreSQL, so `npm test` leaves them out and scripts/test-postgres.ts runs them.
+      ...(process.env.TEST_DATABASE_URL ? ["servers"] : []).map((name) => ({
+        extends: true as const,
+        test: { name, include: [`tests/${name}/**/*.test.ts`] },
+      })),
     ],
   },
 });
