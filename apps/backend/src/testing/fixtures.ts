@@ -2,18 +2,11 @@ import type { FestivalSet } from "@festival/shared/contract/catalog";
 import { hueAt } from "@festival/shared/hues";
 import { festivalSpan } from "@festival/shared/rules/festival-time";
 import { toIso } from "@festival/shared/time/zone";
-import { eq, sql } from "drizzle-orm";
-import {
-  artists,
-  bookings,
-  catalogRevision,
-  festivals,
-  series,
-  sets,
-  stages,
-} from "../db/schema/catalog";
+import { eq } from "drizzle-orm";
+import { artists, bookings, festivals, series, sets, stages } from "../db/schema/catalog";
 import { friendLinks, friendships } from "../db/schema/social";
 import { type Services, transact, type Work } from "../services";
+import { raiseRevision } from "../services/catalog/revision";
 import { indexNames } from "../services/search/name-index";
 
 type HasServices = { services: Services };
@@ -126,13 +119,7 @@ export const addFestival = (
       addedSets.push({ ...set, artistId, id: added!.id });
     }
     await indexNames(work, "festivals", [festivalId]);
-    await db
-      .insert(catalogRevision)
-      .values({ revision: 1 })
-      .onConflictDoUpdate({
-        target: catalogRevision.id,
-        set: { revision: sql`${catalogRevision.revision} + 1` },
-      });
+    await raiseRevision(db, [festivalId]);
     return {
       ...festival!,
       stages: [...stagesByName.values()],

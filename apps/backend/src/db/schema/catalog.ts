@@ -185,3 +185,9 @@ export const catalogRevision = pgTable("catalog_revision", {
   id: smallint().primaryKey().default(1),
   revision: integer().notNull(),
 });
+
+/** The festivals that each recent revision wrote to, so that a server need read only those again. */
+export const catalogChanges = pgTable("catalog_changes", {
+  revision: integer().primaryKey(),
+  festivalIds: idOf().array().notNull(),
+});

@@ -56,6 +56,8 @@ export const scheduleItems = pgTable(
     primaryKey({ columns: [item.userId, item.setId] }),
     index().on(item.festivalId, item.userId),
     index().on(item.setId),
+    // Finds where a person is named, when their account is deleted.
+    index().using("gin", item.companions).where(sql`${item.companions} <> '{}'`),
     check("schedule_items_alert", sql`${item.alertMinutes} in (0, 5, 10, 15, 30)`),
   ],
 );

@@ -2,7 +2,7 @@ import type { LineupState } from "@festival/shared/contract/catalog";
 import { festivalDayOf, festivalSpan } from "@festival/shared/rules/festival-time";
 import { sql } from "drizzle-orm";
 import { inBatches, rowsOf } from "../../db/database";
-import { catalogRevision, festivals } from "../../db/schema/catalog";
+import { festivals } from "../../db/schema/catalog";
 import { announceCatalogChanges } from "../feed/catalog-news";
 import { indexNames } from "../search/name-index";
 import { matchBookingsToSets } from "./bookings";
@@ -10,6 +10,7 @@ import { updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
 import { stampAfter } from "./corrections";
 import type { FestivalRow } from "./festivals";
+import { raiseRevision } from "./revision";
 
 const NAMES_PER_STEP = 5000;
 
@@ -93,13 +94,9 @@ export async function finishChange(change: CatalogChange): Promise<void> {
   const derived = standings.map((standing) => derive(change, standing));
   await updateRows(work.db, festivals, derived);
 
-  await work.db
-    .insert(catalogRevision)
-    .values({ revision: 1 })
-    .onConflictDoUpdate({
-      target: catalogRevision.id,
-      set: { revision: sql`${catalogRevision.revision} + 1` },
-    });
+  await raiseRevision(work.db, [
+    ...new Set([...change.festivals.keys(), ...change.namesToIndex.festivals]),
+  ]);
   // An edition ranks in search by when it ends, which its sets can change.
   for (const { id } of derived) change.namesToIndex.festivals.add(id);
   await indexChangedNames(change);

@@ -77,15 +77,11 @@ export async function browseFestivals(
   const found = firstInOrder(scene.index, listed, order, query.limit + 1, cursor?.after);
   const page = found.slice(0, query.limit);
 
-  return {
-    items: await readCards(
-      services,
-      userId,
-      scene,
-      page.map(({ id }) => id),
-    ),
+  const summary = {
     nextCursor: found.length > page.length ? writeCursor(page.at(-1)!, order) : null,
     total: listed.length,
     ...(query.counts && { counts: countOptions(scene, passes, { rows, listed }) }),
   };
+  const ids = page.map(({ id }) => id);
+  return { items: await readCards(services, userId, scene, ids), ...summary };
 }

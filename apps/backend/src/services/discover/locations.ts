@@ -19,13 +19,17 @@ async function findMatches(services: Services, userId: string, filter: FestivalF
 const entriesAt = ({ entries }: CatalogIndex, rows: Rows): Entry[] =>
   rows.array().map((row) => entries[row]!);
 
-function countBy(entries: readonly Entry[], keyOf: (entry: Entry) => string | number) {
-  const groups = new Map<string | number, { first: Entry; count: number }>();
+function countBy(entries: readonly Entry[], keyOf: (entry: Entry) => string) {
+  const groups = new Map<string, { key: string; first: Entry; count: number }>();
   for (const entry of entries) {
     const key = keyOf(entry);
     const group = groups.get(key);
-    if (group) group.count++;
-    else groups.set(key, { first: entry, count: 1 });
+    if (!group) groups.set(key, { key, first: entry, count: 1 });
+    else {
+      group.count++;
+      // By id, since the order of rows differs from server to server.
+      if (entry.id < group.first.id) group.first = entry;
+    }
   }
   return [...groups.values()];
 }
@@ -44,9 +48,9 @@ export async function findCities(
     (key) => key && (key.startsWith(typed) || key.includes(laterWord)),
   );
   const named = entriesAt(index, intersect([rows, cities.rowsWithAny(keys)]));
-  const keyOf = ({ city }: Entry) => index.cityKeys.get(city)!;
-  return countBy(named, (entry) => entry.country + keyOf(entry))
-    .sort((a, b) => b.count - a.count || (keyOf(a.first) < keyOf(b.first) ? -1 : 1))
+  const keyOf = ({ city, country }: Entry) => `${index.keyOfCity(city)}\t${country}`;
+  return countBy(named, keyOf)
+    .sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1))
     .slice(0, limit)
     .map(({ first: { city, country }, count }) => ({ city, country, count }));
 }

@@ -1,7 +1,8 @@
 import { toIso } from "@festival/shared/time/zone";
 import type { Services } from "../../services";
+import { REVISION_SQL } from "../catalog/revision";
 import type { CatalogIndex } from "./index/catalog-index";
-import { indexAt, REVISION_SQL } from "./index/current-index";
+import { indexAt } from "./index/current-index";
 import { FOLLOWED_ARTISTS, FRIENDS_GOING, SEEN_ARTISTS } from "./viewer-sql";
 
 const festivalsBooking = (artists: string): string =>

@@ -4,7 +4,7 @@ import { wordsOf } from "@festival/shared/names/fold";
 import { DAY_MS } from "@festival/shared/time/zone";
 import { splitByEnd } from "./ended-rows";
 import { Facet } from "./facet";
-import { noRows, type Rows, toVector } from "./rows";
+import { noRows, toVector } from "./rows";
 
 /** What filters and sorts need to know of a festival. */
 export interface Entry {
@@ -45,45 +45,69 @@ export function monthsOf({ startDate, endDate }: Pick<Entry, "startDate" | "endD
   return months;
 }
 
-/** The catalog in columns, with a row for each of `entries`. */
-export function buildIndex(entries: readonly Entry[], revision: number) {
-  const column = (read: (entry: Entry) => number) => new Float64Array(entries.map(read));
-  const facet = (read: (entry: Entry) => string[]) => new Facet(entries.map(read));
-  const rowsWhere = (test: (entry: Entry) => boolean): Rows => {
-    const rows = noRows(entries.length);
-    for (const [row, entry] of entries.entries()) if (test(entry)) rows.add(row);
-    return rows;
+/**
+ * The catalog in columns, with a row for each festival. It changes in place and a festival keeps its
+ * row, so use it between one `await` and the next.
+ */
+export class CatalogIndex {
+  revision = 0;
+  readonly entries: Entry[] = [];
+  readonly rowById = new Map<number, number>();
+  readonly ids: number[] = [];
+  readonly startDays: number[] = [];
+  readonly endDays: number[] = [];
+  readonly usualMonths: number[] = [];
+  readonly popularity: number[] = [];
+  /** Three numbers a row. */
+  readonly places: number[] = [];
+  readonly real = noRows(0);
+  readonly goingAhead = noRows(0);
+  readonly facets = {
+    genres: new Facet(),
+    countries: new Facet(),
+    cities: new Facet(),
+    months: new Facet(),
+    usualMonths: new Facet(),
+    states: new Facet(),
   };
-  const places = new Float64Array(entries.length * 3);
-  for (const [row, entry] of entries.entries()) places.set(toVector(entry), row * 3);
-  const cityNames = new Set(entries.map(({ city }) => city));
-  const cityKeys = new Map([...cityNames].map((city) => [city, cityKey(city)]));
+  private readonly endsAtMs: number[] = [];
+  private readonly cityKeys = new Map<string, string>();
+  splitAt = splitByEnd(this.endsAtMs);
 
-  return {
-    revision,
-    entries,
-    rowById: new Map(entries.map(({ id }, row) => [id, row])),
-    cityKeys,
-    ids: column(({ id }) => id),
-    startDays: column(({ startDate }) => (startDate ? dayNumber(startDate) : Number.NaN)),
-    endDays: column(({ endDate }) => (endDate ? dayNumber(endDate) : Number.NaN)),
-    splitAt: splitByEnd(column(({ endsAtMs }) => endsAtMs ?? Number.POSITIVE_INFINITY)),
-    usualMonths: column(({ usualMonth }) => usualMonth ?? Number.NaN),
-    popularity: column(({ popularity }) => popularity),
-    places,
-    real: rowsWhere(({ isSample }) => !isSample),
-    goingAhead: rowsWhere(({ cancelled }) => !cancelled),
-    facets: {
-      genres: facet(({ genres }) => withFamilies(genres)),
-      countries: facet(({ country }) => [country]),
-      cities: facet(({ city }) => [cityKeys.get(city)!]),
-      months: facet(monthsOf),
-      usualMonths: facet((entry) =>
-        !entry.startDate && entry.usualMonth ? [String(entry.usualMonth)] : [],
-      ),
-      states: facet(({ state }) => [state]),
-    },
-  };
+  keyOfCity(city: string): string {
+    if (!this.cityKeys.has(city)) this.cityKeys.set(city, cityKey(city));
+    return this.cityKeys.get(city)!;
+  }
+
+  /** Takes in the festivals that are new or changed as of `revision`. */
+  update(entries: readonly Entry[], revision: number): this {
+    for (const entry of entries) this.put(entry);
+    this.splitAt = splitByEnd(this.endsAtMs);
+    this.revision = revision;
+    return this;
+  }
+
+  private put(entry: Entry): void {
+    const { id, startDate, endDate, usualMonth } = entry;
+    const row = this.rowById.get(id) ?? this.entries.length;
+    this.rowById.set(id, row);
+    this.entries[row] = entry;
+    this.ids[row] = id;
+    this.startDays[row] = startDate ? dayNumber(startDate) : Number.NaN;
+    this.endDays[row] = endDate ? dayNumber(endDate) : Number.NaN;
+    this.endsAtMs[row] = entry.endsAtMs ?? Number.POSITIVE_INFINITY;
+    this.usualMonths[row] = usualMonth ?? Number.NaN;
+    this.popularity[row] = entry.popularity;
+    for (const [axis, value] of toVector(entry).entries()) this.places[row * 3 + axis] = value;
+    this.real[entry.isSample ? "remove" : "add"](row);
+    this.goingAhead[entry.cancelled ? "remove" : "add"](row);
+
+    const { facets } = this;
+    facets.genres.put(row, withFamilies(entry.genres));
+    facets.countries.put(row, [entry.country]);
+    facets.cities.put(row, [this.keyOfCity(entry.city)]);
+    facets.months.put(row, monthsOf(entry));
+    facets.usualMonths.put(row, !startDate && usualMonth ? [String(usualMonth)] : []);
+    facets.states.put(row, [entry.state]);
+  }
 }
-
-export type CatalogIndex = ReturnType<typeof buildIndex>;

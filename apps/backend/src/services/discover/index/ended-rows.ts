@@ -1,7 +1,7 @@
 import { type Rows, rowsBetween } from "./rows";
 
 /** Which rows have ended at a moment. It is worked out again only once another festival ends. */
-export function splitByEnd(endsAtMs: Float64Array) {
+export function splitByEnd(endsAtMs: readonly number[]) {
   let held:
     | (Record<"upcoming" | "past" | "all", Rows> & { fromMs: number; untilMs: number })
     | undefined;

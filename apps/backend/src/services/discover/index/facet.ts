@@ -5,23 +5,26 @@ export class Facet {
   readonly values: string[] = [];
   private readonly codeByValue = new Map<string, number>();
   private readonly rowsByCode: number[][] = [];
-  /** A row's codes are `codes[starts[row]]` up to `codes[starts[row + 1]]`. */
-  private readonly starts: Uint32Array;
-  private readonly codes: Uint32Array;
+  /** A row's codes are `codes[starts[row]]` up to `codes[ends[row]]`. */
+  private readonly starts: number[] = [];
+  private readonly ends: number[] = [];
+  private readonly codes: number[] = [];
 
-  /** No row may list a value twice. */
-  constructor(valuesByRow: readonly (readonly string[])[]) {
-    const codes: number[] = [];
-    this.starts = new Uint32Array(valuesByRow.length + 1);
-    for (const [row, values] of valuesByRow.entries()) {
-      for (const value of values) {
-        const code = this.codeByValue.get(value) ?? this.addValue(value);
-        this.rowsByCode[code]!.push(row);
-        codes.push(code);
-      }
-      this.starts[row + 1] = codes.length;
+  /** Gives a row, or the next new one, these values alone. None may be listed twice. */
+  put(row: number, values: readonly string[]): void {
+    const { starts, ends, codes, rowsByCode } = this;
+    const held = row < starts.length ? codes.slice(starts[row], ends[row]) : [];
+    const wanted = values.map((value) => this.codeByValue.get(value) ?? this.addValue(value));
+    for (const code of held) {
+      if (!wanted.includes(code)) rowsByCode[code]!.splice(rowsByCode[code]!.indexOf(row), 1);
     }
-    this.codes = Uint32Array.from(codes);
+    let at = held.length > 0 && wanted.length <= held.length ? starts[row]! : codes.length;
+    starts[row] = at;
+    for (const code of wanted) {
+      if (!held.includes(code)) rowsByCode[code]!.push(row);
+      codes[at++] = code;
+    }
+    ends[row] = at;
   }
 
   private addValue(value: string): number {
@@ -35,18 +38,18 @@ export class Facet {
   }
 
   rowsWithAny(values: readonly string[]): Rows {
-    const rows = noRows(this.starts.length - 1);
+    const rows = noRows(this.starts.length);
     for (const value of new Set(values)) for (const row of this.rowsWith(value)) rows.add(row);
     return rows;
   }
 
   /** How many of these rows have each value. */
   tally(rows: Int32Array): Record<string, number> {
-    const { starts, codes } = this;
+    const { starts, ends, codes } = this;
     const counts = new Uint32Array(this.values.length);
     for (let step = 0; step < rows.length; step++) {
       const row = rows[step]!;
-      for (let at = starts[row]!, end = starts[row + 1]!; at < end; at++) counts[codes[at]!]!++;
+      for (let at = starts[row]!, end = ends[row]!; at < end; at++) counts[codes[at]!]!++;
     }
     const tally: Record<string, number> = {};
     for (const [code, value] of this.values.entries())

@@ -26,7 +26,7 @@ export function listOf(rows: Rows): Int32Array {
 // The scans below set bits without branching, which is several times quicker than `add` in an `if`.
 
 /** The rows whose value is from `least` to `most`. NaN is in no range. */
-export function rowsBetween(column: Float64Array, least: number, most: number): Rows {
+export function rowsBetween(column: readonly number[], least: number, most: number): Rows {
   const words = wordsFor(column.length);
   for (let row = 0; row < column.length; row++) {
     const value = column[row]!;
@@ -44,14 +44,14 @@ export function toVector({ lat, lng }: LatLng): Vector {
 }
 
 /** Rises with great-circle distance and needs no trigonometry. `places` holds a vector a row. */
-export function squaredChord(places: Float64Array, row: number, from: Vector): number {
+export function squaredChord(places: readonly number[], row: number, from: Vector): number {
   const x = places[row * 3]! - from[0];
   const y = places[row * 3 + 1]! - from[1];
   const z = places[row * 3 + 2]! - from[2];
   return x * x + y * y + z * z;
 }
 
-export function rowsWithin(places: Float64Array, centre: LatLng, radiusKm: number): Rows {
+export function rowsWithin(places: readonly number[], centre: LatLng, radiusKm: number): Rows {
   const rowCount = places.length / 3;
   const from = toVector(centre);
   const angle = radiusKm / EARTH_RADIUS_KM;
