@@ -49,6 +49,22 @@ const onServer = async ({ user }) => (await user.call(getMyPlans)).items;
 const fileNamed = (phone, part) => [...phone.files.contents.keys()].find((n) => n.includes(part));
 
 describe("alerts", () => {
+  test("a later note from a stale device leaves alone an alert changed elsewhere", async () => {
+    const phone = await readyPhone();
+    await phone.store.actions.pick(id, [setIds[0]]);
+    await phone.store.sync();
+    const tablet = await readyPhone(phone.user);
+    await phone.store.actions.setAlert(id, setIds[0], 30);
+    await phone.store.sync();
+
+    backend.clock.advance(MINUTE_MS);
+    await tablet.store.actions.editArchive(id, [setIds[0]], { note: "Stand left" });
+    await tablet.store.sync();
+    const both = { alertMinutes: 30, note: "Stand left" };
+    expect(await onServer(phone)).toMatchObject([both]);
+    expect(tablet.picks()).toMatchObject([{ item: both }]);
+  });
+
   test("a set cancelled while offline loses its alert and its place in the recap", async () => {
     const festival = await addFestival(backend, { sets: hourlySets(2) });
     const [first, second] = festival.sets.map((set) => set.id);

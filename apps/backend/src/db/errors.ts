@@ -21,7 +21,7 @@ export const isMissingReference = (error: unknown): boolean => driverError(error
 
 // SQLSTATE classes for connections, deadlocks, resources and shutdown; then the socket's own codes.
 const TRANSIENT_CODE =
-  /^(08...|40...|53...|57P0.|CONNECT(ION)?_\w+|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+  /^(08...|40...|53...|57P0.|CONNECT(ION)?_\w+|QUEUE_TIMEOUT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
 export const isTransient = (error: unknown): boolean =>
   TRANSIENT_CODE.test(String(driverError(error).code));

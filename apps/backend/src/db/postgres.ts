@@ -7,8 +7,16 @@ import { type Database, type Db, TYPE_OIDS } from "./database";
 
 const DATE_ARRAY_OIDS = [1182, 1185];
 
-// Compiling a plan costs far more than any query here takes to run.
-const OPTIONS = { onnotice: () => {}, connect_timeout: 5, connection: { jit: "off" } };
+const OPTIONS = {
+  onnotice: () => {},
+  connect_timeout: 5,
+  // A request that cannot get a connection is told to retry before its phone gives up.
+  queue_timeout: 8,
+  // The LISTEN connection only ever receives, so nothing else would show that its path has died.
+  keep_alive: 10,
+  // Compiling a plan costs far more than any query here takes to run.
+  connection: { jit: "off" },
+};
 
 async function migrateUnderLock(url: string): Promise<void> {
   const client = postgres(url, { ...OPTIONS, max: 1 });

@@ -1,8 +1,8 @@
-import type { SocketEvent } from "@festival/shared/contract/events";
 import type { Services } from "../services";
 import type { BusMessage } from "./messages";
 
 type SocketDelivery = Extract<BusMessage, { kind: "socket" }>;
+type Members = { key: string; ids: string[] };
 type Send = (userId: string, text: string) => void;
 
 /** Twenty edits replayed at once reach each friend as one event. */
@@ -29,15 +29,19 @@ export function audienceDispatcher({ database, log }: Services, send: Send) {
   let isStopped = false;
 
   async function sendGathered(): Promise<void> {
-    const keys = [[...friendsOf.keys()], [...goersOf.keys()]];
-    const texts = new Map([...friendsOf, ...goersOf]);
+    const [people, festivals] = [friendsOf, goersOf];
     friendsOf = new Map();
     goersOf = new Map();
-    for (const { key, ids } of await database.query<{ key: string; ids: string[] }>(
-      MEMBERS,
-      keys,
-    )) {
-      for (const text of texts.get(key)!) for (const userId of ids) send(userId, text);
+    try {
+      const keys = [[...people.keys()], [...festivals.keys()]];
+      for (const { key, ids } of await database.query<Members>(MEMBERS, keys)) {
+        const texts = people.get(key) ?? festivals.get(key)!;
+        for (const text of texts) for (const userId of ids) send(userId, text);
+      }
+    } catch (error) {
+      log.warn({ code: (error as { code?: string }).code }, "socket events not sent yet");
+      for (const [key, texts] of people) gather(friendsOf, key, ...texts);
+      for (const [key, texts] of festivals) gather(goersOf, key, ...texts);
     }
   }
 
@@ -45,22 +49,23 @@ export function audienceDispatcher({ database, log }: Services, send: Send) {
   function schedule(): void {
     if (timer || isStopped || friendsOf.size + goersOf.size === 0) return;
     timer = setTimeout(async () => {
-      await sendGathered().catch((err) => log.warn({ err }, "socket events not sent"));
+      await sendGathered();
       timer = undefined;
       schedule();
     }, GATHER_MS);
   }
 
-  function gather(waiting: Map<string, Set<string>>, key: string, event: SocketEvent): void {
-    waiting.set(key, (waiting.get(key) ?? new Set<string>()).add(JSON.stringify(event)));
+  function gather(waiting: Map<string, Set<string>>, key: string, ...texts: string[]): void {
+    waiting.set(key, new Set([...(waiting.get(key) ?? []), ...texts]));
     schedule();
   }
 
   return {
     dispatch({ to, event }: SocketDelivery): void {
-      if ("friendsOf" in to) gather(friendsOf, to.friendsOf, event);
-      else if ("festivalId" in to) gather(goersOf, to.festivalId, event);
-      else for (const userId of to.userIds) send(userId, JSON.stringify(event));
+      const text = JSON.stringify(event);
+      if ("friendsOf" in to) gather(friendsOf, to.friendsOf, text);
+      else if ("festivalId" in to) gather(goersOf, to.festivalId, text);
+      else for (const userId of to.userIds) send(userId, text);
     },
     stop(): void {
       isStopped = true;

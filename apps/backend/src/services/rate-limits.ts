@@ -43,16 +43,21 @@ const stateOf = perServer(({ database }) => {
       return { rows, rowCount: rows.length };
     },
   };
-  const shared = { storeClient, storeType: "pool", tableName: "rate_limits", tableCreated: true };
-  const limiters = Object.entries(ALLOWANCES).map(([keyPrefix, { points, seconds }]) => {
-    const options = { keyPrefix, points, duration: seconds };
-    return [
-      keyPrefix,
-      database.kind === "postgres"
-        ? new RateLimiterPostgres({ ...options, ...shared, inMemoryBlockOnConsumed: points + 1 })
-        : new RateLimiterMemory(options),
-    ];
-  });
+  const table = { tableName: "rate_limits", tableCreated: true, clearExpiredByTimeout: false };
+  const shared = { storeClient, storeType: "pool", ...table };
+  const limiters = Object.entries<Allowance>(ALLOWANCES).map(
+    ([keyPrefix, { points, seconds, lease }]) => {
+      const options = { keyPrefix, points, duration: seconds };
+      // A block kept in memory spares the database, but another server could not forgive it.
+      const inMemoryBlockOnConsumed = lease ? points + 1 : 0;
+      return [
+        keyPrefix,
+        database.kind === "postgres"
+          ? new RateLimiterPostgres({ ...options, ...shared, inMemoryBlockOnConsumed })
+          : new RateLimiterMemory(options),
+      ];
+    },
+  );
   return {
     limiters: Object.fromEntries(limiters) as Record<Bucket, RateLimiterAbstract>,
     leases: new LRUCache<string, { left: number }>({ max: 100_000, ttl: 60_000 }),

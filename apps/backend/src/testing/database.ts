@@ -34,7 +34,7 @@ async function migratedDump(): Promise<Blob> {
 }
 
 /** Makes an empty database on the PostgreSQL server at `serverUrl`, and returns its URL. */
-async function createPostgresDatabase(serverUrl: string): Promise<string> {
+export async function createPostgresDatabase(serverUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const admin = postgres(serverUrl, { max: 1 });
   await admin`create database ${admin(name)}`;

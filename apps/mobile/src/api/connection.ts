@@ -4,6 +4,7 @@ import { SERVER_TIME_HEADER, TOKEN_TRANSPORT_HEADER } from "@festival/shared/con
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
 import { observable, type WritableObservable } from "../lib/observable";
 import { RefusedError, RetryLaterError } from "./errors";
+import { createPauses } from "./pauses";
 import { createServerClock, type ServerClock } from "./server-clock";
 
 const TIMEOUT_MS = 15_000;
@@ -52,6 +53,7 @@ export function createConnection({
 }: ConnectionOptions): Connection {
   const clock = createServerClock(deviceNow);
   const reachable = observable(true);
+  const pauses = createPauses();
   const http = axios.create({
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
@@ -69,11 +71,14 @@ export function createConnection({
   const send: Connection["send"] = async (endpoint, parts = {}, options = {}) => {
     const isUpload = endpoint.uploadLimitBytes !== undefined;
     const isTransfer = isUpload || endpoint.produces !== undefined;
+    const url = urlOf(endpoint, parts);
+    const call = options.accessToken && `${options.accessToken} ${endpoint.method} ${url}`;
+    pauses.check(call);
     const finishReading = clock.startReading();
     const response = await http
       .request({
         method: endpoint.method,
-        url: urlOf(endpoint, parts),
+        url,
         data: isUpload ? toFormData(parts.body as object) : parts.body,
         headers: {
           ...(options.accessToken && { authorization: `Bearer ${options.accessToken}` }),
@@ -97,7 +102,11 @@ export function createConnection({
     const wasCutShort = isSuccess && endpoint.response && typeof response.data === "string";
     if (wasCutShort) throw unreachable();
     reachable.set(true);
-    if (!isSuccess) throw failureOf(response);
+    if (!isSuccess) {
+      const failure = failureOf(response);
+      pauses.note(call, response.status, failure);
+      throw failure;
+    }
     return endpoint.response || endpoint.produces ? response.data : undefined;
   };
 

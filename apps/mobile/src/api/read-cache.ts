@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { type KeyValueStorage, userKey } from "../lib/storage";
+import { retryWaitMs } from "./backoff";
 import { RefusedError, RetryLaterError } from "./errors";
 import { serializeWithinBudget } from "./read-cache-budget";
 
@@ -13,6 +14,8 @@ import { serializeWithinBudget } from "./read-cache-budget";
 const FORMAT_VERSION = "1";
 const FRESH_FOR_MS = 30_000;
 const SAVE_EVERY_MS = 500;
+/** Asked to wait for longer than this, a screen says so at once. */
+const LONGEST_SILENT_WAIT_MS = 5000;
 
 /** When storage is short, "always" outlasts "recent". "never" is not stored at all. */
 export type Keep = "always" | "recent" | "never";
@@ -39,7 +42,11 @@ export function createReadCache(): QueryClient {
         staleTime: FRESH_FOR_MS,
         gcTime: Number.POSITIVE_INFINITY,
         retry: (failures, error) =>
-          failures < 1 && error instanceof RetryLaterError && error.reason === "busy",
+          failures < 1 &&
+          error instanceof RetryLaterError &&
+          error.reason === "busy" &&
+          (error.retryAfterMs ?? 0) <= LONGEST_SILENT_WAIT_MS,
+        retryDelay: retryWaitMs,
       },
       mutations: { networkMode: "always" },
     },

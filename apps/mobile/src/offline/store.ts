@@ -1,5 +1,6 @@
 import type { Person } from "@festival/shared/contract/people";
 import type { AlertMinutes } from "@festival/shared/contract/plans";
+import { createBackoff } from "../api/backoff";
 import type { ApiClient } from "../api/client";
 import { isApiError } from "../api/errors";
 import type { Observable } from "../lib/observable";
@@ -7,7 +8,6 @@ import { type AlertScheduler, type Alerts, createAlerts } from "./alerts/alerts"
 import { createDownloads, type Downloads } from "./downloads/downloads";
 import { createStoredFriends } from "./friends";
 import { coalescing } from "./in-turn";
-import { createBackoff } from "./lanes/backoff";
 import { createLanes, type Lanes } from "./lanes/lanes";
 import { createPlanActions, type PlanActions } from "./plans/actions";
 import { createMyPlans, type MyPlans, PLANS_DOCUMENT } from "./plans/plans";

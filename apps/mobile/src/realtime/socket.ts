@@ -6,8 +6,8 @@ import {
   type SocketEvent,
   type SocketMessage,
 } from "@festival/shared/contract/events";
+import { createBackoff } from "../api/backoff";
 import type { ApiClient } from "../api/client";
-import { createBackoff } from "../offline/lanes/backoff";
 
 /** `connected` comes each time the socket opens. Whatever happened while it was shut was missed. */
 export type LiveEvent = SocketEvent | { type: "connected"; isFirst: boolean };

@@ -136,7 +136,7 @@ export const downloadFestival = endpoint({
 /** Fields that are left out keep their values, but for `removed`, which becomes false. */
 const itemWriteSchema = z.object({
   setId: catalogId,
-  alertMinutes: alertMinutesField,
+  alertMinutes: alertMinutesField.optional(),
   updatedAt: instant,
   attended: z.boolean().nullable().optional(),
   note: noteField.nullable().optional(),

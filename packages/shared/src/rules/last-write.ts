@@ -1,5 +1,7 @@
 import type { ItemWrite, ScheduleItem } from "../contract/plans";
 
+const USUAL_ALERT_MINUTES = 15;
+
 export interface Stamp {
   updatedAt: string;
   /** Whether the write takes something away: a pick, a status, a follow. */
@@ -23,7 +25,7 @@ export function applyItemWrite(
     userId: identity.userId,
     festivalId: identity.festivalId,
     setId: write.setId,
-    alertMinutes: write.alertMinutes,
+    alertMinutes: write.alertMinutes ?? held?.alertMinutes ?? USUAL_ALERT_MINUTES,
     attended: write.attended === undefined ? (held?.attended ?? null) : write.attended,
     note: write.note === undefined ? (held?.note ?? null) : write.note || null,
     companions: write.companions ? [...new Set(write.companions)] : (held?.companions ?? []),

@@ -16,8 +16,7 @@ import { lockPlansOf, settleStamp } from "./stamps";
 type Key = Pick<Attendance, "userId" | "festivalId">;
 type Row = typeof attendance.$inferSelect;
 
-async function lockAndRead(work: Work, { userId, festivalId }: Key) {
-  await lockPlansOf(work, userId);
+async function readStanding(work: Work, { userId, festivalId }: Key) {
   const [found] = await work.db
     .select({ endsAt: festivals.endsAt, cancelled: festivals.cancelled, held: attendance })
     .from(festivals)
@@ -43,7 +42,8 @@ export async function writeAttendance(
   key: Key,
   { status, updatedAt }: Pick<Attendance, "status" | "updatedAt">,
 ): Promise<Attendance> {
-  const { festival, held } = await lockAndRead(work, key);
+  await lockPlansOf(work, key.userId);
+  const { festival, held } = await readStanding(work, key);
   if (status === "went" && !hasEnded(festival, work.nowMs)) {
     throw invalidField("status", "Went is for festivals that have ended");
   }
@@ -63,8 +63,9 @@ export async function writeAttendance(
   };
 }
 
+/** The caller holds `lockPlansOf`. */
 export async function attendOnFirstPick(work: Work, key: Key, pickedAt: string): Promise<void> {
-  const { held } = await lockAndRead(work, key);
+  const { held } = await readStanding(work, key);
   if (!firstPickSetsGoing(held, pickedAt)) return;
   const stamps = { updatedAt: pickedAt, cappedStamps: held?.cappedStamps ?? [] };
   await store(work, { ...key, ...stamps, status: "going", addedManually: false }, held);

@@ -38,10 +38,15 @@ const readStanding = hotQuery(
     where sets.id = ${setId}`,
 );
 
+// Locking the companions makes this take turns with the deletion of any of their accounts.
 const storeUnlessChanged = ({ row }: { row: SQL }): SQL => sql`
   insert into schedule_items (user_id, set_id, festival_id, id, alert_minutes, attended, note,
     companions, shared_with_friends, removed, updated_at, capped_stamps)
-  select * from json_to_record(${row}::json) as item ("userId" uuid, "setId" bigint,
+  select "userId", "setId", "festivalId", id, "alertMinutes", attended, note,
+    array(select users.id from users where users.id = any(item.companions)
+          order by array_position(item.companions, users.id) for key share),
+    "sharedWithFriends", removed, "updatedAt", "cappedStamps"
+  from json_to_record(${row}::json) as item ("userId" uuid, "setId" bigint,
     "festivalId" bigint, id uuid, "alertMinutes" smallint, attended boolean, note text,
     companions uuid[], "sharedWithFriends" boolean, removed boolean, "updatedAt" timestamptz,
     "cappedStamps" text[])
@@ -52,20 +57,26 @@ const storeUnlessChanged = ({ row }: { row: SQL }): SQL => sql`
        excluded.shared_with_friends, excluded.removed, excluded.updated_at, excluded.capped_stamps)
   where date_trunc('milliseconds', schedule_items.updated_at) = (${row}::json ->> 'heldAt')::timestamptz
     and schedule_items.removed = (${row}::json ->> 'wasRemoved')::boolean
-  returning 1`;
+  returning ${ITEM_JSON} as item`;
+
+type Stored = { item: ScheduleItem };
 
 const storePrepared = hotQuery({ row: "text" }, storeUnlessChanged);
 
 /** The first pick also sets Going and makes a feed card, all or nothing. */
-const storeFirstPick = (services: Services, item: ScheduleItem, row: string): Promise<boolean> =>
+const storeFirstPick = (
+  services: Services,
+  item: ScheduleItem,
+  row: string,
+): Promise<Stored | undefined> =>
   transact(services, async (work) => {
     const key = { userId: item.userId, festivalId: item.festivalId };
     await lockPlansOf(work, item.userId);
-    const stored = await rowsOf(work.db, storeUnlessChanged({ row: sql`${row}::text` }));
-    if (stored.length === 0) return false;
+    const [stored] = await rowsOf<Stored>(work.db, storeUnlessChanged({ row: sql`${row}::text` }));
+    if (!stored) return undefined;
     await attendOnFirstPick(work, key, item.updatedAt);
     await recordPicksChange(work, key);
-    return true;
+    return stored;
   });
 
 function announce({ bus }: Services, item: ScheduleItem, held: ScheduleItem | undefined): void {
@@ -123,11 +134,12 @@ export async function writeScheduleItem(
       heldAt: held?.updatedAt,
       wasRemoved: held?.removed,
     });
-    if (!item.removed && !standing.hasPicks) {
-      if (await storeFirstPick(services, item, row)) return item;
-    } else if ((await storePrepared(database, { row })).length > 0) {
-      announce(services, item, held);
-      return item;
-    }
+    const isFirstPick = !item.removed && !standing.hasPicks;
+    const stored = isFirstPick
+      ? await storeFirstPick(services, item, row)
+      : (await storePrepared<Stored>(database, { row }))[0];
+    if (!stored) continue;
+    if (!isFirstPick) announce(services, item, held);
+    return stored.item;
   }
 }

@@ -1,9 +1,9 @@
+import { createBackoff } from "../../api/backoff";
 import { RefusedError } from "../../api/errors";
 import { type Observable, observable } from "../../lib/observable";
 import { coalescing } from "../in-turn";
 import type { Documents } from "../storage/documents";
 import { createJournal } from "../storage/journal";
-import { createBackoff } from "./backoff";
 
 export interface LaneEntry<Payload> {
   id: string;

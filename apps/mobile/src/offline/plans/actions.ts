@@ -86,14 +86,14 @@ export function createPlanActions(options: ActionOptions): PlanActions {
         if (!change) return [];
         const held = state.items[setId];
         const set = state.sets[setId] ?? copy?.lineup?.setById.get(setId);
-        const alertMinutes = held?.removed === false ? held.alertMinutes : undefined;
+
         return {
           kind: "item",
           itemId: held?.id ?? newId(),
           festivalId,
           write: {
             setId,
-            alertMinutes: alertMinutes ?? options.defaultAlertMinutes(),
+            ...(!isPicked(setId) && { alertMinutes: options.defaultAlertMinutes() }),
             ...change,
             updatedAt: stampAfter(held),
           },
