@@ -18,7 +18,7 @@ await reportingOperatorErrors(async () => {
       ...process.env,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
-      EXPO_PUBLIC_API_PORT: String(port),
+      EXPO_PUBLIC_API_PORT: port,
     },
   });
   // Metro takes over the keyboard, so Ctrl+C reaches it alone.

@@ -2,9 +2,9 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
+import { ROOT_DIR } from "./root";
 
-export const MOBILE_DIR = fileURLToPath(new URL("../../apps/mobile", import.meta.url));
+export const MOBILE_DIR = join(ROOT_DIR, "apps/mobile");
 
 /** Runs Expo's command line in the app's folder, with no call to Expo's services. */
 export async function runExpo(args: string[], env: Record<string, string> = {}): Promise<void> {

@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
-import { fileURLToPath } from "node:url";
+import type { Readable } from "node:stream";
+import { ROOT_DIR } from "./root";
 
-const ROOT_DIR = fileURLToPath(new URL("../..", import.meta.url));
 const MAIN_FILE = `${ROOT_DIR}apps/backend/src/main.ts`;
 
 export interface ServerProcess {
@@ -11,6 +11,16 @@ export interface ServerProcess {
   pid: number;
   /** Resolves with the exit code once it has gone. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** The address that a starting server prints, or undefined if its output ends first. */
+export async function addressOf(output: Readable): Promise<string | undefined> {
+  for await (const line of createInterface({ input: output })) {
+    const url = /http:\/\/[\d.]+:\d+/.exec(line)?.[0];
+    if (!url) continue;
+    output.resume();
+    return url;
+  }
 }
 
 /** Starts a server on a free loopback port, for tests and benchmarks. */
@@ -27,18 +37,14 @@ export async function spawnServer(
   process.once("exit", kill);
   const exited = once(child, "exit").finally(() => process.off("exit", kill));
 
-  for await (const line of createInterface({ input: child.stdout })) {
-    const url = /http:\/\/[\d.]+:\d+/.exec(line)?.[0];
-    if (!url) continue;
-    child.stdout.resume();
-    return {
-      url,
-      pid: child.pid!,
-      async stop(signal = "SIGTERM") {
-        child.kill(signal);
-        return (await exited)[0];
-      },
-    };
-  }
-  throw new Error(`The server exited with code ${(await exited)[0]} before it was ready`);
+  const url = await addressOf(child.stdout);
+  if (!url) throw new Error(`The server exited with code ${(await exited)[0]} before it was ready`);
+  return {
+    url,
+    pid: child.pid!,
+    async stop(signal = "SIGTERM") {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
 }

@@ -1,36 +1,56 @@
+import { type Command, CommanderError } from "commander";
+import { version } from "../../../package.json";
+import type { CliContext } from "./cli/context";
+import { runCommand } from "./cli/program";
 import { runThroughServer } from "./cli/through-server";
-import { type Config, readConfig } from "./config";
-import { reportingOperatorErrors } from "./errors";
-import { closeServices, openServices } from "./open-services";
+import { readConfig } from "./config";
 import type { Services } from "./services";
 
-async function serve(config: Config): Promise<void> {
-  const { runServer } = await import("./server");
-  console.log(`Serving at ${await runServer(await openServices(config))}`);
-}
+const { env, stdout, stderr } = process;
+const args = process.argv.slice(2);
+const isCheckoutScript = env.npm_package_name === "festival-schedule" && env.npm_command !== "exec";
+const installedName = env.npm_command === "exec" ? "npx festival-schedule" : "festival-schedule";
 
-async function runCli(args: string[], config: Config): Promise<number> {
-  const { stdout, stderr } = process;
+const opener = () => import("./open-services");
+let opened: Services | undefined;
+
+const context: CliContext = {
+  get config() {
+    return readConfig(env);
+  },
+  services: async () => (opened ??= await (await opener()).openServices(context.config)),
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-  const context = { config, stdout, stderr, cwd: process.env.INIT_CWD ?? process.cwd() };
-  const exitCode = config.databaseUrl ? undefined : await runThroughServer(args, context);
-  if (exitCode !== undefined) return exitCode;
+  cwd: (isCheckoutScript && env.INIT_CWD) || process.cwd(),
+  stdout,
+  stderr,
+};
 
-  const { runCommand } = await import("./cli/program");
-  let opened: Services | undefined;
-  try {
-    return await runCommand(args, {
-      ...context,
-      services: async () => (opened ??= await openServices(config)),
-    });
-  } finally {
-    if (opened) await closeServices(opened);
-  }
+async function serve(): Promise<void> {
+  const [{ runServer }, { openServices }] = await Promise.all([import("./server"), opener()]);
+  console.log(`Serving at ${await runServer(await openServices(context.config))}`);
 }
 
-await reportingOperatorErrors(async () => {
-  const args = process.argv.slice(2);
-  if (args.join() === "start") await (await import("./start")).start();
-  else if (args.join() === "serve") await serve(readConfig(process.env));
-  else process.exitCode = await runCli(args, readConfig(process.env));
-});
+function addTerminalCommands(program: Command): void {
+  // Usage lines begin as the person did.
+  program.name(isCheckoutScript ? "npm run cli --" : installedName);
+  const serving = [
+    program
+      .command("start")
+      .description("Serve, first filling an empty embedded database")
+      .action(async () => void (await (await import("./start")).start())),
+    program.command("serve").description("Serve whatever the database holds").action(serve),
+  ];
+  program.version(version).hook("preAction", async (_, command) => {
+    if (serving.includes(command) || context.config.databaseUrl) return;
+    const exitCode = await runThroughServer(args, context);
+    if (exitCode !== undefined) throw new CommanderError(exitCode, "ranInServer", "");
+  });
+}
+
+try {
+  process.exitCode = await runCommand(args, context, addTerminalCommands);
+} finally {
+  if (opened) await (await opener()).closeServices(opened);
+}
+// A server that could not start still holds its database open. Output is flushed first.
+if (process.exitCode) stdout.write("", () => stderr.write("", () => process.exit()));

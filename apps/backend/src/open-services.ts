@@ -1,21 +1,18 @@
 import { randomBytes } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
 import pino from "pino";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
 import { OperatorError } from "./errors";
+import { dataPath } from "./paths";
 import { openEventBus } from "./realtime/event-bus";
 import type { Clock, Services } from "./services";
 import { folderMediaStore } from "./services/media/media-store";
 
-const databaseFolder = (config: Config): string => join(config.dataDir, "database");
-const secretFile = (config: Config): string => join(config.dataDir, "secret");
-
 async function openDatabase(config: Config): Promise<Database> {
   if (!config.databaseUrl) {
     const { openEmbedded } = await import("./db/embedded");
-    return openEmbedded({ folder: databaseFolder(config) });
+    return openEmbedded({ folder: dataPath(config, "database") });
   }
   if (!config.signingSecret) {
     throw new OperatorError(
@@ -27,7 +24,7 @@ async function openDatabase(config: Config): Promise<Database> {
 }
 
 function storedSecret(config: Config): string {
-  const file = secretFile(config);
+  const file = dataPath(config, "secret");
   if (!existsSync(file)) {
     writeFileSync(file, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
   }

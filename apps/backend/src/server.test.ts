@@ -50,6 +50,10 @@ describe.skipIf(process.env.TEST_DATABASE_URL)("the embedded database on disk", 
     expect(granted.stdout).toBe("@oda is now an editor.\n");
     expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining("Nobody has") });
 
+    const backup = join(dataDir, "backup.tar.gz");
+    expect((await cli("backup", backup)).stdout).toContain(`Wrote ${backup}`);
+    await expect(cli("restore", backup, "--replace")).rejects.toThrow("Stop it first");
+
     expect(await server.stop("SIGTERM")).toBe(0);
     expect(fs.readdirSync(dataDir).filter((name) => /lock|holder|key/.test(name))).toEqual([]);
     const database = await openEmbedded({ folder });

@@ -10,6 +10,7 @@ export interface CliContext {
   config: Config;
   /** Opens the database on first use. */
   services(): Promise<Services>;
+  isInServer?: boolean;
   /** The folder that relative paths start from. */
   cwd: string;
   stdout: Writable;

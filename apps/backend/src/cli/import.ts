@@ -102,4 +102,14 @@ export function addImportCommands(program: Command, context: CliContext): void {
         "date",
       ]),
     );
+  parent
+    .command("starter")
+    .description("The starter directory of festivals and artists that comes with the program")
+    .action(async () => {
+      const { loadStarterDirectory } = await import("../services/world/starter-directory");
+      await loadStarterDirectory(await context.services());
+      context.stdout.write(
+        "Imported the starter directory. It is model-compiled and unverified.\n",
+      );
+    });
 }

@@ -1,20 +1,25 @@
+// Commands load what they work with when they run, so that help and usage errors come at once.
 import { Command, CommanderError } from "commander";
 import { OperatorError, Refusal } from "../errors";
 import { addAccountCommands } from "./accounts";
+import { addBackupCommands } from "./backup";
 import type { CliContext } from "./context";
 import { addImportCommands } from "./import";
 import { addSampleCommands } from "./sample";
 
-/** Runs one command line and returns its exit code. */
-export async function runCommand(args: string[], context: CliContext): Promise<number> {
-  const program = new Command("festival-schedule").exitOverride().configureOutput({
+/** Runs one command line and returns its exit code. `extend` adds what only a terminal offers. */
+export async function runCommand(
+  args: string[],
+  context: CliContext,
+  extend?: (program: Command) => void,
+): Promise<number> {
+  const program = new Command().exitOverride().configureOutput({
     writeOut: (text) => context.stdout.write(text),
     writeErr: (text) => context.stderr.write(text),
   });
-  // Listed for the help text; `main` starts a server before it gets here.
-  program.command("start").description("Serve, first filling an empty embedded database");
-  program.command("serve").description("Serve whatever the database holds");
+  extend?.(program);
   addImportCommands(program, context);
+  addBackupCommands(program, context);
   addSampleCommands(program, context);
   addAccountCommands(program, context);
 
