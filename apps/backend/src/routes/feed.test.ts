@@ -1,4 +1,3 @@
-import { getRecap } from "@festival/shared/contract/archive";
 import {
   countNewCards,
   getFeed,
@@ -6,16 +5,12 @@ import {
   markFeedRead,
 } from "@festival/shared/contract/feed";
 import { endFriendship, setMuted } from "@festival/shared/contract/friends";
-import { getBadges, listNotices } from "@festival/shared/contract/notices";
-import { downloadFestival, putFollow, putPastEdition } from "@festival/shared/contract/plans";
+import { getBadges } from "@festival/shared/contract/notices";
+import { downloadFestival, putPastEdition } from "@festival/shared/contract/plans";
 import { deletePost } from "@festival/shared/contract/posts";
-import { HOUR_MS, toIso, toMs } from "@festival/shared/time/zone";
-import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { bookings, festivals, sets } from "../db/schema/catalog";
-import { transact } from "../services";
-import { announceCatalogChanges } from "../services/feed/catalog-news";
-import { addArtist, addFestival, befriend } from "../testing/fixtures";
+import { circleOn, kindsOf, slot } from "../testing/feed";
+import { addFestival } from "../testing/fixtures";
 import { actionsOn, cardsOf } from "../testing/social";
 import { backendForSuite } from "../testing/suite";
 
@@ -23,32 +18,6 @@ const backend = backendForSuite();
 const { attend, pick, post, stamp } = actionsOn(backend);
 
 beforeEach(() => backend.clock.set("2027-01-10T12:00Z"));
-
-async function circle(size = 1) {
-  const me = await backend.signUp();
-  const friends = [];
-  for (let count = 0; count < size; count++) {
-    const friend = await backend.signUp();
-    friends.push({ ...friend, friendshipId: await befriend(backend, me, friend) });
-  }
-  return { me, friends, friend: friends[0] };
-}
-
-/** A set that starts this many hours into the festival's first evening. */
-function slot(hour, stage = "Main") {
-  const startsAt = toMs("2027-07-02T12:00Z") + hour * HOUR_MS;
-  return {
-    artist: `Act ${hour}`,
-    stage,
-    startsAt: toIso(startsAt),
-    endsAt: toIso(startsAt + HOUR_MS),
-  };
-}
-
-const kindsOf = async (user, filter?) => (await cardsOf(user, filter)).map((card) => card.kind);
-const noticesOf = async (user) => (await user.call(listNotices, { query: {} })).items;
-const follow = (user, { id }, following = true) =>
-  user.call(putFollow, { params: { id }, body: { following, updatedAt: stamp() } });
 
 async function readOn(user, page) {
   const cards = [...page.items];
@@ -63,7 +32,7 @@ async function readOn(user, page) {
 
 describe("paging", () => {
   test("each surviving card appears once when cards come and go between pages", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     const frozen = vi.spyOn(backend.clock, "now").mockReturnValue(backend.clock.now());
     const ids = [];
     for (let count = 0; count < 45; count++) ids.unshift((await post(friend, `Post ${count}`)).id);
@@ -80,7 +49,7 @@ describe("paging", () => {
   test.each(["joins", "leaves", "returns", "leaves and returns"])(
     "a Going card appears once when a friend %s between pages",
     async (move) => {
-      const { me, friends } = await circle(2);
+      const { me, friends } = await circleOn(backend, 2);
       const [early, late] = friends;
       const festival = await addFestival(backend);
       await attend(early, festival, "going");
@@ -98,7 +67,7 @@ describe("paging", () => {
   );
 
   test("a page is full, and one query, however many rows are hidden or no longer true", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     const stranger = await backend.signUp();
     for (const text of ["A", "B", "C", "D"]) await post(friend, text);
     for (let count = 0; count < 8; count++) {
@@ -122,8 +91,20 @@ describe("paging", () => {
 });
 
 describe("plans", () => {
+  test("a Going card is the same when strangers far outnumber my friends there", async () => {
+    const { me, friends } = await circleOn(backend, 2);
+    const festival = await addFestival(backend);
+    await attend(friends[0], festival, "going");
+    await attend(friends[1], festival, "interested");
+    const cards = await cardsOf(me);
+    expect(cards).toMatchObject([{ goingCount: 1, interestedCount: 1 }]);
+    for (let count = 0; count < 12; count++)
+      await attend(await backend.signUp(), festival, "going");
+    expect(await cardsOf(me)).toEqual(cards);
+  });
+
   test("eight friends going make one card, which toggling never bumps", async () => {
-    const { me, friends, friend } = await circle(8);
+    const { me, friends, friend } = await circleOn(backend, 8);
     const festival = await addFestival(backend);
     for (const each of friends) await attend(each, festival, "going");
     await post(friend, "Later");
@@ -145,7 +126,7 @@ describe("plans", () => {
   });
 
   test("25 past festivals and 40 picks make one history card and one schedule card", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     for (let year = 2002; year < 2026; year++) {
       const dates = { startDate: `${year}-07-02`, endDate: `${year}-07-04` };
       await attend(friend, await addFestival(backend, dates), "went");
@@ -171,7 +152,7 @@ describe("plans", () => {
   });
 
   test("a schedule card counts matches and clashes, changes in place and goes with the last pick", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     const festival = await addFestival(backend, {
       sets: [slot(0), slot(1), slot(2), slot(4), slot(2.5, "Tent")],
     });
@@ -197,7 +178,7 @@ describe("plans", () => {
   });
 
   test("after unfriending, their cards and picks leave the feed and the download", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     const festival = await addFestival(backend, { sets: [slot(0)] });
     await pick(friend, festival.sets[0]);
     await post(friend, "Hello");
@@ -212,167 +193,9 @@ describe("plans", () => {
   });
 });
 
-describe("recaps", () => {
-  test("the end of a festival turns plans into one recap, which follows the archive", async () => {
-    const { me, friend } = await circle();
-    const festival = await addFestival(backend, { sets: [slot(0), slot(0.5, "Tent"), slot(3)] });
-    for (const set of festival.sets) await pick(friend, set);
-    backend.clock.set("2027-07-04T21:59Z");
-    await backend.runJobs();
-    expect(await kindsOf(me)).toEqual(["schedule", "going"]);
-
-    backend.clock.set("2027-07-04T22:00Z");
-    expect(await cardsOf(me)).toEqual([]);
-    await backend.runJobs();
-    const [card, ...others] = await cardsOf(me);
-    expect(others).toEqual([]);
-    expect(card).toMatchObject({
-      kind: "recap",
-      setCount: 3,
-      totalMinutes: 150,
-      topStageName: "Main",
-    });
-    expect(await cardsOf(friend)).toEqual([card]);
-
-    for (const set of festival.sets) await pick(friend, set, { removed: true });
-    expect(await cardsOf(me)).toEqual([]);
-    await pick(friend, festival.sets[1]);
-    await backend.runJobs();
-    expect(await cardsOf(me)).toMatchObject([
-      { position: card.position, setCount: 1, topStageName: "Tent" },
-    ]);
-    expect(await noticesOf(friend)).toMatchObject([{ kind: "recap.ready" }]);
-
-    await attend(friend, festival, null);
-    const params = { id: friend.id, festivalId: festival.id };
-    expect((await me.send(getRecap, { params })).status).toBe(404);
-    expect(await cardsOf(me)).toEqual([]);
-  });
-
-  test.each([
-    ["picks that find a signal days later make a card", "2027-07-07", 1],
-    ["old history makes no card", "2027-09-01", 0],
-  ])("%s", async (_, day, count) => {
-    const { me, friend } = await circle();
-    const festival = await addFestival(backend, { sets: [slot(0)] });
-    backend.clock.set(day);
-    await pick(friend, festival.sets[0]);
-    await backend.runJobs();
-    expect(await cardsOf(me, { kinds: ["recap"] })).toHaveLength(count);
-  });
-});
-
-describe("news", () => {
-  const changeTo = (festival, previous, more = {}) => ({
-    festivalId: festival.id,
-    previous: previous && { state: previous, cancelled: false, datesConfirmed: true },
-    addedArtistIds: [],
-    movedSetIds: [],
-    cancelledSetIds: [],
-    lineupChanged: true,
-    ...more,
-  });
-  const announce = (...changes) =>
-    transact(backend.services, (work) => announceCatalogChanges(work, changes));
-  const update = (table, { id }, fields) =>
-    backend.services.db.update(table).set(fields).where(eq(table.id, id));
-
-  test("reaches those interested and those who follow an artist, one headline at a time", async () => {
-    const [keen, fan, other] = [
-      await backend.signUp(),
-      await backend.signUp(),
-      await backend.signUp(),
-    ];
-    const festival = await addFestival(backend, { lineup: ["Oda Mint", "Kilo Vera"] });
-    await attend(keen, festival, "interested");
-    await follow(fan, festival.artists[0]);
-
-    await announce(changeTo(festival, "dates"));
-    expect(await cardsOf(keen)).toMatchObject([
-      { topic: "lineup", artistCount: 2, followedCount: 0 },
-    ]);
-    expect(await cardsOf(fan)).toMatchObject([{ followedArtists: [{ name: "Oda Mint" }] }]);
-    expect(await cardsOf(other)).toEqual([]);
-
-    await update(festivals, festival, { state: "timetable" });
-    await announce(changeTo(festival, "lineup"));
-    expect(await cardsOf(keen)).toMatchObject([{ topic: "timetable" }]);
-    await follow(fan, festival.artists[0], false);
-    expect(await cardsOf(fan)).toEqual([]);
-
-    await update(festivals, festival, { cancelled: true });
-    await announce(changeTo(festival, "timetable"));
-    expect(await cardsOf(keen)).toMatchObject([{ topic: "cancelled" }]);
-  });
-
-  test("an artist who joins a lineup later is news to their followers alone", async () => {
-    const [keen, fan] = [await backend.signUp(), await backend.signUp()];
-    const festival = await addFestival(backend, { lineup: ["First Wave"] });
-    const artist = await addArtist(backend, "Second Wave");
-    await attend(keen, festival, "going");
-    await follow(keen, festival.artists[0]);
-    await follow(fan, artist);
-    await backend.services.db
-      .insert(bookings)
-      .values({ festivalId: festival.id, artistId: artist.id });
-    await announce(changeTo(festival, "lineup", { addedArtistIds: [artist.id] }));
-    expect(await cardsOf(fan)).toMatchObject([{ topic: "artists", artistCount: 1 }]);
-    expect(await cardsOf(keen)).toEqual([]);
-  });
-
-  test("a bulk import and old editions do not flood a follower's feed", async () => {
-    const fan = await backend.signUp();
-    const added = [];
-    for (let count = 0; count < 21; count++)
-      added.push(await addFestival(backend, { lineup: ["Everywhere"] }));
-    const old = await addFestival(backend, {
-      lineup: ["Everywhere"],
-      startDate: "2019-07-02",
-      endDate: "2019-07-04",
-    });
-    await follow(fan, old.artists[0]);
-    await attend(fan, added[3], "going");
-    await announce(...added.map((festival) => changeTo(festival, "dates")));
-    await announce(changeTo(old, "dates"));
-    expect(await cardsOf(fan)).toMatchObject([{ festival: { id: added[3].id } }]);
-  });
-
-  test("people whose sets moved or were cancelled are told once, and cards leave the set out", async () => {
-    const { me, friend } = await circle();
-    const festival = await addFestival(backend, { sets: [slot(0), slot(2), slot(4)] });
-    const [moved, cancelled, untouched] = festival.sets;
-    for (const set of festival.sets) await pick(friend, set);
-    await pick(me, untouched);
-    await pick(me, moved, { removed: true });
-    await update(sets, cancelled, { cancelled: true });
-    const change = changeTo(festival, "timetable", {
-      movedSetIds: [moved.id],
-      cancelledSetIds: [cancelled.id],
-    });
-    await announce(change);
-    await announce(change);
-
-    expect(await noticesOf(me)).toEqual([]);
-    expect(await noticesOf(friend)).toMatchObject([
-      {
-        kind: "sets.changed",
-        changes: [
-          { setId: moved.id, change: "moved" },
-          { setId: cancelled.id, change: "cancelled" },
-        ],
-      },
-    ]);
-    expect(await cardsOf(me, { kinds: ["schedule"] })).toMatchObject([{ setCount: 2 }]);
-    backend.clock.set("2027-07-06");
-    await backend.runJobs();
-    const recaps = await cardsOf(friend, { kinds: ["recap"] });
-    expect(recaps.find((card) => card.person.id === friend.id).setCount).toBe(2);
-  });
-});
-
 describe("reading", () => {
   test("filters by kind and festival, and muting", async () => {
-    const { me, friends } = await circle(2);
+    const { me, friends } = await circleOn(backend, 2);
     const [loud, quiet] = friends;
     const [here, there] = [await addFestival(backend), await addFestival(backend)];
     await attend(quiet, here, "going");
@@ -393,7 +216,7 @@ describe("reading", () => {
   });
 
   test("the read marker only moves up, and new cards are counted without my own posts", async () => {
-    const { me, friend } = await circle();
+    const { me, friend } = await circleOn(backend);
     for (const text of ["One", "Two"]) await post(friend, text);
     const [newest, oldest] = await cardsOf(me);
     expect((await me.call(getBadges)).newCards).toBe(2);

@@ -47,6 +47,11 @@ export const activity = pgTable(
     index("activity_going")
       .on(row.festivalId, row.position, row.actorId, row.status, row.awayFrom, row.awayUntil)
       .where(sql`${row.kind} = 'going'`),
+    index("activity_going_by_friend")
+      .on(row.festivalId, row.actorId, row.position, row.status)
+      .where(sql`${row.kind} = 'going'`),
+    // Finds friends among the latest rows without reading the table.
+    index().on(row.position, row.actorId),
     index().on(row.festivalId, row.kind),
     uniqueIndex().on(row.postId).where(sql`${row.postId} is not null`),
   ],

@@ -5,7 +5,7 @@ import { hotQuery } from "../../db/hot-query";
 import type { Services } from "../../services";
 import { feedSourcesOf } from "../friends/visibility";
 import { byKind } from "./cards/all";
-import { isSource, type Reading } from "./cards/card-type";
+import type { Reading } from "./cards/card-type";
 import { concerns, newsCard } from "./cards/news";
 
 export interface CardRange extends FeedFilter {
@@ -50,10 +50,12 @@ function activityRows({ viewer, kinds, ownKinds, festivalId, after, limit }: Par
     and (${festivalId} is null or festival_id = ${festivalId})`;
   const isOlder = sql`actor_id = source.id and position > ${after} and position <= ${bound("recent")}`;
   return sql`
-    (select ${COLUMNS} from activity
-     where position > ${bound("recent")} and position <= ${bound("top")}
-       and case when ${isSource(sql`actor_id`)} or actor_id = ${viewer} then ${isWanted} end
-     order by position desc)
+    (select latest.* from (
+       select position as place from activity
+       where position > ${bound("recent")} and position <= ${bound("top")}
+         and (actor_id in (select id from sources union all select ${viewer})) is true
+       order by position desc offset 0) theirs,
+       lateral (select ${COLUMNS} from activity where position = place and ${isWanted} offset 0) latest)
     union all
     (select older.* from (select id from sources union all select ${viewer}) source, lateral (
        (select ${COLUMNS} from activity where ${isOlder} and kind = 'post' and ${isWanted}
@@ -96,9 +98,10 @@ export function cardQuery<Row>(
     return sql`
       with sources (id) as materialized ${feedSourcesOf(viewer)},
       bounds as materialized (
-        select head, top,
-          greatest(${given.after}, top - (select count(*) from sources) * ${ROWS_SCANNED_A_FRIEND}) as recent
-        from (select coalesce(${params.head}, last_value) as head from feed_positions) newest,
+        select head, top, friend_count,
+          greatest(${given.after}, top - friend_count * ${ROWS_SCANNED_A_FRIEND}) as recent
+        from (select count(*) as friend_count from sources) circle,
+          (select coalesce(${params.head}, last_value) as head from feed_positions) newest,
           least(head, ${params.before} - 1) top),
       people as materialized (${trueCards(activityRows(params), isTrue, limit)}),
       news as (${trueCards(newsRows(params), newsCard.isTrue(reading), limit)})

@@ -13,8 +13,8 @@ export interface Reading {
 }
 
 /**
- * One kind of card. Its SQL sees the row `card` (position, actor_id, festival_id, post_id) and
- * `sources`: the ids of the friends who are in the feed.
+ * One kind of card. Its SQL sees the row `card` (position, actor_id, festival_id, post_id),
+ * `sources` (the ids of the friends who are in the feed) and their `friend_count` in `bounds`.
  */
 export interface CardType<Kind extends CardKind, Facts> {
   /** Whether the row makes a card for this reader at this moment. */

@@ -1,0 +1,2 @@
+CREATE INDEX "activity_going_by_friend" ON "activity" USING btree ("festival_id","actor_id","position","status") WHERE "activity"."kind" = 'going';--> statement-breakpoint
+CREATE INDEX "activity_position_actor_id_index" ON "activity" USING btree ("position","actor_id");
