@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "api",
-          include: ["apps/backend/src/**/*.test.ts", "tests/integration/**/*.test.ts"],
+          include: ["apps/backend/src/**/*.test.ts", "tests/{integration,releases}/**/*.test.ts"],
         },
       },
       // These need PostgreSQL, so `npm test` leaves them out and scripts/test-postgres.ts runs them.
