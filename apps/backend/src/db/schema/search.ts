@@ -10,19 +10,10 @@ const sortedText = customType<{ data: string }>({ dataType: () => 'text COLLATE 
 const wordSet = customType<{ data: string }>({ dataType: () => "tsvector" });
 
 /** Lengths of prefix that have an index in order of standing, so that a LIMIT stops early. */
-export const STEM_LENGTHS = [2, 3, 4] as const;
+export const STEM_LENGTHS = [2, 4] as const;
 
-/**
- * For each of these positions, keys are also indexed with the two letters there left out. A typo
- * in those letters then does not change where a key sorts.
- */
-export const GAP_POSITIONS = [0, 2, 4, 6] as const;
-export const GAP_LENGTH = 2;
-
-export const gappedKey = (position: number): string =>
-  `(left(key, ${position}) || substr(key, ${position + GAP_LENGTH + 1}))`;
-export const reachesGap = (position: number): string =>
-  `length(key) > ${Math.max(position, GAP_LENGTH)}`;
+const transactionId = customType<{ data: string }>({ dataType: () => "xid8" });
+const THIS_TRANSACTION = sql`pg_current_xact_id()`;
 
 /** One row for each word of each name: its folded letters from that word on. See docs/search.md. */
 export const searchKeys = pgTable(
@@ -39,6 +30,7 @@ export const searchKeys = pgTable(
     words: wordSet().notNull(),
     /** JSON with what the ranking reads. */
     entry: text().notNull(),
+    writer: transactionId().notNull().default(THIS_TRANSACTION),
   },
   (row) => [
     index("search_keys_by_key").on(row.kind, row.key, row.depth, row.standing, row.id),
@@ -52,18 +44,18 @@ export const searchKeys = pgTable(
         row.key,
       ),
     ),
-    ...GAP_POSITIONS.map((position) =>
-      index(`search_keys_by_gap_${position}`)
-        .on(sql.raw(gappedKey(position)), row.depth, row.standing)
-        .where(sql.raw(reachesGap(position))),
-    ),
-    index("search_keys_by_ending").on(sql`reverse(key)`).where(sql`depth = 0`),
+    index("search_keys_by_writer").on(row.writer),
     index("search_keys_by_words")
       .using("gin", row.words)
       .with({ fastupdate: "off" })
       .where(sql`depth = 0`),
   ],
 );
+
+/** One row for each transaction that added keys, so that any server can tell what it has not read. */
+export const searchWriters = pgTable("search_writers", {
+  writer: transactionId().primaryKey().default(THIS_TRANSACTION),
+});
 
 export const festivalSuggestions = pgTable(
   "festival_suggestions",

@@ -3,20 +3,22 @@ import { matchName } from "@festival/shared/names/match";
 import type { NameQuery } from "@festival/shared/names/query";
 import type { Hit, Rankable } from "@festival/shared/names/rank";
 import { type Spelled, spellOut } from "@festival/shared/names/spelling";
-import type { KeyRow } from "./key-rows";
 import type { Entry } from "./name-index";
+import type { KeyRow } from "./read-keys";
 import { readStanding } from "./standing";
 
 export interface Candidate extends Rankable {
   kind: SearchKind;
   id: string;
+  /** Negative for a block. */
+  closeness: number;
 }
 
 export type CandidateHit = Hit<Candidate>;
 
 /** Gathers what the statements of one search return, and keeps those that the shared rules match. */
 export class Candidates {
-  private readonly seen = new Set<string>();
+  private readonly seen = new Map<string, Candidate>();
   private readonly all: { item: Candidate; spelled: Spelled }[] = [];
   private matches: CandidateHit[] = [];
   private withTypos = false;
@@ -28,16 +30,11 @@ export class Candidates {
     this.now = now;
   }
 
-  add(rows: readonly KeyRow[]): void {
-    for (const { kind, id, standing, entry } of rows) {
-      if (this.seen.has(kind + id)) continue;
-      this.seen.add(kind + id);
-      const named: Entry = JSON.parse(entry);
-      const isPast = Boolean(named.endsAt && named.endsAt <= this.now);
-      const item = Object.assign(named, readStanding(standing), { kind, id, isPast });
-      const candidate = { item, spelled: spellOut(item) };
-      this.all.push(candidate);
-      this.match(candidate);
+  add(kind: SearchKind, rows: readonly KeyRow[]): void {
+    for (const row of rows) {
+      const item = this.seen.get(kind + row.id) ?? this.admit(kind, row);
+      // A name can come from several reads, and not all of them weigh it.
+      if (row.closeness !== 0 && !item.isPast) item.closeness = row.closeness;
     }
   }
 
@@ -48,7 +45,18 @@ export class Candidates {
   }
 
   hits(kinds: readonly SearchKind[]): CandidateHit[] {
-    return this.matches.filter(({ item }) => kinds.includes(item.kind));
+    return this.matches.filter(({ item }) => kinds.includes(item.kind) && item.closeness >= 0);
+  }
+
+  private admit(kind: SearchKind, { id, standing, entry }: KeyRow): Candidate {
+    const named: Entry = JSON.parse(entry);
+    const isPast = Boolean(named.endsAt && named.endsAt <= this.now);
+    const item = Object.assign(named, readStanding(standing), { kind, id, isPast, closeness: 0 });
+    const candidate = { item, spelled: spellOut(item) };
+    this.seen.set(kind + id, item);
+    this.all.push(candidate);
+    this.match(candidate);
+    return item;
   }
 
   private match({ item, spelled }: (typeof this.all)[number]): void {

@@ -1,108 +1,83 @@
 import type { SearchKind } from "@festival/shared/contract/search";
-import { type Match, TIER } from "@festival/shared/names/match";
+import { TIER } from "@festival/shared/names/match";
 import type { NameQuery } from "@festival/shared/names/query";
 import { fewestTypos, isSpelledRight, type Ranking, rankHits } from "@festival/shared/names/rank";
 import { MOST_TYPOS } from "@festival/shared/names/typos";
-import { readAsTyped } from "./as-typed";
 import { type CandidateHit, Candidates } from "./candidates";
-import { allWordsQuery, asKey } from "./keys";
-import { NARROW_SWEEP, readNearMisses, WIDE_SWEEP } from "./near-misses";
+import type { KnownKeys } from "./guide";
+import { asTyped, farMisses, nearMisses, type Step } from "./lookups";
+import { isGuideStale, readKeys } from "./read-keys";
 import type { Searcher } from "./searcher";
-import { type Crowd, readTies } from "./ties";
 
-/** A sweep reads only a few keys at each probe, so this many alike suggest that there are more. */
-const CROWD_AFTER_SWEEP = 4;
+/** When this many people match, the text is a name and not a slip. */
+const COMMON_NAME = 4;
 
 export interface Wanted {
   kinds: readonly SearchKind[];
   /** Also read, but with no say in whether to look for typos unless one matches exactly. */
   alongside?: readonly SearchKind[];
-  /** How many keys to read from each index. It is written into the statements, so use few values. */
+  /** How many keys to read from a crowd. It is written into the statements, so use few values. */
   reach: number;
 }
 
 export type Rankings = Map<SearchKind, Ranking<CandidateHit>>;
 
-function needsSweep(query: NameQuery, candidates: Candidates, { kinds, alongside = [] }: Wanted) {
+const kindsRead = ({ kinds, alongside = [] }: Wanted): SearchKind[] => [...kinds, ...alongside];
+
+function isInDoubt(query: NameQuery, candidates: Candidates, { kinds, alongside = [] }: Wanted) {
   if (candidates.hits(alongside).some(({ match }) => match.tier <= TIER.exact)) return false;
   // Anyone can take the handle "metalica"; that must not hide Metallica.
   const isCatalogInDoubt = kinds.length > 1 && query.words.length === 1;
   const hits = candidates.hits(kinds);
   const catalogHits = hits.filter(({ item }) => item.kind !== "people");
-  const isCommonName = hits.length - catalogHits.length >= CROWD_AFTER_SWEEP;
+  const isCommonName = hits.length - catalogHits.length >= COMMON_NAME;
   return !isSpelledRight(isCatalogInDoubt && !isCommonName ? catalogHits : hits);
 }
 
-/** What the query was evidently meant to be, going by its best match. */
-function crowdAround(kind: SearchKind, { spans }: Match, { edition }: NameQuery): Crowd {
-  const [prefix, ...others] = spans
-    .map(({ spelling, start, end }) => spelling.letters.slice(start, end))
-    .sort((a, b) => b.length - a.length);
-  const words = edition && kind === "festivals" ? [...others, edition.year] : others;
-  return { prefix: asKey(prefix!), words: allWordsQuery(kind, words, () => true) };
-}
+/** Takes as few steps as the query needs. Each statement also says whether `known` still holds. */
+async function gather(searcher: Searcher, query: NameQuery, wanted: Wanted, known: KnownKeys) {
+  const candidates = new Candidates(query, searcher.now);
+  const staleness: boolean[] = [];
 
-/** Adds whatever outranks the keys read so far: what is mine, and the best known of a crowd. */
-async function weigh(
-  { database, viewerId }: Searcher,
-  candidates: Candidates,
-  { kind, crowd, reach }: { kind: SearchKind; crowd: Crowd | null; reach: number },
-): Promise<CandidateHit[]> {
-  const known = candidates.hits([kind]);
-  if (known.length <= 1 && !crowd) return known;
-  const ids = known.map(({ item }) => item.id);
-  const ties = await readTies(database, viewerId, kind, { ids, crowd, reach });
-
-  const closenessById = new Map<string, number>();
-  const blocked = new Set<string>();
-  for (const { id, closeness, standing, entry } of ties) {
-    if (entry !== null && standing !== null) candidates.add([{ kind, id, standing, entry }]);
-    if (closeness < 0) blocked.add(id);
-    closenessById.set(id, Math.max(closeness, closenessById.get(id) ?? 0));
+  async function take(step: Step): Promise<void> {
+    const reads = kindsRead(wanted).flatMap((kind) =>
+      step(query, kind, known.tries[kind]).map(async (lookup) => {
+        const read = await readKeys(searcher, known.snapshot, {
+          kind,
+          lookup,
+          reach: wanted.reach,
+        });
+        candidates.add(kind, read.rows);
+        staleness.push(read.isStale);
+      }),
+    );
+    await Promise.all(reads);
   }
-  const hits = candidates.hits([kind]).filter(({ item }) => !blocked.has(item.id));
-  for (const { item } of hits) item.closeness = item.isPast ? 0 : closenessById.get(item.id);
-  return hits;
+
+  await take(asTyped);
+  if (isInDoubt(query, candidates, wanted)) {
+    candidates.allowTypos();
+    await take(nearMisses);
+    if (fewestTypos(candidates.hits(wanted.kinds)) >= MOST_TYPOS) await take(farMisses);
+  }
+  return { candidates, isStale: staleness[0] ?? (await isGuideStale(searcher, known.snapshot)) };
 }
 
-/** SQL picks the candidates, in as few statements as the query needs; shared code ranks them. */
+/** The guide says where to read, SQL picks the candidates there, and shared code ranks them. */
 export async function findNames(
   searcher: Searcher,
   query: NameQuery,
   wanted: Wanted,
 ): Promise<Rankings> {
-  const { database, now } = searcher;
-  const { reach } = wanted;
-  const kinds = [...wanted.kinds, ...(wanted.alongside ?? [])];
-  const candidates = new Candidates(query, now);
-  const asTyped = await readAsTyped(database, query, kinds, reach);
-  candidates.add(asTyped);
+  const { guide } = searcher;
+  let found = await gather(searcher, query, wanted, await guide.known());
+  if (found.isStale) found = await gather(searcher, query, wanted, await guide.catchUp());
 
-  const isSwept = needsSweep(query, candidates, wanted);
-  if (isSwept) {
-    candidates.allowTypos();
-    candidates.add(await readNearMisses(database, query, kinds, NARROW_SWEEP));
-    if (fewestTypos(candidates.hits(wanted.kinds)) >= MOST_TYPOS) {
-      candidates.add(await readNearMisses(database, query, kinds, WIDE_SWEEP));
-    }
-  }
-
-  function crowdOf(kind: SearchKind): Crowd | null {
-    const rows = asTyped.filter((row) => row.kind === kind);
-    const full = rows.find((row, position) => rows[position + reach - 1]?.prefix === row.prefix);
-    if (full) return { prefix: full.prefix, words: "" };
-    if (!isSwept) return null;
-    const hits = candidates.hits([kind]).filter(({ match }) => match.tier >= TIER.anyOrder);
-    const closest = hits.filter(({ match }) => match.typos === fewestTypos(hits));
-    if (closest.length < CROWD_AFTER_SWEEP) return null;
-    return crowdAround(kind, rankHits(query, closest).best[0]!.match, query);
-  }
-
+  const { candidates } = found;
   const mostTypos = fewestTypos(candidates.hits(wanted.kinds)) + 1;
-  const rankings = kinds.map(async (kind) => {
-    const hits = await weigh(searcher, candidates, { kind, crowd: crowdOf(kind), reach });
-    const plausible = hits.filter(({ match }) => match.typos <= mostTypos);
+  const rankings = kindsRead(wanted).map((kind) => {
+    const plausible = candidates.hits([kind]).filter(({ match }) => match.typos <= mostTypos);
     return [kind, rankHits(query, plausible)] as const;
   });
-  return new Map(await Promise.all(rankings));
+  return new Map(rankings);
 }

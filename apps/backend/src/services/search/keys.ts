@@ -38,13 +38,17 @@ export function lexemesOf(kind: SearchKind, { named, names, places }: Spelled): 
   return [...words, named.year ?? ""].filter(isWord).map((word) => lexeme(kind, word));
 }
 
-/** A `tsquery` for owners that have all of these words. Those that `isPartial` picks may go on. */
-export const allWordsQuery = (
-  kind: SearchKind,
-  words: readonly string[],
-  isPartial: (word: string) => boolean,
-): string =>
+/** One way to read a typed word. */
+export interface WordReading {
+  word: string;
+  isPartial: boolean;
+}
+
+/** A `tsquery` for owners that have, for each typed word, one of its readings. */
+export const allWordsQuery = (kind: SearchKind, words: readonly WordReading[][]): string =>
   words
-    .filter(isWord)
-    .map((word) => lexeme(kind, word) + (isPartial(word) ? ":*" : ""))
+    .map((readings) =>
+      readings.map(({ word, isPartial }) => lexeme(kind, word) + (isPartial ? ":*" : "")),
+    )
+    .map((readings) => `(${readings.join(" | ")})`)
     .join(" & ");

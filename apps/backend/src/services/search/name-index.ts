@@ -69,6 +69,7 @@ export async function indexNames(
     });
     await unindexNames({ db }, kind, batch);
     await db.execute(sql`
+      with noted as (insert into search_writers default values on conflict do nothing)
       insert into search_keys (kind, id, key, depth, standing, words, entry)
       select ${kind}, id, key, depth, standing, array_to_tsvector(words), entry
       from json_to_recordset(${JSON.stringify(rows)}::text::json) as owner(

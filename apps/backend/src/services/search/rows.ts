@@ -1,5 +1,5 @@
 import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
-import { opaque } from "./key-rows";
+import { opaque } from "./opaque";
 import type { Searcher } from "./searcher";
 import { HIDDEN_FROM_ME, ME, MY_FRIENDS, showsPlansToMe } from "./viewer-sql";
 

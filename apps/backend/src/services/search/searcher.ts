@@ -1,16 +1,19 @@
 import { toIso } from "@festival/shared/time/zone";
 import type { Database } from "../../db/database";
 import type { Services } from "../../services";
+import { type Guide, guideOf } from "./guide";
 
 /** Who is searching, and when. */
 export interface Searcher {
   database: Database;
+  guide: Guide;
   viewerId: string;
   now: string;
 }
 
-export const searcherFor = ({ database, clock }: Services, viewerId: string): Searcher => ({
-  database,
+export const searcherFor = (services: Services, viewerId: string): Searcher => ({
+  database: services.database,
+  guide: guideOf(services),
   viewerId,
-  now: toIso(clock.now()),
+  now: toIso(services.clock.now()),
 });

@@ -25,6 +25,9 @@ export const readStanding = (standing: number): { isSample: boolean; popularity:
   popularity: MOST_POPULAR - ((standing >> POPULARITY_BIT) & MOST_POPULAR),
 });
 
+/** A standing's top 16 bits. */
+export const COARSE_STANDING = `(standing >> ${SAMPLE_BIT + 1 - 16})`;
+
 /** The standing of the row that the statement calls `source`. */
 export function standingSql(kind: SearchKind, now: string): SQL {
   if (kind === "people") return standingOf({ name: "display_name" });

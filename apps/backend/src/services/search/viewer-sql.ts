@@ -2,7 +2,7 @@ import type { SQL } from "drizzle-orm";
 import { sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import { friendIdsOf, hiddenFrom, seesPlans } from "../friends/visibility";
-import { opaque } from "./key-rows";
+import { opaque } from "./opaque";
 
 // The visibility rules as plain text, for prepared statements whose first parameter is the viewer.
 
