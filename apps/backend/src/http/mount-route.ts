@@ -1,5 +1,3 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import type { Endpoint } from "@festival/shared/contract/endpoint";
 import { LIMITS } from "@festival/shared/limits";
 import type { Context, Hono } from "hono";
@@ -11,13 +9,9 @@ import { isEditor } from "../services/accounts/profile";
 import { spend } from "../services/rate-limits";
 import { readInput } from "./read-input";
 import type { Route } from "./route";
+import { sendJson } from "./send-json";
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
-const COMPRESS_FROM_LENGTH = 1024;
-// An answer this large is a lineup, which must get through on one bar of signal.
-const LARGE_LENGTH = 512 * 1024;
-const TIGHTEST = { level: 9, memLevel: 9 };
-const gzipped = promisify(gzip);
 
 async function admit(
   { access }: Endpoint,
@@ -33,17 +27,6 @@ async function admit(
     throw new Refusal("forbidden", "Only catalog editors can do this");
   }
   return viewer;
-}
-
-// Hono's own middleware turns every answer into a stream, which doubles the time of a small one.
-async function sendJson(http: Context, value: unknown, status: 200 | 201): Promise<Response> {
-  const json = JSON.stringify(value);
-  http.header("content-type", "application/json");
-  if (json.length < COMPRESS_FROM_LENGTH || !http.req.header("accept-encoding")?.includes("gzip")) {
-    return http.body(json, status);
-  }
-  http.header("content-encoding", "gzip");
-  return http.body(await gzipped(json, json.length > LARGE_LENGTH ? TIGHTEST : {}), status);
 }
 
 async function limitBody({ uploadLimitBytes }: Endpoint, http: Context): Promise<void> {
@@ -75,8 +58,6 @@ export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Ser
     const input = await readInput(endpoint, http);
     const answer = await handle({ ...input, viewer, http } as never, services);
     if (answer instanceof Response) return answer;
-    return endpoint.response
-      ? sendJson(http, answer, endpoint.status ?? 200)
-      : http.body(null, 204);
+    return endpoint.response ? sendJson(http, answer, endpoint.status) : http.body(null, 204);
   });
 }

@@ -7,6 +7,7 @@ import {
   putScheduleItem,
 } from "@festival/shared/contract/plans";
 import { type Route, serve } from "../http/route";
+import { sendJsonWithShared } from "../http/send-json";
 import { transact } from "../services";
 import { writeAttendance } from "../services/plans/attendance";
 import { downloadOf } from "../services/plans/download";
@@ -18,9 +19,10 @@ import { writeScheduleItem } from "../services/plans/schedule-items";
 export const planRoutes: Route[] = [
   serve(getMyPlans, ({ viewer }, services) => myPlans(services, viewer.userId)),
 
-  serve(downloadFestival, ({ viewer: { userId }, params, query }, services) =>
-    downloadOf(services, { festivalId: params.id, userId }, query),
-  ),
+  serve(downloadFestival, async ({ viewer: { userId }, params, query, http }, services) => {
+    const { lineup, rest } = await downloadOf(services, { festivalId: params.id, userId }, query);
+    return lineup ? sendJsonWithShared(http, lineup, rest) : rest;
+  }),
 
   serve(putScheduleItem, ({ viewer: { userId }, params, body }, services) =>
     writeScheduleItem(services, { id: params.id, userId }, body),

@@ -1,4 +1,6 @@
-import { artists, bookings } from "../../db/schema/catalog";
+import { sql } from "drizzle-orm";
+import { rowsOf } from "../../db/database";
+import { artists } from "../../db/schema/catalog";
 import { type ArtistIdentity, type ArtistRow, artistKey, loadArtistIndex } from "./artist-identity";
 import { insertRows, isAmong, reserveIds, updateRows } from "./bulk";
 import type { CatalogChange } from "./change";
@@ -57,13 +59,14 @@ export async function updateArtists(
   await updateRows(db, artists, updated);
   change.wroteElsewhere = true;
 
-  // A download carries its artists.
-  const updatedIds = updated.map(({ id }) => id);
-  const booked = await db
-    .selectDistinct({ festivalId: bookings.festivalId })
-    .from(bookings)
-    .where(isAmong(bookings.artistId, updatedIds));
-  for (const { festivalId } of booked) change.lineup(festivalId);
+  // A download carries its artists, those whose only set is cancelled too.
+  const updatedIds = sql`${sql.param(updated.map(({ id }) => id))}::bigint[]`;
+  const carriers = await rowsOf<{ id: string }>(
+    db,
+    sql`select festival_id as id from bookings where artist_id = any(${updatedIds})
+        union select festival_id from sets where cancelled and artist_ids && ${updatedIds}`,
+  );
+  for (const { id } of carriers) change.lineup(id);
 }
 
 /** The id of each artist, in order, adding those that the catalog lacks. */

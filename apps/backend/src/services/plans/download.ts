@@ -8,7 +8,6 @@ import type {
 } from "@festival/shared/contract/plans";
 import { LIMITS } from "@festival/shared/limits";
 import { effectiveStatus } from "@festival/shared/rules/attendance";
-import { MINUTE_MS } from "@festival/shared/time/zone";
 import { sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { hotQuery } from "../../db/hot-query";
@@ -58,14 +57,12 @@ const readPicks = hotQuery({ festivalId: "bigint", userId: "uuid" }, ({ festival
     from festivals where id = ${festivalId}`;
 });
 
-// Everyone going fetches a lineup as soon as it changes. The short life covers edits to an artist,
-// which raise no festival's version.
+// Everyone going fetches a lineup as soon as it changes.
 const lineupsOf = perServer(
   ({ database }) =>
     new LRUCache<string, LineupRecords, string>({
       maxSize: 5 * LIMITS.setsPerFestival,
       sizeCalculation: ({ sets, artists }) => 1 + sets.length + artists.length,
-      ttl: MINUTE_MS,
       ignoreFetchAbort: true,
       fetchMethod: async (_key, _stale, { context: festivalId }) =>
         (await readLineup<LineupRecords>(database, { festivalId }))[0],
@@ -74,12 +71,15 @@ const lineupsOf = perServer(
 
 type PicksRow = FriendPlans & { festival: Festival; myItems: ScheduleItem[] };
 
-/** Leaves out the lineup, and the picks, if the device says it has their current version. */
+/**
+ * Leaves out the lineup, and the picks, if the device says it has their current version. Everyone
+ * gets the same `lineup` object for one version.
+ */
 export async function downloadOf(
   services: Services,
   subject: { festivalId: string; userId: string },
   known: { lineupVersion?: number; picksVersion?: string },
-): Promise<Download> {
+): Promise<{ lineup?: LineupRecords; rest: Download }> {
   const [row] = await readPicks<PicksRow>(services.database, subject);
   if (!row) throw notFound("Festival");
   const { festival, ...picks } = row;
@@ -89,8 +89,8 @@ export async function downloadOf(
   const digest = createHash("sha256").update(JSON.stringify(picks)).digest("base64url");
   const picksVersion = digest.slice(0, 16);
   const { id, lineupVersion } = festival;
-  const lineup =
-    known.lineupVersion !== lineupVersion &&
-    (await lineupsOf(services).forceFetch(`${id}@${lineupVersion}`, { context: id }));
-  return { festival, ...lineup, picksVersion, ...(known.picksVersion !== picksVersion && picks) };
+  const rest = { festival, picksVersion, ...(known.picksVersion !== picksVersion && picks) };
+  if (known.lineupVersion === lineupVersion) return { rest };
+  const lineup = await lineupsOf(services).forceFetch(`${id}@${lineupVersion}`, { context: id });
+  return { lineup, rest };
 }
