@@ -1,16 +1,18 @@
 import type { FestivalSet } from "@festival/shared/contract/catalog";
-import { hueAt } from "@festival/shared/hues";
-import { festivalSpan } from "@festival/shared/rules/festival-time";
 import { toIso } from "@festival/shared/time/zone";
-import { eq } from "drizzle-orm";
-import { artists, bookings, festivals, series, sets, stages } from "../db/schema/catalog";
+import { eq, inArray } from "drizzle-orm";
+import { artists, festivals, stages } from "../db/schema/catalog";
+import { festivalNews } from "../db/schema/feed";
 import { friendLinks, friendships } from "../db/schema/social";
-import { type Services, transact, type Work } from "../services";
-import { raiseRevision } from "../services/catalog/revision";
-import { indexNames } from "../services/search/name-index";
+import { type Services, transact } from "../services";
+import { addArtists, findOrAddArtists, type NewArtist } from "../services/catalog/artists";
+import { announceArtists } from "../services/catalog/bookings";
+import { type CatalogChange, changeCatalog } from "../services/catalog/change";
+import { addFestivals, type NewFestival } from "../services/catalog/festivals";
+import { addSets } from "../services/catalog/sets";
+import { addStages } from "../services/catalog/stages";
 
 type HasServices = { services: Services };
-type ArtistRow = typeof artists.$inferSelect;
 
 interface SetFixture {
   artist: string;
@@ -20,113 +22,94 @@ interface SetFixture {
   cancelled?: boolean;
 }
 
-type FestivalFixture = Partial<typeof festivals.$inferInsert> & {
+type FestivalFixture = Partial<NewFestival> & {
   sets?: SetFixture[];
   /** Artists announced with no set time. */
   lineup?: string[];
 };
 
-async function artistNamed(work: Work, name: string, fields: Partial<ArtistRow> = {}) {
-  const nameKey = name.toLowerCase();
-  const [known] = await work.db.select().from(artists).where(eq(artists.nameKey, nameKey));
-  if (known) return known;
-  const [added] = await work.db
-    .insert(artists)
-    .values({ name, nameKey, updatedAt: work.now, ...fields })
-    .returning();
-  await indexNames(work, "artists", [added!.id]);
-  return added!;
+const TESTIVAL = {
+  name: "Testival",
+  startDate: "2027-07-02",
+  endDate: "2027-07-04",
+  timezone: "Europe/Amsterdam",
+  city: "Amsterdam",
+  country: "NL",
+  lat: 52.37,
+  lng: 4.9,
+  source: "test",
+};
+
+export async function addArtist(
+  { services }: HasServices,
+  name: string,
+  fields?: Partial<NewArtist>,
+) {
+  const [id] = await changeCatalog(services, "import", (change) =>
+    addArtists(change, [{ name, ...fields }]),
+  );
+  const [artist] = await services.db.select().from(artists).where(eq(artists.id, id!));
+  return artist!;
 }
 
-export const addArtist = ({ services }: HasServices, name: string, fields?: Partial<ArtistRow>) =>
-  transact(services, (work) => artistNamed(work, name, fields));
+async function writeFestival(
+  change: CatalogChange,
+  { sets: given = [], lineup = [], ...fields }: FestivalFixture,
+) {
+  const festivalId = (await addFestivals(change, [{ ...TESTIVAL, ...fields }]))[0]!;
+  const names = [...new Set([...lineup, ...given.map((set) => set.artist)])];
+  const artistIds = await findOrAddArtists(
+    change,
+    names.map((name) => ({ name })),
+  );
+  const artistIdOf = (name: string): string => artistIds[names.indexOf(name)]!;
+  await announceArtists(
+    change,
+    lineup.map((name) => ({ festivalId, artistId: artistIdOf(name) })),
+  );
+
+  const stageNames = [...new Set(given.map(({ stage = "Main" }) => stage))];
+  const stageIds = await addStages(
+    change,
+    stageNames.map((name) => ({ festivalId, name })),
+  );
+  const slots = given.map(({ artist, stage = "Main", startsAt, endsAt, cancelled = false }) => ({
+    festivalId,
+    stageId: stageIds[stageNames.indexOf(stage)]!,
+    billing: artist,
+    artistId: artistIdOf(artist),
+    artistIds: [artistIdOf(artist)],
+    startsAt: toIso(startsAt),
+    endsAt: toIso(endsAt),
+    cancelled,
+  }));
+  const setIds = await addSets(change, slots);
+  const sets: FestivalSet[] = slots.map((slot, at) => ({ ...slot, id: setIds[at]! }));
+  return { festivalId, artistIds, sets };
+}
 
 /** A festival in Amsterdam on 2–4 July 2027, unless told otherwise. Sets keep the order given. */
-export const addFestival = (
-  { services }: HasServices,
-  { sets: setFixtures = [], lineup = [], ...fields }: FestivalFixture = {},
-) =>
-  transact(services, async (work) => {
-    const { db, now } = work;
-    const given = {
-      name: "Testival",
-      startDate: "2027-07-02",
-      endDate: "2027-07-04",
-      timezone: "Europe/Amsterdam",
-      city: "Amsterdam",
-      country: "NL",
-      lat: 52.37,
-      lng: 4.9,
-      source: "test",
-      sourcedAt: now,
-      updatedAt: now,
-      ...fields,
-    };
-    const lastSetEnd =
-      setFixtures
-        .map((set) => toIso(set.endsAt))
-        .sort()
-        .at(-1) ?? null;
-    const announced = lineup.length > 0 ? "lineup" : given.startDate ? "dates" : "undated";
-    const seriesId =
-      fields.seriesId ?? (await db.insert(series).values({ name: given.name }).returning())[0]!.id;
-    const [festival] = await db
-      .insert(festivals)
-      .values({
-        state: lastSetEnd ? "timetable" : announced,
-        lineupVersion: lastSetEnd || lineup.length > 0 ? 1 : 0,
-        ...festivalSpan(given, lastSetEnd),
-        ...given,
-        seriesId,
-      })
-      .returning();
-    const festivalId = festival!.id;
+export async function addFestival({ services }: HasServices, fixture: FestivalFixture = {}) {
+  const { db } = services;
+  const { festivalId, artistIds, sets } = await changeCatalog(services, "import", (change) =>
+    writeFestival(change, fixture),
+  );
+  // It stands for a festival that was there before the test began.
+  await db.delete(festivalNews).where(eq(festivalNews.festivalId, festivalId));
 
-    const artistsByName = new Map<string, ArtistRow>();
-    for (const name of new Set([...lineup, ...setFixtures.map((set) => set.artist)])) {
-      const artist = await artistNamed(work, name);
-      artistsByName.set(name, artist);
-      await db
-        .insert(bookings)
-        .values({ festivalId, artistId: artist.id, announced: lineup.includes(name) });
-    }
-
-    const stagesByName = new Map<string, typeof stages.$inferSelect>();
-    const addedSets: FestivalSet[] = [];
-    for (const {
-      artist,
-      stage: name = "Main",
-      startsAt,
-      endsAt,
-      cancelled = false,
-    } of setFixtures) {
-      if (!stagesByName.has(name)) {
-        const position = stagesByName.size;
-        const stage = { festivalId, name, position, colorHex: hueAt(position) };
-        stagesByName.set(name, (await db.insert(stages).values(stage).returning())[0]!);
-      }
-      const artistId = artistsByName.get(artist)!.id;
-      const set = {
-        festivalId,
-        stageId: stagesByName.get(name)!.id,
-        billing: artist,
-        artistIds: [artistId],
-        startsAt: toIso(startsAt),
-        endsAt: toIso(endsAt),
-        cancelled,
-      };
-      const [added] = await db.insert(sets).values(set).returning({ id: sets.id });
-      addedSets.push({ ...set, artistId, id: added!.id });
-    }
-    await indexNames(work, "festivals", [festivalId]);
-    await raiseRevision(db, [festivalId]);
-    return {
-      ...festival!,
-      stages: [...stagesByName.values()],
-      sets: addedSets,
-      artists: [...artistsByName.values()],
-    };
-  });
+  const [festival] = await db.select().from(festivals).where(eq(festivals.id, festivalId));
+  const booked = await db.select().from(artists).where(inArray(artists.id, artistIds));
+  return {
+    ...festival!,
+    stages: await db
+      .select()
+      .from(stages)
+      .where(eq(stages.festivalId, festivalId))
+      .orderBy(stages.position),
+    sets,
+    artists: artistIds.map((id) => booked.find((artist) => artist.id === id)!),
+  };
+}
 
 /** Returns the friendship's id. */
 export const befriend = ({ services }: HasServices, a: { id: string }, b: { id: string }) =>

@@ -10,7 +10,9 @@ import { rowsOf } from "../../db/database";
 import { isoText } from "../../db/hot-query";
 import { invalidField, notFound } from "../../errors";
 import type { Services } from "../../services";
+import { wentBy } from "../friends/history";
 import { personJson, requireFriendOrSelf, seesName } from "../friends/visibility";
+import { type PageQuery, pageFrom } from "../paging";
 import { FESTIVAL_JSON, listOf, SET_JSON, STAGE_JSON } from "../plans/record-json";
 
 interface Viewing {
@@ -20,8 +22,7 @@ interface Viewing {
 
 const festivalsWentTo = (ownerId: string, nowMs: number): SQL => sql`
   attendance join festivals on festivals.id = attendance.festival_id
-  where attendance.user_id = ${ownerId} and festivals.ends_at <= ${toIso(nowMs)}
-    and (status = 'went' or (status = 'going' and not festivals.cancelled))`;
+  where attendance.user_id = ${ownerId} and ${wentBy(toIso(nowMs), sql`festivals`)}`;
 
 const picksAtFestival = (ownerId: string): SQL =>
   sql`item.user_id = ${ownerId} and item.festival_id = festivals.id and not item.removed`;
@@ -58,7 +59,7 @@ function pastCursor(cursor: string | undefined): SQL {
 export async function archiveOf(
   { db, clock }: Services,
   viewing: Viewing,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<ArchivedFestival>> {
   const { viewerId, ownerId } = viewing;
   await requireFriendOrSelf(db, viewerId, ownerId);
@@ -70,9 +71,7 @@ export async function archiveOf(
       from ${festivalsWentTo(ownerId, clock.now())} and ${hasAnythingToRead} and ${pastCursor(cursor)}
       order by festivals.ends_at desc, festivals.id desc limit ${limit + 1}`,
   );
-  const items = rows.slice(0, limit);
-  const last = rows.length > limit && items.at(-1)!.festival;
-  return { items, nextCursor: last ? `${last.endsAt}_${last.id}` : null };
+  return pageFrom(rows, limit, ({ festival }) => `${festival.endsAt}_${festival.id}`);
 }
 
 /** Worked out when read, so it always follows the archive and the lineup. */

@@ -1,8 +1,9 @@
 import { type SQL, sql } from "drizzle-orm";
 
 /** For rows named `attendance` and `festival`: Going turns into Went at the end, unless cancelled. */
-export const wentBy = (now: string | SQL): SQL => sql`(festival.ends_at <= ${now}
-  and (attendance.status = 'went' or (attendance.status = 'going' and not festival.cancelled)))`;
+export const wentBy = (now: string | SQL, festival = sql`festival`): SQL => sql`(
+  ${festival}.ends_at <= ${now} and (attendance.status = 'went'
+    or (attendance.status = 'going' and not ${festival}.cancelled)))`;
 
 /** For the row named `festival`. An undated edition is still to come. */
 export const isToCome = (now: string | SQL): SQL => sql`coalesce(festival.ends_at > ${now}, true)`;
