@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { plansOn } from "../../apps/backend/src/services/discover/testing/plans";
 import { addFestival } from "../../apps/backend/src/testing/fixtures";
-import { capture, cutNetwork, expect, expectAccessible, test } from "./fixtures";
+import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
 import { addDiscoverWorld, JANUARY } from "./support/discover-world";
 
 test.use({ now: JANUARY });
@@ -147,6 +147,14 @@ test("acceptance check 8: following an artist recommends the festival, and it al
   await expect(button(page, "Following Kilo Vera")).toBeVisible();
   await expect(page.getByText("23:00–00:30")).toBeVisible();
   await look(page, "artist-offline");
+
+  await backend.services.database.query("delete from artists where name = 'Kilo Vera'");
+  await restoreNetwork(page);
+  await button(page, "Review").click();
+  await expect(page.getByRole("dialog", { name: "Not saved" })).toContainText("Kilo Vera");
+  await look(page, "not-saved");
+  await button(page, "OK").click();
+  await expect(page.getByText(/couldn't be saved/)).toHaveCount(0);
 });
 
 test("a shared link opens after signing up, and each state of a festival can be read", async ({
@@ -171,9 +179,16 @@ test("a shared link opens after signing up, and each state of a festival can be 
 
   await page.goto(`/app/festival/${undated.id}`);
   await expect(page.getByText(/No lineup here yet/)).toBeVisible();
+  await page.getByRole("radio", { name: "Interested" }).click();
+  await expect(page.getByText(/Your feed will tell you when there are dates/)).toBeVisible();
   await look(page, "festival-undated");
+  await button(page, "Back").click();
+  await expect(shelf(page, "Your festivals")).toContainText("Interested · no dates yet");
+  await page.getByRole("tab", { name: "My Schedule" }).click();
+  await expect(page.getByText("Set times aren't out yet")).toBeVisible();
   await page.goto(`/app/festival/${lastYear.id}`);
   await expect(page.getByRole("radio", { name: "Went" })).toBeChecked();
+  await expect(button(page, "See your recap")).toBeVisible();
   await button(page, /^Pale Harbour 20:00/).click();
   await expect(page.getByText("You saw them once")).toBeVisible();
   await look(page, "artist");

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { addFestival } from "../../apps/backend/src/testing/fixtures";
+import { addArtist, addFestival } from "../../apps/backend/src/testing/fixtures";
 import { capture, expect, expectAccessible, test } from "./fixtures";
 
 test.use({ now: "2027-06-01T12:00Z" });
@@ -27,6 +27,7 @@ test("a new account picks genres, follows an artist and matches contacts, and ea
   openApp,
 }) => {
   await addFestival(backend, { name: "Nachtwerk", lineup: ["Oda Mint"] });
+  await addArtist(backend, "Kilo Vera", { genres: ["techno"], popularity: 50 });
   await backend.signUp("sam", "Sam Okafor");
   const page = await openApp(null);
   // The contact picker of a phone's browser.
@@ -43,6 +44,7 @@ test("a new account picks genres, follows an artist and matches contacts, and ea
   await capture(page, "onboarding-genres");
   await button(page, "Continue").click();
 
+  await expect(button(page, "Follow Kilo Vera")).toBeVisible();
   await page.getByLabel("Search artists").fill("oda");
   await button(page, "Follow Oda Mint").click();
   await expect(button(page, "Following Oda Mint")).toBeVisible();

@@ -139,6 +139,8 @@ test("on the night, the timeline marks past, live and upcoming sets, past midnig
   );
   await expect(blockOf(page, "Tessellate")).toContainText("In 1 h 38 min");
   await expect(page.getByTestId("now")).toHaveText("21:52");
+  const nowLineIn = (billing) => blockOf(page, billing).getByTestId("elapsed");
+  await expect(nowLineIn("Oda Mint")).toHaveCSS("border-bottom-width", "2px");
   await expectAccessible(page);
   await capture(page, "schedule");
 
@@ -150,6 +152,9 @@ test("on the night, the timeline marks past, live and upcoming sets, past midnig
     /live, Dock · 01:30–03:00, 1 h left/,
   );
   await expect(blockOf(page, "Night Ferry")).toBeInViewport();
+  // The line would strike out the words, and a clash that is over needs no warning.
+  await expect(nowLineIn("Night Ferry")).toHaveCSS("border-bottom-width", "0px");
+  await expect(blockOf(page, "Tessellate")).not.toHaveAccessibleName(/clash/);
   await button(page, "Sat 10").click();
   await expect(blockOf(page, "Night Ferry")).toHaveCount(0);
 
@@ -186,7 +191,7 @@ test("acceptance check 7: Compare highlights shared sets, and adds a friend's se
   await button(page, "Add to mine: Pale Harbour").click();
   await expect(blockIn(page, "your set", "Pale Harbour")).toContainText("Together");
   await button(page, "Back").click();
-  await expect(page.getByText(/^Friends' plans as of /)).toBeVisible();
+  await expect(page.getByText(/^Friends' picks updated /).filter({ visible: true })).toBeVisible();
   await restoreNetwork(page);
   await expect.poll(async () => (await me.call(getMyPlans)).items).toHaveLength(3);
 

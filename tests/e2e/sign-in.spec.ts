@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { issueResetCode } from "../../apps/backend/src/services/accounts/passwords";
 import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
 
 async function fill(page: Page, fields: Record<string, string>) {
@@ -39,7 +40,7 @@ test("creates an account, shows a taken handle inline, and keeps the link that o
   await expect(page).toHaveURL(/\/app\/search\?q=jamie$/);
 });
 
-test("signs in after a wrong password and a lost connection, with no token in scripts' reach", async ({
+test("signs in after a wrong password, a lost connection or a reset, with no token in scripts' reach", async ({
   backend,
   openApp,
 }) => {
@@ -63,4 +64,16 @@ test("signs in after a wrong password and a lost connection, with no token in sc
   const readable = await page.evaluate(() => JSON.stringify([localStorage, document.cookie]));
   expect(readable).not.toContain(cookie.value);
   expect(readable).not.toContain("eyJ");
+
+  const forgetful = await openApp(null);
+  await fill(forgetful, { "E-mail": ana.email });
+  await button(forgetful, "Forgot your password?").click();
+  await expect(forgetful.getByLabel("E-mail")).toHaveValue(ana.email);
+  await fill(forgetful, { "One-time code": "AAAA-BBBB-CCCC", "New password": "another horse" });
+  await button(forgetful, "Set password and sign in").click();
+  await expect(forgetful.getByRole("alert")).toContainText(/code/i);
+  await expectAccessible(forgetful);
+  await fill(forgetful, { "One-time code": await issueResetCode(backend.services, ana.id) });
+  await button(forgetful, "Set password and sign in").click();
+  await expect(forgetful.getByRole("heading", { name: "Discover" })).toBeVisible();
 });

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   initials: { fontWeight: "700" },
   stack: { flexDirection: "row", alignItems: "center" },
   ring: { borderWidth: 1.5, borderRadius: radius.pill },
-  overlapping: { marginLeft: -space.sm },
+  overlapping: { marginLeft: -5 },
   more: { marginLeft: space.xs },
 });

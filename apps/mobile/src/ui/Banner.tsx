@@ -1,5 +1,11 @@
 import X from "lucide-react-native/icons/x";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { Button } from "./Button";
 import { type Glyph, Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -8,6 +14,8 @@ import { Text } from "./Text";
 import { useTheme } from "./use-theme";
 
 const GROUNDS = { plain: "raised", accent: "accentWash", danger: "dangerWash" } as const;
+
+const MESSAGE_WIDTH = 110;
 
 interface BannerProps {
   message: string;
@@ -30,6 +38,8 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors } = useTheme();
+  // Large text sends the buttons under the message, rather than squeeze it to a word a line.
+  const minWidth = MESSAGE_WIDTH * Math.min(2, useWindowDimensions().fontScale);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
@@ -43,7 +53,10 @@ export function Banner({
       ]}
     >
       {icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text variant="caption" style={strip ? styles.stripMessage : styles.boxedMessage}>
+      <Text
+        variant="caption"
+        style={strip ? styles.stripMessage : [styles.boxedMessage, action && { minWidth }]}
+      >
         {message}
       </Text>
       {action && <Button variant="text" label={action.label} onPress={() => action.onPress()} />}
@@ -60,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   strip: { justifyContent: "center" },
-  boxed: { borderRadius: radius.control },
+  boxed: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0, borderRadius: radius.control },
   dismissible: { paddingRight: 0 },
   stripMessage: { flexShrink: 1, paddingVertical: 7 },
   boxedMessage: { flex: 1, paddingVertical: space.md },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { type Glyph, Icon } from "./Icon";
 import { radius, space, TARGET_SIZE } from "./metrics";
@@ -8,6 +8,8 @@ import { useTheme } from "./use-theme";
 
 interface ChipProps extends Omit<TouchableProps, "children"> {
   label: string;
+  /** A quieter word after the label, such as a count. */
+  detail?: string;
   icon?: Glyph;
   trailingIcon?: Glyph;
   /** The selected look, for a chip that is an action and not a toggle. */
@@ -15,7 +17,7 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
 }
 
 /** A pill. Without `onPress` it is only a label. */
-export function Chip({ label, icon, trailingIcon, accented, style, ...rest }: ChipProps) {
+export function Chip({ label, detail, icon, trailingIcon, accented, style, ...rest }: ChipProps) {
   const { colors } = useTheme();
   const isLit = accented || rest.selected;
   const tone = isLit ? "accent" : "plain";
@@ -32,6 +34,11 @@ export function Chip({ label, icon, trailingIcon, accented, style, ...rest }: Ch
       <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {detail ? (
+        <Text variant="caption" tone={isLit ? "accent" : "quiet"}>
+          {detail}
+        </Text>
+      ) : null}
       {trailingIcon && <Icon icon={trailingIcon} size={15} tone={tone} />}
     </View>
   );
@@ -48,12 +55,14 @@ interface ChipRowProps {
   /** Wraps onto more lines. Otherwise it scrolls sideways and brings its own side margins. */
   wrap?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<ScrollView>;
 }
 
-export function ChipRow({ children, wrap, style }: ChipRowProps) {
+export function ChipRow({ children, wrap, style, ref }: ChipRowProps) {
   if (wrap) return <View style={[styles.wrapped, style]}>{children}</View>;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -71,6 +80,8 @@ const styles = StyleSheet.create({
     minWidth: TARGET_SIZE,
     maxWidth: "100%",
     justifyContent: "center",
+    // Keeps rows apart once large text has outgrown the least height.
+    paddingVertical: 3,
   },
   pill: {
     minHeight: 34,

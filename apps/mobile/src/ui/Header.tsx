@@ -6,6 +6,9 @@ import { IconButton } from "./IconButton";
 import { space } from "./metrics";
 import { Text } from "./Text";
 
+/** As in the system's own bars: any larger, and a title breaks mid-word beside its buttons. */
+const BAR_TEXT_SCALE = 1.15;
+
 interface HeaderProps {
   title?: string;
   subtitle?: string;
@@ -27,12 +30,17 @@ export function Header({ title, subtitle, back, actions }: HeaderProps) {
       )}
       <View style={styles.words}>
         {title ? (
-          <Text variant={back ? "heading" : "title"} {...{ "aria-level": 1 }} numberOfLines={2}>
+          <Text
+            variant={back ? "heading" : "title"}
+            {...{ "aria-level": 1 }}
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" tone="quiet" numberOfLines={1}>
+          <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}

@@ -26,6 +26,7 @@ interface TextProps extends NativeTextProps {
   color?: string;
   bold?: boolean;
   centered?: boolean;
+  struck?: boolean;
   ref?: Ref<NativeText>;
 }
 
@@ -35,6 +36,7 @@ export function Text({
   color,
   bold,
   centered,
+  struck,
   style,
   ...rest
 }: TextProps) {
@@ -42,7 +44,7 @@ export function Text({
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === "title" ? 1.5 : 2}
       {...(level && { role: "heading", "aria-level": level })}
       {...rest}
       style={[
@@ -50,6 +52,7 @@ export function Text({
         { color: color ?? colorOfTone(theme, tone) },
         bold && styles.bold,
         centered && styles.centered,
+        struck && styles.struck,
         style,
       ]}
     />
@@ -60,14 +63,20 @@ export function Text({
 export function Span({
   tone,
   bold,
+  struck,
   style,
   ...rest
-}: Pick<TextProps, "tone" | "bold"> & NativeTextProps) {
+}: Pick<TextProps, "tone" | "bold" | "struck"> & NativeTextProps) {
   const theme = useTheme();
   return (
     <NativeText
       {...rest}
-      style={[tone && { color: colorOfTone(theme, tone) }, bold && styles.bold, style]}
+      style={[
+        tone && { color: colorOfTone(theme, tone) },
+        bold && styles.bold,
+        struck && styles.struck,
+        style,
+      ]}
     />
   );
 }
@@ -85,4 +94,5 @@ const variants = StyleSheet.create({
 const styles = StyleSheet.create({
   bold: { fontWeight: "600" },
   centered: { textAlign: "center" },
+  struck: { textDecorationLine: "line-through" },
 });

@@ -13,34 +13,38 @@ const BRIEF_MS = 4_000;
 const LONG_MS = 8_000;
 const ABOVE_TAB_BAR = 76;
 
-// A sheet covers the root's host, so it brings its own; the newest one shows the toast.
+// A sheet covers the root's host, so it brings its own; the newest one shows the toast,
+// at the top, clear of the sheet's controls.
 const hostIds = observable<string[]>([]);
 
 export function ToastHost() {
   const id = useId();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
-  const isOnTop = useObservable(hostIds).at(-1) === id;
-  const latest = useObservable(currentToast);
-  const toast = isOnTop ? latest : null;
+  const { top, bottom } = useSafeAreaInsets();
+  const hosts = useObservable(hostIds);
+  const isRoot = hosts[0] === id;
+  const toast = useObservable(currentToast);
 
   useEffect(() => {
     hostIds.set([...hostIds.get(), id]);
     return () => hostIds.set(hostIds.get().filter((other) => other !== id));
   }, [id]);
 
+  // The root keeps the time, so that opening a sheet does not start it again.
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || !isRoot) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const needsTime = toast.action || toast.tone === "danger";
     const timer = setTimeout(() => currentToast.set(null), needsTime ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isRoot]);
 
-  if (!toast) return null;
+  if (!toast || hosts.at(-1) !== id) return null;
   const isDanger = toast.tone === "danger";
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View
+      style={[styles.place, isRoot ? { bottom: bottom + ABOVE_TAB_BAR } : { top: top + space.xs }]}
+    >
       <View
         role="alert"
         style={[

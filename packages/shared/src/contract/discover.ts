@@ -233,3 +233,17 @@ export const getArtist = endpoint({
     seen: z.array(appearanceSchema),
   }),
 });
+
+export const listKnownArtists = endpoint({
+  method: "GET",
+  path: "/artists",
+  summary: "Well-known artists, those who share most of the given genres first",
+  access: "user",
+  query: z.object({
+    genres: festivalFilterSchema.shape.genres,
+    /** Sample artists in place of real ones. */
+    samples: queryFlag.optional(),
+    limit: pageQuery.limit,
+  }),
+  response: pageOf(artistSchema),
+});

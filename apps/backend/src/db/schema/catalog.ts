@@ -107,6 +107,7 @@ export const artists = pgTable(
   },
   (artist) => [
     index().on(artist.nameKey),
+    index().on(artist.isSample, artist.popularity).where(sql`${artist.popularity} > 0`),
     index().on(artist.importedKey).where(sql`${artist.importedKey} is not null`),
   ],
 );

@@ -166,6 +166,7 @@ const READS: Row[] = [
     status: signedIn(200),
     shows: { name: FRIENDS, friendsOnly: FRIEND, own: SELF },
   },
+  { route: "GET /artists", status: signedIn(200) },
   { route: "GET /artists/:id", input: withId(theArtist), status: signedIn(200) },
   {
     route: "GET /search",

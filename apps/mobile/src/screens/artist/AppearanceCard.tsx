@@ -7,6 +7,7 @@ import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
+import { joinFacts } from "../catalog/festival-text";
 import { SetRow } from "../catalog/SetRow";
 
 interface AppearanceCardProps {
@@ -30,9 +31,11 @@ export function AppearanceCard({
         const billing = set.billing !== artistName && set.billing;
         const row = {
           title: formatTimeRange(set, festival.timezone),
-          subtitle: [dayText(festivalDayOf(set.startsAt, festival)), set.stageName, billing]
-            .filter(Boolean)
-            .join(" · "),
+          subtitle: joinFacts([
+            dayText(festivalDayOf(set.startsAt, festival)),
+            set.stageName,
+            billing,
+          ]),
         };
         return seen ? (
           <ListRow key={set.id} {...row} />

@@ -2,8 +2,10 @@ import type { Appearance } from "@festival/shared/contract/discover";
 import { hueFor } from "@festival/shared/hues";
 import { FlashList } from "@shopify/flash-list";
 import { useLocalSearchParams } from "expo-router";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { StyleSheet, View } from "react-native";
+import { useIsFollowing } from "../../offline/react/use-plans";
 import { Avatar } from "../../ui/Avatar";
 import { Banner } from "../../ui/Banner";
 import { ErrorState } from "../../ui/ErrorState";
@@ -19,11 +21,13 @@ import { countText } from "../catalog/festival-text";
 import { GenreLinks } from "../catalog/GenreLinks";
 import { PartHeading } from "../catalog/PartHeading";
 import { AppearanceCard } from "./AppearanceCard";
+import { MoreLikeThis } from "./MoreLikeThis";
 import { useArtist } from "./use-artist";
 
 export function ArtistScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { detail, isFromDownloads, error, retry } = useArtist(id);
+  const isFollowing = useIsFollowing(id);
   if (!detail) {
     return (
       <Screen header={<Header back />}>
@@ -56,12 +60,16 @@ export function ArtistScreen() {
           />
         )}
       </View>
-      <PartHeading title="Coming up" />
+      <PartHeading
+        title="Coming up"
+        detail={coming.length > 1 ? countText(coming.length, "festival") : undefined}
+      />
       {coming.length === 0 && (
-        <Text tone="quiet" style={styles.inset}>
-          No festival dates that we know of. When you follow an artist, your feed tells you of new
-          ones.
-        </Text>
+        <Banner
+          icon={CalendarClock}
+          message={`No festival dates that we know of. ${isFollowing ? "Your feed" : "Follow, and your feed"} will tell you of new ones.`}
+          style={styles.inset}
+        />
       )}
     </>
   );
@@ -83,6 +91,7 @@ export function ArtistScreen() {
           onScroll={onScroll}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={header}
+          ListFooterComponent={<MoreLikeThis artist={artist} hasDates={coming.length > 0} />}
           contentContainerStyle={styles.content}
         />
       )}
@@ -92,8 +101,8 @@ export function ArtistScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xl },
-  summary: { gap: space.sm, paddingHorizontal: space.lg },
+  summary: { gap: space.sm, paddingTop: space.md, paddingHorizontal: space.lg },
   identity: { flexDirection: "row", alignItems: "center", gap: space.lg },
   words: { flex: 1, alignItems: "flex-start", gap: space.xs },
-  inset: { marginHorizontal: space.lg },
+  inset: { marginHorizontal: space.lg, marginTop: space.xs },
 });

@@ -3,6 +3,7 @@ import { type NativeScrollEvent, StyleSheet, View } from "react-native";
 import { Header } from "../../ui/Header";
 import { Screen } from "../../ui/Screen";
 import { HueWash } from "./HueWash";
+import { Motif } from "./Motif";
 
 const WASH_HEIGHT = 240;
 const TITLE_LEAVES_AT = 56;
@@ -21,7 +22,8 @@ export function DetailFrame({ title, hue, actions, children }: DetailFrameProps)
   return (
     <Screen>
       <View style={[styles.wash, isScrolled && styles.behindBar]}>
-        <HueWash hue={hue} strength={0.42} />
+        <HueWash hue={hue} strength={0.36} />
+        {!isScrolled && <Motif name={title} hue={hue} size={WASH_HEIGHT} />}
       </View>
       <Header back title={isScrolled ? title : undefined} actions={actions} />
       {children(({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TITLE_LEAVES_AT))}

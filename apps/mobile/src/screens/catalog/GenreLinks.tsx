@@ -1,7 +1,6 @@
 import { genreLabel } from "@festival/shared/genres";
 import { router } from "expo-router";
 import { Chip, ChipRow } from "../../ui/Chip";
-import { discoverHref } from "../discover/filters/route-params";
 
 /** Each genre opens Discover on its festivals. */
 export function GenreLinks({ genres }: { genres: readonly string[] }) {
@@ -12,7 +11,7 @@ export function GenreLinks({ genres }: { genres: readonly string[] }) {
           key={genre}
           label={genreLabel(genre)}
           accessibilityHint="Shows festivals of this genre"
-          onPress={() => router.dismissTo(discoverHref({ genres: [genre] }))}
+          onPress={() => router.dismissTo(`/?genres=${encodeURIComponent(genre)}`)}
         />
       ))}
     </ChipRow>

@@ -27,7 +27,7 @@ export function SetRow({ set, title, tag, ...row }: SetRowProps) {
   const clash = isClashing && <Tag label="Clash" variant="danger" icon={TriangleAlert} />;
   return (
     <ListRow
-      title={set.cancelled ? <Span style={styles.struck}>{title}</Span> : title}
+      title={<Span struck={set.cancelled}>{title}</Span>}
       detail={
         <View style={styles.detail}>
           {set.cancelled ? <Tag label="Cancelled" variant="danger" /> : clash || tag}
@@ -41,6 +41,5 @@ export function SetRow({ set, title, tag, ...row }: SetRowProps) {
 }
 
 const styles = StyleSheet.create({
-  struck: { textDecorationLine: "line-through" },
   detail: { alignItems: "flex-end", gap: space.xs },
 });

@@ -24,7 +24,7 @@ export function datesText(festival: FestivalDates, { long, nowMs }: DatesOptions
   const year = endDate.slice(0, 4);
   const addsYear = !long && nowMs !== undefined && Number(year) !== new Date(nowMs).getFullYear();
   const range = formatDateRange(startDate, endDate, { long }) + (addsYear ? ` ${year}` : "");
-  return datesConfirmed === false ? `${range} (unconfirmed)` : range;
+  return datesConfirmed === false ? `${range} (${long ? "unconfirmed" : "TBC"})` : range;
 }
 
 const CARD_COUNTRY_NAMES: Record<string, string> = { GB: "UK", US: "USA" };
@@ -59,3 +59,9 @@ export function namesText({ names, count }: Names): string {
 }
 
 export const STATUS_LABELS = { going: "Going", interested: "Interested", went: "Went" } as const;
+
+/** "Kiln · 21:00", leaving out whatever is absent. */
+export const joinFacts = (
+  facts: readonly (string | false | null | undefined)[],
+  by = " · ",
+): string => facts.filter(Boolean).join(by);

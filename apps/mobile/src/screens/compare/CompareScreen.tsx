@@ -5,9 +5,9 @@ import { EmptyState } from "../../ui/EmptyState";
 import { ErrorState } from "../../ui/ErrorState";
 import { Header } from "../../ui/Header";
 import { Screen } from "../../ui/Screen";
+import { FriendPicksAge } from "../timeline/FriendPicksAge";
 import { GridSkeleton } from "../timeline/GridSkeleton";
 import { Comparison } from "./Comparison";
-import { Freshness } from "./Freshness";
 
 export function CompareScreen() {
   const params = useLocalSearchParams<{ id: string; with?: string; day?: string }>();
@@ -38,7 +38,7 @@ export function CompareScreen() {
             action={{ label: "Find friends", onPress: () => router.push("/friends") }}
           />
         )}
-        <Freshness festivalId={festival.id} onRefresh={retry} />
+        <FriendPicksAge festivalId={festival.id} onRefresh={retry} />
       </>
     );
   }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import type { FriendAtFestival } from "../../offline/downloads/friend-plans";
 import type { Lineup } from "../../offline/downloads/lineup";
@@ -56,12 +57,14 @@ export function Comparison({ festival, lineup, friends, linkedIds, linkedDay }: 
     else showToast("Choose another friend first");
   }
 
-  const isFirst = ({ person }: FriendAtFestival) => Number(firstIds.includes(person.id));
+  // Chips start in the columns' order, and then stay where they are.
+  const place = ({ person }: FriendAtFestival) =>
+    firstIds.includes(person.id) ? firstIds.indexOf(person.id) : firstIds.length;
   return (
     <>
       <ChipRow>
         {[...friends]
-          .sort((a, b) => isFirst(b) - isFirst(a))
+          .sort((a, b) => place(a) - place(b))
           .map(({ person }) => (
             <Chip
               key={person.id}
@@ -69,6 +72,7 @@ export function Comparison({ festival, lineup, friends, linkedIds, linkedDay }: 
               icon={comparedIds.includes(person.id) ? Check : Plus}
               selected={comparedIds.includes(person.id)}
               onPress={() => toggle(person.id)}
+              style={styles.friend}
             />
           ))}
       </ChipRow>
@@ -104,3 +108,5 @@ export function Comparison({ festival, lineup, friends, linkedIds, linkedDay }: 
     </>
   );
 }
+
+const styles = StyleSheet.create({ friend: { maxWidth: 190 } });

@@ -11,16 +11,19 @@ import type { Lineup } from "../../offline/downloads/lineup";
 import { usePlanActions } from "../../offline/react/use-plans";
 import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
+import { joinFacts } from "../catalog/festival-text";
 import { PersonAvatar } from "../people/PersonAvatar";
+import { firstName } from "../people/people-text";
 import type { Outline } from "../timeline/block-colors";
 import { type Block, type Column, type ColumnSets, layOutGrid } from "../timeline/grid-layout";
 import { SetBlock } from "../timeline/SetBlock";
-import { joinFacts } from "../timeline/set-text";
 import { TimeGrid } from "../timeline/TimeGrid";
 import { useGridScale } from "../timeline/use-grid-scale";
 import { sharedSetIds } from "./shared-sets";
 
 const POINTS_PER_MINUTE = 2;
+/** Three people fit on the smallest phone. */
+const LANE_WIDTH = 96;
 const TOGETHER = { icon: Users, label: "Together" };
 
 interface PeopleGridProps {
@@ -39,7 +42,8 @@ interface PeopleGridProps {
 export function PeopleGrid(props: PeopleGridProps) {
   const { festival, lineup, people, columns, mySets, nowMs, onOpenSet } = props;
   const { pick } = usePlanActions();
-  const layout = layOutGrid(columns, festival.timezone, useGridScale(POINTS_PER_MINUTE));
+  const scale = useGridScale(POINTS_PER_MINUTE, LANE_WIDTH);
+  const layout = layOutGrid(columns, festival.timezone, { ...scale, stacks: true });
   const [focus] = useState({ atMs: props.isToday ? nowMs : undefined });
   const shared = sharedSetIds(columns);
   const personOf = (id: string) => people.find((person) => person.id === id)!;
@@ -87,7 +91,7 @@ export function PeopleGrid(props: PeopleGridProps) {
     <View style={styles.heading}>
       <PersonAvatar person={personOf(id)} size={24} />
       <Text variant="label" numberOfLines={1} style={styles.name}>
-        {isMe(id) ? "You" : personOf(id).displayName}
+        {isMe(id) ? "You" : firstName(personOf(id))}
       </Text>
     </View>
   );

@@ -12,6 +12,7 @@ import { FilterSheet } from "./filters/FilterSheet";
 import { FestivalList } from "./list/FestivalList";
 import { SortSheets } from "./list/SortSheets";
 import { useFestivalList } from "./list/use-festival-list";
+import { MyFestivals } from "./shelves/MyFestivals";
 import { OfflineShelf } from "./shelves/OfflineShelf";
 import { Shelves } from "./shelves/Shelves";
 import { useDiscoverView } from "./use-discover-view";
@@ -64,7 +65,10 @@ export function DiscoverScreen() {
           <>
             {!isReachable && <OfflineShelf loadedAtMs={list.dataUpdatedAt} nowMs={nowMs} />}
             {isReady && filterCount === 0 && !view.sort && (
-              <Shelves key={String(genres)} onChange={setView} />
+              <>
+                <MyFestivals nowMs={nowMs} />
+                <Shelves key={String(genres)} onChange={setView} />
+              </>
             )}
           </>
         }

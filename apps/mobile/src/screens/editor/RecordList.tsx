@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -9,7 +9,7 @@ import { space } from "../../ui/metrics";
 interface RecordListProps<Row> {
   rows: readonly Row[];
   renderRow(row: Row): ReactElement;
-  empty: { title: string; message: string };
+  empty: ComponentProps<typeof EmptyState>;
   addLabel: string;
   onAdd(): void;
 }
@@ -25,7 +25,13 @@ export function RecordList<Row>({ rows, renderRow, empty, addLabel, onAdd }: Rec
         renderItem={({ item }) => renderRow(item)}
         ListEmptyComponent={<EmptyState {...empty} />}
       />
-      <Button icon={Plus} label={addLabel} onPress={onAdd} style={styles.add} />
+      <Button
+        variant={rows.length === 0 && empty.action ? "secondary" : "primary"}
+        icon={Plus}
+        label={addLabel}
+        onPress={onAdd}
+        style={styles.add}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Festival, FestivalSet } from "@festival/shared/contract/catalog";
+import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Lineup } from "../../offline/downloads/lineup";
@@ -45,16 +46,25 @@ export function SetList({ festival, lineup }: { festival: Festival; lineup: Line
         rows={isFinding ? found : (byDay.get(day ?? "") ?? [])}
         renderRow={(set) => (
           <ListRow
-            title={<Span style={set.cancelled && styles.struck}>{set.billing}</Span>}
+            title={<Span struck={set.cancelled}>{set.billing}</Span>}
             subtitle={`${lineup.stageById.get(set.stageId)?.name} · ${dayAndTimeText(set, festival)}`}
             detail={set.cancelled && <Tag label="Cancelled" variant="danger" />}
             onPress={() => setEditing(set)}
           />
         )}
-        empty={{
-          title: isFinding ? "No set matches" : "No sets",
-          message: `${hasStages ? "Add one" : "Add a stage first"}, or import set times from the menu.`,
-        }}
+        empty={
+          isFinding
+            ? { title: "No set matches", message: "Try another spelling, or a stage." }
+            : {
+                title: "No sets",
+                message: `Import a timetable, or add ${hasStages ? "sets" : "stages and sets"} one by one.`,
+                action: {
+                  label: "Import a timetable",
+                  onPress: () =>
+                    router.push(`/editor/import?kind=timetable&festival=${festival.id}`),
+                },
+              }
+        }
         addLabel={hasStages ? "Add set" : "Add stage"}
         onAdd={() => setEditing(hasStages ? "set" : "stage")}
       />
@@ -76,5 +86,4 @@ export function SetList({ festival, lineup }: { festival: Festival; lineup: Line
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  struck: { textDecorationLine: "line-through" },
 });

@@ -1,10 +1,7 @@
 import { formatDay, formatTimeRange } from "@festival/shared/time/format";
-import { router } from "expo-router";
-import { Avatar } from "../../ui/Avatar";
-import { ListRow } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
-import { FollowButton } from "../catalog/FollowButton";
-import { genresText } from "../catalog/festival-text";
+import { ArtistRow } from "../catalog/ArtistRow";
+import { genresText, joinFacts } from "../catalog/festival-text";
 import { SetRow } from "../catalog/SetRow";
 import { type Act, NO_DAY } from "./lineup-items";
 
@@ -19,25 +16,17 @@ interface ActRowProps {
 
 export function ActRow({ act, timezone, alone, isFollowed, onOpenArtists }: ActRowProps) {
   const day = alone && act.day !== NO_DAY && formatDay(act.day);
-  const line = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(" · ");
+
   if (act.kind === "artist") {
     const { artist } = act;
-    return (
-      <ListRow
-        leading={<Avatar name={artist.name} size={40} />}
-        title={artist.name}
-        subtitle={line(day, genresText(artist.genres, 2))}
-        trailing={<FollowButton artist={artist} />}
-        onPress={() => router.push(`/artist/${artist.id}`)}
-      />
-    );
+    return <ArtistRow artist={artist} subtitle={joinFacts([day, genresText(artist.genres, 2)])} />;
   }
   const { set, stage } = act;
   return (
     <SetRow
       set={set}
       title={set.billing}
-      subtitle={line(day, formatTimeRange(set, timezone), alone && stage?.name)}
+      subtitle={joinFacts([day, formatTimeRange(set, timezone), alone && stage?.name])}
       tag={isFollowed && <Tag label="Following" />}
       onPress={set.artistIds.length > 0 ? () => onOpenArtists(set.artistIds) : undefined}
     />

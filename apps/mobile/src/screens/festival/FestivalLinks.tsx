@@ -1,20 +1,28 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import type { FestivalDetail } from "@festival/shared/contract/discover";
 import { formatDate } from "@festival/shared/time/format";
+import { router } from "expo-router";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { Linking, StyleSheet, View } from "react-native";
+import { useAccount } from "../../session/use-account";
 import { Button } from "../../ui/Button";
 import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { showToast } from "../../ui/toast";
 import { FestivalRow } from "../catalog/FestivalRow";
-import { datesAndPlaceText, namesText } from "../catalog/festival-text";
+import { datesAndPlaceText, joinFacts, namesText, placeText } from "../catalog/festival-text";
 import { PartHeading } from "../catalog/PartHeading";
+import { mapLink } from "./map-link";
 import { NearbyAlike } from "./NearbyAlike";
 
 const EDITIONS_AT_FIRST = 4;
+
+const openLink = (url: string) =>
+  Linking.openURL(url).catch(() => showToast("That link didn't open."));
 
 interface FestivalLinksProps {
   festival: Festival;
@@ -27,13 +35,19 @@ interface FestivalLinksProps {
 export function FestivalLinks({ festival, detail, nowMs }: FestivalLinksProps) {
   const [showsAll, setShowsAll] = useState(false);
   const { editions = [], similar = [] } = detail ?? {};
+  const { isEditor } = useAccount();
   const { website } = festival;
+  const place = joinFacts([festival.venueName, placeText(festival)], ", ");
   const host = website?.match(/^https?:\/\/(?:www\.)?([^/?#]+)/i)?.[1];
   return (
     <View>
       {editions.length > 0 && <PartHeading title="Other editions" />}
       {(showsAll ? editions : editions.slice(0, EDITIONS_AT_FIRST)).map((edition) => (
-        <FestivalRow key={edition.id} festival={edition} />
+        <FestivalRow
+          key={edition.id}
+          festival={edition}
+          subtitle={datesAndPlaceText(edition, { long: true })}
+        />
       ))}
       {!showsAll && editions.length > EDITIONS_AT_FIRST && (
         <Button
@@ -50,7 +64,7 @@ export function FestivalLinks({ festival, detail, nowMs }: FestivalLinksProps) {
           subtitle={`${datesAndPlaceText(other, { nowMs })}\nAlso has ${namesText(sharedArtists)}`}
         />
       ))}
-      {["undated", "dates"].includes(festival.state) && <NearbyAlike festival={festival} />}
+      {detail && similar.length === 0 && <NearbyAlike festival={festival} />}
       <PartHeading title="About" />
       {website && host ? (
         <ListRow
@@ -58,9 +72,24 @@ export function FestivalLinks({ festival, detail, nowMs }: FestivalLinksProps) {
           icon={ExternalLink}
           title="Official website"
           subtitle={host}
-          onPress={() => Linking.openURL(website).catch(() => showToast("That link didn't open."))}
+          onPress={() => openLink(website)}
         />
       ) : null}
+      <ListRow
+        role="link"
+        icon={MapPin}
+        title="Open in Maps"
+        subtitle={place}
+        onPress={() => openLink(mapLink(place, festival))}
+      />
+      {isEditor && (
+        <ListRow
+          icon={Pencil}
+          title="Edit in the Catalog Editor"
+          chevron
+          onPress={() => router.push(`/editor/festival/${festival.id}`)}
+        />
+      )}
       <Text variant="caption" tone="quiet" style={styles.source}>
         {festival.isSample
           ? "This is a sample: the festival and its artists are made up."
@@ -71,5 +100,5 @@ export function FestivalLinks({ festival, detail, nowMs }: FestivalLinksProps) {
 }
 
 const styles = StyleSheet.create({
-  source: { marginHorizontal: space.lg, marginBottom: space.xl },
+  source: { marginHorizontal: space.lg, marginTop: space.sm, marginBottom: space.xl },
 });

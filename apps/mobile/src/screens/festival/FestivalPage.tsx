@@ -1,21 +1,18 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import type { FestivalDetail } from "@festival/shared/contract/discover";
-import { festivalDayOf, hasEnded } from "@festival/shared/rules/festival-time";
+import { festivalDayOf } from "@festival/shared/rules/festival-time";
 import { formatDay } from "@festival/shared/time/format";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ComponentProps, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { messageOf } from "../../api/errors";
 import { useNow } from "../../api/use-now";
 import { type useFestival, useFestivalFriends } from "../../offline/react/use-downloads";
 import { useFollowedArtists } from "../../offline/react/use-plans";
 import { ActionSheet } from "../../ui/ActionSheet";
-import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Chip, ChipRow } from "../../ui/Chip";
 import { space } from "../../ui/metrics";
-import { SkeletonRows } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/use-theme";
 import { numberText } from "../catalog/festival-text";
@@ -25,7 +22,16 @@ import { FestivalLinks } from "./FestivalLinks";
 import { FestivalSummary } from "./FestivalSummary";
 import { FollowedActs } from "./FollowedActs";
 import { FriendsThere } from "./FriendsThere";
-import { actsOf, daysOf, isByAnyOf, itemsOfDay, type LineupItem, NO_DAY } from "./lineup-items";
+import {
+  actsOf,
+  daysOf,
+  isByAnyOf,
+  itemsOfDay,
+  type LineupItem,
+  lineupSizeText,
+  NO_DAY,
+} from "./lineup-items";
+import { NoLineup } from "./NoLineup";
 
 /** A day can have a thousand sets, which would bury what follows the lineup. */
 const ROWS_AT_FIRST = 12;
@@ -85,21 +91,6 @@ export function FestivalPage({ festival, copy, detail, onScroll }: FestivalPageP
       />
     );
 
-  function withoutActs() {
-    if (!lineup && ["lineup", "timetable"].includes(festival.state)) {
-      if (!copy.error) return <SkeletonRows count={4} />;
-      const retry = { label: "Try again", onPress: copy.retry };
-      return <Banner message={messageOf(copy.error)} action={retry} style={styles.inset} />;
-    }
-    return (
-      <Text tone="quiet" style={styles.inset}>
-        {hasEnded(festival, nowMs) || festival.cancelled
-          ? "We have no lineup for this edition."
-          : "No lineup here yet. Mark Going or Interested, and your feed will tell you when there is news."}
-      </Text>
-    );
-  }
-
   return (
     <>
       <FlashList
@@ -120,13 +111,13 @@ export function FestivalPage({ festival, copy, detail, onScroll }: FestivalPageP
               nowMs={nowMs}
               onOpenArtists={openArtists}
             />
-            <PartHeading title="Lineup" />
+            <PartHeading title="Lineup" detail={lineup ? lineupSizeText(lineup) : undefined} />
             {days.some((each) => each !== NO_DAY) && (
               <ChipRow>
                 {days.map((each) => (
                   <Chip
                     key={each}
-                    label={each === NO_DAY ? "Day to come" : formatDay(each)}
+                    label={each === NO_DAY ? "Day not announced" : formatDay(each)}
                     selected={each === day}
                     onPress={() => setChosenDay(each)}
                   />
@@ -135,13 +126,13 @@ export function FestivalPage({ festival, copy, detail, onScroll }: FestivalPageP
             )}
           </>
         }
-        ListEmptyComponent={withoutActs()}
+        ListEmptyComponent={<NoLineup festival={festival} copy={copy} nowMs={nowMs} />}
         ListFooterComponent={
           <>
             {isCut && (
               <Button
                 variant="secondary"
-                label={`Show all ${numberText(items.filter(({ kind }) => kind !== "stage").length)}`}
+                label={`Show all ${numberText(items.filter(({ kind }) => kind !== "stage").length)}${day === NO_DAY ? "" : ` on ${formatDay(day)}`}`}
                 onPress={() => setShowsAll(true)}
                 style={[styles.inset, styles.more]}
               />

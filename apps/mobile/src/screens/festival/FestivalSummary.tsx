@@ -1,37 +1,28 @@
 import type { Festival } from "@festival/shared/contract/catalog";
-import { ATTENDANCE_STATUSES } from "@festival/shared/contract/plans";
-import { tookPlace } from "@festival/shared/rules/attendance";
-import { hasEnded } from "@festival/shared/rules/festival-time";
-import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { tick } from "../../device/haptics";
-import { useAttendance, usePicks, usePlanActions } from "../../offline/react/use-plans";
-import { Button } from "../../ui/Button";
+import { type Glyph, Icon } from "../../ui/Icon";
 import { space } from "../../ui/metrics";
-import { Segmented } from "../../ui/Segmented";
 import { Text } from "../../ui/Text";
+import { countdownText } from "../catalog/countdown-text";
 import { SampleTag, StateTag } from "../catalog/FestivalTags";
-import { countText, datesText, placeText, STATUS_LABELS } from "../catalog/festival-text";
+import { datesText, joinFacts, placeText } from "../catalog/festival-text";
 import { GenreLinks } from "../catalog/GenreLinks";
-import { countdownText } from "./countdown-text";
+import { AttendanceChoice } from "./AttendanceChoice";
 import { DownloadNote } from "./Download";
+import { NextSteps } from "./NextSteps";
 
-/** What it is, when and where, and what I can do about it. `children` are the friends there. */
-export function FestivalSummary({
-  festival,
-  nowMs,
-  children,
-}: {
+interface FestivalSummaryProps {
   festival: Festival;
   nowMs: number;
+  /** The friends there. */
   children: ReactNode;
-}) {
-  const { id } = festival;
-  const status = useAttendance(id);
-  const pickCount = usePicks(id).length;
-  const { setAttendance } = usePlanActions();
-  const isOver = hasEnded(festival, nowMs);
+}
+
+/** What it is, when and where, and what I can do about it. */
+export function FestivalSummary({ festival, nowMs, children }: FestivalSummaryProps) {
   const countdown = !festival.cancelled && countdownText(festival, nowMs);
   return (
     <View style={styles.summary}>
@@ -40,45 +31,36 @@ export function FestivalSummary({
           <StateTag festival={festival} nowMs={nowMs} />
           <SampleTag of={festival} />
         </View>
-        <Text variant="title">{festival.name}</Text>
-        <Text>{[datesText(festival, { long: true }), countdown].filter(Boolean).join(" · ")}</Text>
-        <Text tone="quiet">
-          {[festival.venueName, placeText(festival)].filter(Boolean).join(", ")}
+        <Text variant="title" style={styles.name}>
+          {festival.name}
         </Text>
+        <Fact
+          icon={CalendarDays}
+          text={joinFacts([datesText(festival, { long: true }), countdown])}
+        />
+        <Fact icon={MapPin} text={joinFacts([festival.venueName, placeText(festival)], ", ")} />
         <GenreLinks genres={festival.genres} />
       </View>
-      <Segmented
-        label="My plans"
-        value={status}
-        options={ATTENDANCE_STATUSES.map((value) => ({
-          value,
-          label: STATUS_LABELS[value],
-          // Whatever is chosen stays tappable, so that it can be undone.
-          disabled: value !== status && (value === "went" ? !tookPlace(festival, nowMs) : isOver),
-        }))}
-        onChange={(chosen) => {
-          tick();
-          setAttendance(festival, chosen === status ? null : chosen);
-        }}
-      />
+      <AttendanceChoice festival={festival} nowMs={nowMs} />
       {children}
-      {festival.state === "timetable" && (
-        <Button label="Open the lineup" onPress={() => router.push(`/festival/${id}/lineup`)} />
-      )}
-      {pickCount > 0 && (
-        <Button
-          variant="secondary"
-          label={`My schedule · ${countText(pickCount, "set")}`}
-          onPress={() => router.dismissTo(`/schedule?festival=${id}`)}
-        />
-      )}
-      <DownloadNote festivalId={id} nowMs={nowMs} />
+      <NextSteps festival={festival} nowMs={nowMs} />
+      <DownloadNote festivalId={festival.id} nowMs={nowMs} />
     </View>
   );
 }
 
+const Fact = ({ icon, text }: { icon: Glyph; text: string }) => (
+  <View style={styles.fact}>
+    <Icon icon={icon} size={16} tone="quiet" />
+    <Text style={styles.factText}>{text}</Text>
+  </View>
+);
+
 const styles = StyleSheet.create({
   summary: { gap: space.md, paddingHorizontal: space.lg },
-  words: { gap: space.xs },
-  tags: { minHeight: 20, flexDirection: "row", gap: space.xs },
+  words: { gap: space.xs, paddingTop: space.lg },
+  tags: { minHeight: 20, flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  name: { marginBottom: space.xs },
+  fact: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  factText: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { PartHeading } from "../catalog/PartHeading";
 import { ActRow } from "./ActRow";
 import type { Act } from "./lineup-items";
 
-const SHOWN_AT_FIRST = 6;
+const SHOWN_AT_FIRST = 4;
 
 interface FollowedActsProps {
   festival: Festival;
@@ -26,6 +26,8 @@ export function FollowedActs({ festival, acts, nowMs, onOpenArtists }: FollowedA
   const picked = new Set(usePicks(festival.id).map(({ set }) => set.id));
   const [showsAll, setShowsAll] = useState(false);
   if (acts.length === 0) return null;
+  const isOver = (act: Act) => act.kind === "set" && progressOf(act.set, nowMs) === "past";
+  const ordered = [...acts].sort((a, b) => Number(isOver(a)) - Number(isOver(b)));
   const toAdd = acts
     .flatMap((act) => (act.kind === "set" ? act.set : []))
     .filter((set) => !set.cancelled && !picked.has(set.id) && progressOf(set, nowMs) !== "past")
@@ -41,7 +43,7 @@ export function FollowedActs({ festival, acts, nowMs, onOpenArtists }: FollowedA
   return (
     <View role="group" aria-label="Artists you follow">
       <PartHeading title="Artists you follow" />
-      {(showsAll ? acts : acts.slice(0, SHOWN_AT_FIRST)).map((act) => (
+      {(showsAll ? ordered : ordered.slice(0, SHOWN_AT_FIRST)).map((act) => (
         <ActRow
           key={act.key}
           alone

@@ -6,7 +6,7 @@ import { PartHeading } from "../catalog/PartHeading";
 
 const MOST_SHOWN = 5;
 
-/** For a festival with no lineup to compare: the nearest coming ones that share a genre. */
+/** For a festival whose lineup is like no other: the nearest coming ones that share a genre. */
 export function NearbyAlike({ festival }: { festival: Festival }) {
   const { genres, lat, lng, isSample, seriesId } = festival;
   const { data } = useRead(

@@ -1,6 +1,7 @@
 import type { Artist, FestivalSet, Stage } from "@festival/shared/contract/catalog";
 import { type FestivalClock, festivalDayOf } from "@festival/shared/rules/festival-time";
 import type { Lineup } from "../../offline/downloads/lineup";
+import { countText } from "../catalog/festival-text";
 
 /** Stands in for the day of artists who have none yet. It sorts after every date. */
 export const NO_DAY = "none";
@@ -66,4 +67,12 @@ export function itemsOfDay(
       ? [{ kind: "stage", key: "untimed", name: "No set time yet" }]
       : [];
   return [...timed, ...divider, ...untimed];
+}
+
+/** "183 sets · 6 stages", or "40 artists" before there are set times. */
+export function lineupSizeText({ sets, bookings }: Lineup): string | undefined {
+  if (sets.length === 0)
+    return bookings.length > 0 ? countText(bookings.length, "artist") : undefined;
+  const stageCount = new Set(sets.map(({ stageId }) => stageId)).size;
+  return `${countText(sets.length, "set")} · ${countText(stageCount, "stage")}`;
 }

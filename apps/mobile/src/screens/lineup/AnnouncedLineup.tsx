@@ -8,13 +8,13 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import type { Lineup } from "../../offline/downloads/lineup";
+import { useAttendance } from "../../offline/react/use-plans";
 import { Banner } from "../../ui/Banner";
 import { EmptyState } from "../../ui/EmptyState";
-import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
 import { SectionHeading } from "../../ui/SectionHeading";
-import { FollowButton } from "../catalog/FollowButton";
-import { genresText } from "../catalog/festival-text";
+import { ArtistRow } from "../catalog/ArtistRow";
+import { noLineupText } from "../catalog/no-lineup-text";
 
 function rowsByDay({ bookings, artistById }: Lineup): (Artist | string)[] {
   const days = [...new Set(bookings.map(({ day }) => day))].sort();
@@ -28,7 +28,9 @@ function rowsByDay({ bookings, artistById }: Lineup): (Artist | string)[] {
 
 /** The lineup of a festival that has no set times. */
 export function AnnouncedLineup({ festival, lineup }: { festival: Festival; lineup: Lineup }) {
-  const isOver = hasEnded(festival, useNow());
+  const nowMs = useNow();
+  const status = useAttendance(festival.id);
+  const isOver = hasEnded(festival, nowMs);
   const rows = useMemo(() => rowsByDay(lineup), [lineup]);
 
   if (rows.length === 0) {
@@ -36,11 +38,7 @@ export function AnnouncedLineup({ festival, lineup }: { festival: Festival; line
       <EmptyState
         icon={CalendarClock}
         title={isOver ? "No lineup on record" : "No lineup yet"}
-        message={
-          isOver
-            ? "The catalog doesn't know who played."
-            : "Mark Going or Interested, and your feed will tell you when it is out."
-        }
+        message={noLineupText(festival, status, nowMs)}
         action={{
           label: "See the festival",
           onPress: () => router.dismissTo(`/festival/${festival.id}`),
@@ -67,12 +65,7 @@ export function AnnouncedLineup({ festival, lineup }: { festival: Festival; line
         typeof item === "string" ? (
           <SectionHeading quiet title={item} style={styles.heading} />
         ) : (
-          <ListRow
-            title={item.name}
-            subtitle={genresText(item.genres)}
-            trailing={<FollowButton artist={item} />}
-            onPress={() => router.push(`/artist/${item.id}`)}
-          />
+          <ArtistRow artist={item} />
         )
       }
     />

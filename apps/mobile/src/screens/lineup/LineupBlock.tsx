@@ -6,10 +6,10 @@ import Bell from "lucide-react-native/icons/bell";
 import { memo } from "react";
 import { tick } from "../../device/haptics";
 import { usePlanActions } from "../../offline/react/use-plans";
+import { joinFacts } from "../catalog/festival-text";
 import type { Outline } from "../timeline/block-colors";
 import type { Block } from "../timeline/grid-layout";
 import { SetBlock } from "../timeline/SetBlock";
-import { joinFacts } from "../timeline/set-text";
 
 const OPEN_ACTION = [{ name: "longpress", label: "Alert time and details" }];
 
@@ -21,6 +21,8 @@ interface LineupBlockProps {
   alertMinutes: AlertMinutes | undefined;
   overlapsPick: boolean;
   isFollowed: boolean;
+  /** It has ended, at a festival that is still on. */
+  isOver: boolean;
   /** The finder or a link led here. */
   isSought: boolean;
   friends: readonly Person[] | undefined;
@@ -44,14 +46,14 @@ export const LineupBlock = memo(function LineupBlock(props: LineupBlockProps) {
   function outline(): Outline | undefined {
     if (overlapsPick && isPicked) return "clash";
     if (isSought) return "highlight";
-    return overlapsPick ? "overlap" : undefined;
+    return overlapsPick && !props.isOver ? "overlap" : undefined;
   }
 
   return (
     <SetBlock
       block={block}
       hue={stage.colorHex}
-      ground={isPicked ? "solid" : isSought ? "tinted" : "plain"}
+      ground={isPicked ? "solid" : isSought ? "tinted" : props.isOver ? "faded" : "plain"}
       outline={outline()}
       caption={times}
       context={joinFacts(
@@ -66,7 +68,7 @@ export const LineupBlock = memo(function LineupBlock(props: LineupBlockProps) {
       accessibilityActions={OPEN_ACTION}
       onAccessibilityAction={open}
       corner={
-        isPicked && !set.cancelled
+        isPicked && !set.cancelled && !props.isOver
           ? {
               icon: Bell,
               text: `${alertMinutes} min`,

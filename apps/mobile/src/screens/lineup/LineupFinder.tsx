@@ -112,7 +112,7 @@ function FoundRow({ found: { set, stage }, festival, text, onPress }: FoundRowPr
     <ListRow
       leading={<StageSwatch stage={stage} />}
       title={
-        <Span style={set?.cancelled && styles.struck}>
+        <Span struck={set?.cancelled}>
           <Marked label={set?.billing ?? stage.name} text={text} />
         </Span>
       }
@@ -132,5 +132,4 @@ function FoundRow({ found: { set, stage }, festival, text, onPress }: FoundRowPr
 const styles = StyleSheet.create({
   field: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  struck: { textDecorationLine: "line-through" },
 });

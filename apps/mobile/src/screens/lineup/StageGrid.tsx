@@ -1,5 +1,6 @@
 import type { Festival, FestivalSet } from "@festival/shared/contract/catalog";
-import { clashes } from "@festival/shared/rules/sets";
+import { isOnNow } from "@festival/shared/rules/festival-time";
+import { clashes, progressOf } from "@festival/shared/rules/sets";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
@@ -31,6 +32,8 @@ export function StageGrid(props: StageGridProps) {
   const { festival, lineup, sets, focus, onOpenSet, onStageInView } = props;
   const { timezone } = festival;
   const { tint } = useTheme();
+  const nowMs = useNow();
+  const isUnderWay = isOnNow(festival, nowMs);
   const scale = useGridScale(POINTS_PER_MINUTE);
   const layout = useMemo(
     () => layOutGrid(stageColumns(lineup.stages, sets), timezone, scale),
@@ -51,6 +54,7 @@ export function StageGrid(props: StageGridProps) {
         alertMinutes={picks.find((pick) => pick.set.id === set.id)?.item.alertMinutes}
         overlapsPick={picks.some((pick) => pick.set.id !== set.id && clashes(pick.set, set))}
         isFollowed={set.artistIds.some((id) => followedIds.has(id))}
+        isOver={isUnderWay && progressOf(set, nowMs) === "past"}
         isSought={set.id === focus.setId}
         friends={friends.bySetId.get(set.id)}
         onOpen={onOpenSet}
@@ -71,7 +75,7 @@ export function StageGrid(props: StageGridProps) {
     <TimeGrid
       layout={layout}
       focus={focus}
-      nowMs={useNow()}
+      nowMs={nowMs}
       renderBlock={renderBlock}
       renderHeading={renderHeading}
       onColumnInView={onStageInView}

@@ -1,20 +1,24 @@
 import type { Artist } from "@festival/shared/contract/catalog";
-import { listSearchIdeas } from "@festival/shared/contract/search";
+import { listKnownArtists } from "@festival/shared/contract/discover";
 import { StyleSheet, View } from "react-native";
 import { useRead } from "../../api/use-read";
 import { useFollowedArtists } from "../../offline/react/use-plans";
-import { Avatar } from "../../ui/Avatar";
+import { useAccount } from "../../session/use-account";
 import { Button } from "../../ui/Button";
-import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
+import { SkeletonRows } from "../../ui/Skeleton";
+import { ArtistRow } from "../catalog/ArtistRow";
 import { SampleTag } from "../catalog/FestivalTags";
 import { FollowButton } from "../catalog/FollowButton";
-import { genresText } from "../catalog/festival-text";
 import { SearchPicker } from "../search/SearchPicker";
 import { Step, type StepProps } from "./Step";
 
+const IDEAS = 30;
+
 export function ArtistsStep(step: StepProps) {
-  const ideas = useRead(listSearchIdeas).data?.artists ?? [];
+  const { genres } = useAccount();
+  const known = useRead(listKnownArtists, { query: { genres, limit: IDEAS } }, { keep: "never" });
+  const ideas = known.data?.items ?? [];
   // An idea keeps its place when it is followed, so that the list does not move under a thumb.
   const followed = useFollowedArtists().filter(({ id }) => !ideas.some((idea) => idea.id === id));
   const followButton = (artist: Artist) => <FollowButton artist={artist} />;
@@ -28,15 +32,14 @@ export function ArtistsStep(step: StepProps) {
       <View style={styles.fullWidth}>
         <SearchPicker kind="artists" label="Search artists" trailing={followButton}>
           {[...followed, ...ideas].map((artist) => (
-            <ListRow
+            <ArtistRow
               key={artist.id}
-              leading={<Avatar name={artist.name} />}
-              title={artist.name}
-              subtitle={genresText(artist.genres, 2)}
+              artist={artist}
               detail={<SampleTag of={artist} />}
-              trailing={followButton(artist)}
+              onPress={undefined}
             />
           ))}
+          {known.isLoading && <SkeletonRows />}
         </SearchPicker>
       </View>
     </Step>

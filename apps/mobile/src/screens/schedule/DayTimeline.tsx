@@ -5,9 +5,10 @@ import { HOUR_MS, MINUTE_MS, toMs } from "@festival/shared/time/zone";
 import { useState } from "react";
 import type { PickedSet } from "../../offline/plans/selectors";
 import { useFestivalFriends } from "../../offline/react/use-downloads";
+import { joinFacts } from "../catalog/festival-text";
 import { type Block, layOutGrid } from "../timeline/grid-layout";
 import { SetBlock } from "../timeline/SetBlock";
-import { joinFacts, progressText } from "../timeline/set-text";
+import { progressText } from "../timeline/set-text";
 import { TimeGrid } from "../timeline/TimeGrid";
 import { useGridScale } from "../timeline/use-grid-scale";
 
@@ -62,7 +63,7 @@ export function DayTimeline({
         block={block}
         hue={stage.colorHex}
         ground={isToday && progress === "past" ? "faded" : "tinted"}
-        outline={clashing.has(set.id) ? "clash" : undefined}
+        outline={clashing.has(set.id) && progress !== "past" ? "clash" : undefined}
         caption={joinFacts([stage.name, formatTimeRange(set, festival.timezone)])}
         note={showsProgress ? progressText(set, nowMs) : undefined}
         isLive={progress === "live"}

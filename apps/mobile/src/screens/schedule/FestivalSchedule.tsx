@@ -21,6 +21,7 @@ import { DayChips } from "../timeline/DayChips";
 import { festivalDays, openingDay, setsByDay } from "../timeline/days";
 import { FriendPicksAge } from "../timeline/FriendPicksAge";
 import { SetSheet } from "../timeline/SetSheet";
+import { AwaitingSetTimes } from "./AwaitingSetTimes";
 import { DayTimeline } from "./DayTimeline";
 import { NoSetsYet } from "./NoSetsYet";
 
@@ -46,7 +47,8 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
       ),
     [picks, festival],
   );
-  const days = festivalDays(festival, byDay.keys());
+  const isAwaitingTimes = festival.state !== "timetable" && picks.length === 0;
+  const days = isAwaitingTimes ? [] : festivalDays(festival, byDay.keys());
   const today = festivalDayOf(nowMs, festival);
   const day = days.find((each) => each === chosenDay) ?? openingDay(days, [...byDay.keys()], today);
   const sets = day ? byDay.get(day) : undefined;
@@ -75,14 +77,14 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
   );
 
   return (
-    <Screen header={<Header title="My Schedule" actions={actions} />}>
+    <Screen header={<Header title="My Schedule" actions={!isAwaitingTimes && actions} />}>
       <DayChips days={days} day={day} onChange={onChooseDay}>
         <Chip
           label={festival.name}
           aria-label={`${festival.name}, choose another festival`}
           trailingIcon={ChevronDown}
           onPress={onChooseFestival}
-          style={styles.festival}
+          style={days.length > 0 && styles.festival}
         />
       </DayChips>
       {festival.cancelled && (
@@ -99,6 +101,8 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
           nowMs={nowMs}
           onOpenSet={setOpenSetId}
         />
+      ) : isAwaitingTimes ? (
+        !festival.cancelled && <AwaitingSetTimes festival={festival} nowMs={nowMs} />
       ) : (
         <NoSetsYet
           message={

@@ -4,7 +4,8 @@ import { useApiForm } from "../../api/use-api-form";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
-import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, leadsTo } from "./field-kinds";
+import { EmailField } from "./EmailField";
+import { CURRENT_PASSWORD_FIELD } from "./field-kinds";
 import type { SignInFormProps } from "./form-props";
 
 export function LoginForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
@@ -15,13 +16,10 @@ export function LoginForm({ email, onEmailChange, onSignedIn }: SignInFormProps)
   });
   return (
     <>
-      <FormField
+      <EmailField
         control={control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_FIELD}
-        {...leadsTo(() => form.setFocus("password"))}
-        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
+        onChange={onEmailChange}
+        onNext={() => form.setFocus("password")}
       />
       <FormField
         control={control}

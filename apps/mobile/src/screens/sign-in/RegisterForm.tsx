@@ -4,7 +4,8 @@ import { useApiForm } from "../../api/use-api-form";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
-import { EMAIL_FIELD, leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import { EmailField } from "./EmailField";
+import { leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
 import type { SignInFormProps } from "./form-props";
 
 export function RegisterForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
@@ -33,13 +34,10 @@ export function RegisterForm({ email, onEmailChange, onSignedIn }: SignInFormPro
         autoCorrect={false}
         {...leadsTo(() => form.setFocus("email"))}
       />
-      <FormField
+      <EmailField
         control={control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_FIELD}
-        {...leadsTo(() => form.setFocus("password"))}
-        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
+        onChange={onEmailChange}
+        onNext={() => form.setFocus("password")}
       />
       <FormField
         control={control}

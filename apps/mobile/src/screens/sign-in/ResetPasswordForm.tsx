@@ -5,7 +5,8 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
 import { Text } from "../../ui/Text";
-import { EMAIL_FIELD, leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import { EmailField } from "./EmailField";
+import { leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
 import type { SignInFormProps } from "./form-props";
 
 export function ResetPasswordForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
@@ -20,14 +21,7 @@ export function ResetPasswordForm({ email, onEmailChange, onSignedIn }: SignInFo
         This app sends no e-mail. Ask whoever runs your server for a one-time code, then enter it
         here.
       </Text>
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_FIELD}
-        {...leadsTo(() => form.setFocus("code"))}
-        onChange={({ nativeEvent }) => onEmailChange(nativeEvent.text)}
-      />
+      <EmailField control={control} onChange={onEmailChange} onNext={() => form.setFocus("code")} />
       <FormField
         control={control}
         name="code"

@@ -2,13 +2,6 @@ import type { TextInputProps } from "react-native";
 
 // Keyboards and autofill for the fields that several forms have.
 
-export const EMAIL_FIELD = {
-  inputMode: "email",
-  autoComplete: "email",
-  autoCapitalize: "none",
-  autoCorrect: false,
-} satisfies TextInputProps;
-
 export const CURRENT_PASSWORD_FIELD = {
   secureTextEntry: true,
   autoComplete: "current-password",

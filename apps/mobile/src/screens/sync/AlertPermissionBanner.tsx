@@ -1,4 +1,4 @@
-import BellOff from "lucide-react-native/icons/bell-off";
+import { useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { notifier } from "../../device/notifications";
 import { useObservable } from "../../lib/use-observable";
@@ -14,16 +14,17 @@ export function AlertPermissionBanner({ style }: { style?: StyleProp<ViewStyle> 
   const { alerts } = useOfflineStore();
   const permission = useObservable(alerts.permission);
   const hasUpcoming = useObservable(alerts.hasUpcoming);
-  if (!hasUpcoming || permission === null || permission === "granted") return null;
+  const [isDismissed, setDismissed] = useState(false);
+  if (isDismissed || !hasUpcoming || permission === null || permission === "granted") return null;
   return (
     <Banner
-      icon={BellOff}
       message="Notifications are off, so alerts show only in the app."
       action={
         permission === "denied"
           ? { label: "Settings", onPress: notifier.openSettings ?? explainBrowserSetting }
           : { label: "Turn on", onPress: alerts.requestPermission }
       }
+      onDismiss={() => setDismissed(true)}
       style={style}
     />
   );

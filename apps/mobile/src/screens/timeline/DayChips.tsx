@@ -1,8 +1,7 @@
 import { formatDate, formatDay } from "@festival/shared/time/format";
 import { type ReactNode, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { Chip } from "../../ui/Chip";
-import { space } from "../../ui/metrics";
+import type { ScrollView } from "react-native";
+import { Chip, ChipRow } from "../../ui/Chip";
 import { useGridRoom } from "./use-grid-scale";
 
 interface DayChipsProps {
@@ -19,13 +18,7 @@ export function DayChips({ days, day, onChange, children }: DayChipsProps) {
   // "Fri 9" names two days of a festival that runs for over a month.
   const isAmbiguous = new Set(days.map((each) => each.slice(8))).size < days.length;
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow ref={row}>
       {children}
       {days.map((each) => (
         <Chip
@@ -39,11 +32,6 @@ export function DayChips({ days, day, onChange, children }: DayChipsProps) {
           }}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
-});

@@ -1,25 +1,28 @@
 import { formatAge } from "@festival/shared/time/format";
-import { StyleSheet } from "react-native";
 import { useIsReachable } from "../../api/use-api";
 import { useNow } from "../../api/use-now";
 import { useDownloadStatus, useFestivalFriends } from "../../offline/react/use-downloads";
-import { space } from "../../ui/metrics";
-import { Text } from "../../ui/Text";
+import { Button } from "../../ui/Button";
+import { GridFooter } from "./GridFooter";
 
-/** With no signal, how old the friends' avatars on a timeline are. */
-export function FriendPicksAge({ festivalId }: { festivalId: string }) {
-  const nowMs = useNow();
-  const isReachable = useIsReachable();
-  const { fetchedAtMs } = useDownloadStatus(festivalId);
-  const { bySetId } = useFestivalFriends(festivalId);
-  if (isReachable || fetchedAtMs === null || bySetId.size === 0) return null;
-  return (
-    <Text variant="caption" tone="quiet" style={styles.age}>
-      Friends' plans as of {formatAge(fetchedAtMs, nowMs)}
-    </Text>
-  );
+interface FriendPicksAgeProps {
+  festivalId: string;
+  /** Adds a button, and shows the line even with signal. */
+  onRefresh?(): void;
 }
 
-const styles = StyleSheet.create({
-  age: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-});
+/** With no signal, how old the friends' picks on a timeline are. */
+export function FriendPicksAge({ festivalId, onRefresh }: FriendPicksAgeProps) {
+  const nowMs = useNow();
+  const isReachable = useIsReachable();
+  const { fetchedAtMs, isFetching } = useDownloadStatus(festivalId);
+  const { bySetId } = useFestivalFriends(festivalId);
+  const mayBeStale = !isReachable && bySetId.size > 0;
+  if (fetchedAtMs === null || !(onRefresh || mayBeStale)) return null;
+  const refresh = onRefresh && (
+    <Button variant="text" label="Refresh" busy={isFetching} onPress={() => onRefresh()} />
+  );
+  return (
+    <GridFooter action={refresh}>Friends' picks updated {formatAge(fetchedAtMs, nowMs)}</GridFooter>
+  );
+}

@@ -8,13 +8,14 @@ import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { Touchable, type TouchableProps } from "../../ui/Touchable";
 import { useTheme } from "../../ui/use-theme";
+import { joinFacts } from "../catalog/festival-text";
 import { FriendStack } from "../people/FriendStack";
 import { peopleText } from "../people/people-text";
 import { blockColors, type Ground, type Outline } from "./block-colors";
 import { fitBlock } from "./block-fit";
+import { Elapsed } from "./Elapsed";
 import type { Block } from "./grid-layout";
 import { Sticky } from "./Sticky";
-import { joinFacts } from "./set-text";
 import { BLOCK_GAP, useTextScale } from "./use-grid-scale";
 
 const NOBODY: readonly Person[] = [];
@@ -57,14 +58,14 @@ export function SetBlock({
   corner,
   ...touchable
 }: SetBlockProps) {
-  const { set, left, top } = block;
+  const { set, left, top, covered } = block;
   const width = block.width - BLOCK_GAP;
   const height = block.height - BLOCK_GAP;
   const textScale = useTextScale();
   const colors = blockColors(useTheme(), hue, set.cancelled ? "faded" : ground, outline);
   const isClash = outline === "clash";
   const mark = isClash ? { icon: TriangleAlert, label: "Clash" } : givenMark;
-  const fit = fitBlock(width / textScale, height / textScale, {
+  const fit = fitBlock(width / textScale, (height - covered) / textScale, {
     note: Boolean(note),
     mark: Boolean(mark),
     friends: friends.length > 0,
@@ -72,10 +73,11 @@ export function SetBlock({
   });
   const markIcon = mark && <Icon icon={mark.icon} size={12} color={colors.mark} />;
   const shownCaption = set.cancelled ? "Cancelled" : caption;
+  const captionType = fit.isRoomy ? "caption" : "micro";
   const hasFriends = friends.length > 0;
   const friendsWidth =
     hasFriends && fit.friendsAtTop
-      ? (Math.min(friends.length, fit.avatars + 1) + 0.5) * (fit.avatarSize - 4)
+      ? (Math.min(friends.length, fit.avatars + 1) + 0.5) * (fit.avatarSize - 2)
       : 0;
 
   const words = (
@@ -87,10 +89,15 @@ export function SetBlock({
           </View>
         )}
         <Text
-          variant="label"
+          variant={fit.isRoomy ? "rowTitle" : "label"}
           color={colors.title}
+          struck={set.cancelled}
           numberOfLines={fit.titleLines}
-          style={[styles.title, fit.isNarrow && styles.narrowTitle, set.cancelled && styles.struck]}
+          style={[
+            styles.title,
+            !fit.isRoomy && styles.tightTitle,
+            fit.isNarrow && styles.narrowTitle,
+          ]}
         >
           {set.billing}
         </Text>
@@ -98,12 +105,12 @@ export function SetBlock({
       </View>
       <View style={[styles.line, styles.centred]}>
         {!fit.markLine && markIcon}
-        <Text variant="micro" color={colors.caption} numberOfLines={1} style={styles.caption}>
+        <Text variant={captionType} color={colors.caption} numberOfLines={1} style={styles.caption}>
           {joinFacts([shownCaption, !fit.noteLine && !fit.isNarrow && note])}
         </Text>
       </View>
       {fit.noteLine && (
-        <Text variant="micro" color={colors.caption} numberOfLines={1} style={styles.caption}>
+        <Text variant={captionType} color={colors.caption} numberOfLines={1} style={styles.caption}>
           {note}
         </Text>
       )}
@@ -142,12 +149,20 @@ export function SetBlock({
           corner && !fit.footRow && styles.besideCorner,
         ]}
       >
+        {!set.cancelled && (
+          <Elapsed
+            shade={colors.elapsed}
+            top={top}
+            height={height}
+            wordsHeight={fit.wordsHeight * textScale}
+          />
+        )}
         <View style={[styles.stripe, { backgroundColor: colors.stripe }]} />
-        {height > STICKY_FROM * textScale ? (
+        {height - covered > STICKY_FROM * textScale ? (
           <Sticky
             axis="y"
             from={top}
-            travel={height - STICKY_HEIGHT * textScale}
+            travel={height - covered - STICKY_HEIGHT * textScale}
             style={styles.words}
           >
             {words}
@@ -167,9 +182,13 @@ export function SetBlock({
         </View>
       )}
       {corner && (
-        <Touchable aria-label={corner.label} onPress={corner.onPress} style={styles.corner}>
+        <Touchable
+          aria-label={corner.label}
+          onPress={corner.onPress}
+          style={[styles.corner, { bottom: covered }]}
+        >
           <Icon icon={corner.icon} size={14} color={colors.action} />
-          {fit.footRow && (
+          {fit.cornerText && (
             <Text variant="micro" color={colors.action}>
               {corner.text}
             </Text>
@@ -198,9 +217,9 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: space.xs },
   centred: { alignItems: "center" },
   star: { paddingTop: 3 },
-  title: { flexShrink: 1, lineHeight: 17 },
+  title: { flexShrink: 1 },
+  tightTitle: { lineHeight: 17 },
   narrowTitle: { fontSize: 13 },
-  struck: { textDecorationLine: "line-through" },
   live: { alignSelf: "flex-start", paddingVertical: 1, paddingHorizontal: 5 },
   caption: { flexShrink: 1, fontWeight: "400" },
   friends: {
@@ -215,7 +234,6 @@ const styles = StyleSheet.create({
   corner: {
     position: "absolute",
     right: 0,
-    bottom: 0,
     minWidth: TARGET_SIZE,
     height: TARGET_SIZE,
     flexDirection: "row",

@@ -90,7 +90,7 @@ function SetFacts({ festival, lineup, set, stage, onClose }: SetFactsProps) {
           {stage.name}
         </Span>
         {" · "}
-        <Span style={set.cancelled && styles.struck}>{dayAndTimeText(set, festival)}</Span>
+        <Span struck={set.cancelled}>{dayAndTimeText(set, festival)}</Span>
       </Text>
       {set.cancelled && <Banner tone="danger" message="This set is cancelled. It has no alert." />}
       {rivals.length > 0 && (
@@ -149,7 +149,6 @@ function SetFacts({ festival, lineup, set, stage, onClose }: SetFactsProps) {
 }
 
 const styles = StyleSheet.create({
-  struck: { textDecorationLine: "line-through" },
   friends: { flexDirection: "row", alignItems: "center", gap: space.sm },
   names: { flex: 1 },
 });

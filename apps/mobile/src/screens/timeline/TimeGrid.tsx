@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from "react-native";
 import { space } from "../../ui/metrics";
 import { useTheme } from "../../ui/use-theme";
 import { hoursBetween, isOnAxis, offsetOf } from "./axis";
+import { NowOffsetContext } from "./Elapsed";
 import type { GridFocus } from "./grid-focus";
 import { type Block, blocksIn, type Column, columnsIn, type GridLayout } from "./grid-layout";
 import { Sticky } from "./Sticky";
@@ -99,13 +100,6 @@ export function TimeGrid(props: TimeGridProps) {
                   ]}
                 />
               ))}
-              {columns.map((column) => (
-                <Fragment key={column.id}>
-                  {blocksIn(column, drawn).map((block) => (
-                    <Fragment key={block.set.id}>{renderBlock(block)}</Fragment>
-                  ))}
-                </Fragment>
-              ))}
               {showsNow && (
                 <View
                   style={[
@@ -115,6 +109,15 @@ export function TimeGrid(props: TimeGridProps) {
                   ]}
                 />
               )}
+              <NowOffsetContext value={showsNow ? offsetOf(axis, nowMs) : null}>
+                {columns.map((column) => (
+                  <Fragment key={column.id}>
+                    {blocksIn(column, drawn).map((block) => (
+                      <Fragment key={block.set.id}>{renderBlock(block)}</Fragment>
+                    ))}
+                  </Fragment>
+                ))}
+              </NowOffsetContext>
             </View>
           </Animated.ScrollView>
         </View>

@@ -5,7 +5,8 @@ export type Ground = "plain" | "tinted" | "solid" | "faded";
 /** `overlap` would be a clash if it were picked. */
 export type Outline = "clash" | "overlap" | "highlight";
 
-type Part = "ground" | "border" | "stripe" | "title" | "caption" | "star" | "mark" | "action";
+type Part =
+  "ground" | "border" | "stripe" | "title" | "caption" | "star" | "mark" | "action" | "elapsed";
 
 export function blockColors(
   { colors, tint }: Theme,
@@ -17,7 +18,7 @@ export function blockColors(
   // The clash colour cannot be read on a full hue.
   if (ground === "solid" && outline !== "clash") {
     const words = { title: onFill, caption: onFill, star: onFill, mark: onFill, action: onFill };
-    return { ground: fill, border: fill, stripe: fill, ...words };
+    return { ground: fill, border: fill, stripe: fill, elapsed: "transparent", ...words };
   }
   const isTinted = ground === "tinted" || ground === "solid";
   const outlines = {
@@ -35,5 +36,6 @@ export function blockColors(
     star: colors.accentText,
     mark: outline === "clash" ? colors.danger : colors.accentText,
     action: colors.accentText,
+    elapsed: `${colors.page}80`,
   };
 }

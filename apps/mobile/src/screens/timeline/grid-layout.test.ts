@@ -41,6 +41,41 @@ describe("the grid's layout", () => {
     ]);
   });
 
+  it("stacks a person's clashing sets, so that friends' columns stay on the screen", () => {
+    const mine = [slot("a", 0, 120), slot("b", 45, 60)];
+    const columns = [mine, [slot("c", 0, 60)], [slot("d", 0, 60)]].map((sets, id) => ({
+      id,
+      sets,
+    }));
+    const layout = layOutGrid(columns, "UTC", { ...SCALE, stacks: true });
+    expect(layout.width).toBe(SCALE.roomWidth);
+    expect(layout.columns[0].blocks).toMatchObject([
+      { left: 0, width: 110, covered: 150 },
+      { left: 10, width: 100, covered: 0 },
+    ]);
+  });
+
+  it("leaves the top of every stacked set large enough to tap", () => {
+    const slots = fc.array(fc.tuple(fc.nat(300), fc.integer({ min: 1, max: 200 })), {
+      minLength: 1,
+    });
+    fc.assert(
+      fc.property(slots, (times) => {
+        const sets = times
+          .sort(([a], [b]) => a - b)
+          .map(([from, minutes], id) => slot(id, from, minutes));
+        const { blocks } = layOutGrid([{ id: "me", sets }], "UTC", { ...SCALE, stacks: true })
+          .columns[0];
+        const tops = blocks.map((block) => ({ ...block, height: block.height - block.covered }));
+        for (const [index, top] of tops.entries()) {
+          expect(top.height).toBeGreaterThan(SCALE.shortestBlock - 0.01);
+          expect(blocks.slice(index + 1).filter((later) => touches(top, later))).toEqual([]);
+        }
+      }),
+      { seed: 8 },
+    );
+  });
+
   it("leaves every set large enough to tap, uncovered, and drawn when it is in view", () => {
     const slots = fc.array(fc.tuple(fc.nat(900), fc.integer({ min: 1, max: 400 })), {
       minLength: 1,

@@ -13,6 +13,8 @@ export interface Box {
 export interface Block extends Box {
   columnId: string;
   set: FestivalSet;
+  /** How much of its foot lies under later blocks. */
+  covered: number;
 }
 
 export interface Column {
@@ -37,6 +39,8 @@ export interface GridScale {
   widestBlock: number;
   shortestBlock: number;
   pointsPerMinute: number;
+  /** A set lies over the foot of one that began well before it, which keeps columns narrow. */
+  stacks?: boolean;
 }
 
 /** A stage or a person, with their sets in time order. */
@@ -47,9 +51,13 @@ export interface ColumnSets {
 
 /** Lanes may be this much narrower if that saves scrolling sideways. */
 const TIGHTEST_FIT = 0.85;
+/** Edges that meet may differ by a rounding error. */
+const SLACK = 0.01;
 const BOTTOM_MARGIN = 24;
+/** Shows the edge of the block underneath. */
+const STACK_INDENT = 10;
 
-/** Places at least one set. A short set is drawn tall enough to tap, and none covers another. */
+/** Places at least one set. A short set is drawn tall enough to tap, and that much is never covered. */
 export function layOutGrid(
   given: readonly ColumnSets[],
   timezone: string,
@@ -67,7 +75,8 @@ export function layOutGrid(
       untilMs = Math.max(untilMs, endMs);
       return { startMs, endMs };
     });
-    const lanes = assignLanes(extents);
+    const heads = extents.map(({ startMs }) => ({ startMs, endMs: startMs + shortestMs }));
+    const lanes = assignLanes(scale.stacks ? heads : extents);
     const laneCount = lanes.reduce((most, lane) => Math.max(most, lane.laneCount), 1);
     return { id, sets, extents, lanes, laneCount };
   });
@@ -92,15 +101,31 @@ export function layOutGrid(
         top,
         width: blockWidth,
         height: offsetOf(axis, extents[at]!.endMs) - top,
+        covered: 0,
       };
     });
+    if (scale.stacks) stack(blocks);
     return { id, left, width: columnWidth, blocks };
   });
   return { axis, columns, width, height: offsetOf(axis, axis.endMs) + BOTTOM_MARGIN };
 }
 
 const meetsAcross = (a: Pick<Box, "left" | "width">, b: Box): boolean =>
-  a.left < b.left + b.width && b.left < a.left + a.width;
+  a.left + SLACK < b.left + b.width && b.left + SLACK < a.left + a.width;
+
+/** Indents each block that lies over an earlier one, and notes how much of that one it hides. */
+function stack(blocks: readonly Block[]): void {
+  blocks.forEach((block, at) => {
+    const hiddenOf = (earlier: Block) => earlier.top + earlier.height - block.top;
+    const under = blocks
+      .slice(0, at)
+      .filter((earlier) => hiddenOf(earlier) > SLACK && meetsAcross(earlier, block));
+    for (const earlier of under) earlier.covered = Math.max(earlier.covered, hiddenOf(earlier));
+    if (under.length === 0) return;
+    block.left += STACK_INDENT;
+    block.width -= STACK_INDENT;
+  });
+}
 
 export const columnsIn = ({ columns }: GridLayout, area: Box): Column[] =>
   columns.filter((column) => meetsAcross(column, area));

@@ -25,6 +25,3 @@ export const dayAndTimeText = (set: FestivalSet, clock: FestivalClock): string =
 
 export const alertText = (minutes: AlertMinutes): string =>
   minutes === 0 ? "At the start" : `${minutes} min before`;
-
-export const joinFacts = (facts: readonly (string | false | undefined)[], by = " · "): string =>
-  facts.filter(Boolean).join(by);

@@ -19,17 +19,17 @@ export function useGridRoom(): { gutterWidth: number; roomWidth: number; roomHei
   return { gutterWidth, roomWidth, roomHeight: height };
 }
 
-export function useGridScale(pointsPerMinute: number): GridScale {
+export function useGridScale(pointsPerMinute: number, laneWidth = LANE_WIDTH): GridScale {
   const { roomWidth } = useGridRoom();
   const textScale = useTextScale();
   return useMemo(
     () => ({
       roomWidth,
-      laneWidth: LANE_WIDTH * textScale,
+      laneWidth: laneWidth * textScale,
       widestBlock: roomWidth,
       shortestBlock: (TARGET_SIZE + BLOCK_GAP) * textScale,
       pointsPerMinute: pointsPerMinute * textScale,
     }),
-    [roomWidth, textScale, pointsPerMinute],
+    [roomWidth, textScale, pointsPerMinute, laneWidth],
   );
 }

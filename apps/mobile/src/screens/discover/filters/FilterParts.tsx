@@ -3,13 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { tick } from "../../../device/haptics";
 import { Chip } from "../../../ui/Chip";
 import { space } from "../../../ui/metrics";
-import { SectionHeading } from "../../../ui/SectionHeading";
+import { Text } from "../../../ui/Text";
 import { numberText } from "../../catalog/festival-text";
 
 export function FilterSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View role="group" aria-label={title} style={styles.section}>
-      <SectionHeading quiet title={title} />
+      <Text role="heading" {...{ "aria-level": 3 }} variant="rowTitle" style={styles.title}>
+        {title}
+      </Text>
       {children}
     </View>
   );
@@ -25,7 +27,11 @@ interface OptionProps extends ComponentProps<typeof Chip> {
 export function Option({ label, count, onPress, ...chip }: OptionProps) {
   return (
     <Chip
-      label={count === undefined ? label : `${label} (${numberText(count)})`}
+      label={label}
+      {...(count !== undefined && {
+        detail: numberText(count),
+        "aria-label": `${label} (${numberText(count)})`,
+      })}
       disabled={count === 0 && !chip.selected}
       onPress={() => {
         tick();
@@ -41,5 +47,6 @@ export const countIn = (tally: Record<string, number> | undefined, value: string
   tally && (tally[value] ?? 0);
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs },
+  section: { gap: space.xs, paddingTop: space.sm },
+  title: { marginBottom: space.xs },
 });

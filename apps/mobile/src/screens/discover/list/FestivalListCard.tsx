@@ -2,7 +2,6 @@ import type { FestivalCard } from "@festival/shared/contract/discover";
 import { distanceKm, type LatLng } from "@festival/shared/geo";
 import { effectiveStatus } from "@festival/shared/rules/attendance";
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import Star from "lucide-react-native/icons/star";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,17 +11,19 @@ import { Icon } from "../../../ui/Icon";
 import { space } from "../../../ui/metrics";
 import { Tag } from "../../../ui/Tag";
 import { Text } from "../../../ui/Text";
-import { SampleTag, StateTag } from "../../catalog/FestivalTags";
+import { StateTag } from "../../catalog/FestivalTags";
 import { FestivalTile } from "../../catalog/FestivalTile";
 import {
   countText,
   datesAndPlaceText,
   genresText,
+  joinFacts,
   numberText,
   placeText,
   STATUS_LABELS,
 } from "../../catalog/festival-text";
 import { genreHue } from "../../catalog/genre-hue";
+import { STATUS_ICONS } from "../../catalog/status-icons";
 import { FriendStack } from "../../people/FriendStack";
 
 interface FestivalListCardProps {
@@ -32,12 +33,22 @@ interface FestivalListCardProps {
   origin?: LatLng;
 }
 
+/** Most positions are a town's centre, so a shorter distance would be false precision. */
+const NEARBY_KM = 5;
+
+const distanceText = (km: number): string =>
+  km < NEARBY_KM ? "Nearby" : `${numberText(Math.round(km))} km away`;
+
 export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListCardProps) => {
   const status = useAttendance(festival.id);
   const { friendsGoing, followedArtists } = festival;
   const hasDateHint = festival.startDate || festival.usualMonth;
-  const distance = origin && `${numberText(Math.round(distanceKm(origin, festival)))} km away`;
-  const facts = [distance, genresText(festival.genres)].filter(Boolean).join(" · ");
+  const distance = origin && distanceText(distanceKm(origin, festival));
+  const facts = joinFacts([
+    festival.isSample && "Sample",
+    distance,
+    genresText(festival.genres, distance ? 2 : 3),
+  ]);
   return (
     <Card
       testID="festival-card"
@@ -48,31 +59,24 @@ export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListC
       <FestivalTile festival={festival} />
       <View style={styles.words}>
         <View style={styles.top}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
             {festival.name}
           </Text>
-          <View style={styles.tags}>
-            {status && (
-              <Tag
-                label={STATUS_LABELS[status]}
-                variant="accent"
-                icon={status === "interested" ? undefined : Check}
-              />
-            )}
-            <StateTag festival={festival} nowMs={nowMs} />
-          </View>
+          <StateTag festival={festival} nowMs={nowMs} />
         </View>
         <Text variant="caption" tone="quiet">
           {hasDateHint ? datesAndPlaceText(festival, { nowMs }) : placeText(festival)}
         </Text>
-        <View style={styles.top}>
-          <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.facts}>
+        {facts ? (
+          <Text variant="caption" tone="quiet" numberOfLines={1}>
             {facts}
           </Text>
-          <SampleTag of={festival} />
-        </View>
-        {friendsGoing.count + followedArtists.count > 0 && (
+        ) : null}
+        {(status || friendsGoing.count + followedArtists.count > 0) && (
           <View style={styles.ties}>
+            {status && (
+              <Tag label={STATUS_LABELS[status]} variant="accent" icon={STATUS_ICONS[status]} />
+            )}
             {friendsGoing.count > 0 && (
               <View style={styles.tie}>
                 <FriendStack people={friendsGoing.people} size={22} />
@@ -109,14 +113,20 @@ const styles = StyleSheet.create({
   top: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
+    alignItems: "flex-start",
     columnGap: space.sm,
     rowGap: 2,
   },
   name: { flexShrink: 1 },
-  facts: { flex: 1 },
-  tags: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: space.xs },
-  ties: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, rowGap: 2, marginTop: 2 },
+  // The tag stays beside a long name, unless large text leaves the name too little room.
+  title: { flexGrow: 1, flexBasis: "50%" },
+  ties: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: 2,
+  },
   tie: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: space.xs },
 });

@@ -9,11 +9,13 @@ import { space, TARGET_SIZE } from "../../../ui/metrics";
 import { SectionHeading } from "../../../ui/SectionHeading";
 import { Text, type Tone } from "../../../ui/Text";
 import { SampleTag, StateTag } from "../../catalog/FestivalTags";
-import { datesText } from "../../catalog/festival-text";
+import { datesText, joinFacts } from "../../catalog/festival-text";
 import { genreHue } from "../../catalog/genre-hue";
 import { HueWash } from "../../catalog/HueWash";
+import { Motif } from "../../catalog/Motif";
 
 const CARD_WIDTH = 236;
+const MOTIF_POINTS = 140;
 
 interface ShelfItem {
   festival: Festival;
@@ -64,15 +66,16 @@ export function Shelf({ title, items, onSeeAll }: ShelfProps) {
             style={{ width }}
           >
             <HueWash hue={genreHue(festival)} strength={0.3} />
+            <Motif name={festival.name} hue={genreHue(festival)} size={MOTIF_POINTS} />
             <View style={styles.tags}>
-              <SampleTag of={festival} />
               <StateTag festival={festival} nowMs={nowMs} />
+              <SampleTag of={festival} />
             </View>
             <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
               {festival.name}
             </Text>
             <Text variant="caption" tone="quiet" numberOfLines={1}>
-              {[datesText(festival, { nowMs }), festival.city].filter(Boolean).join(" · ")}
+              {joinFacts([datesText(festival, { nowMs }), festival.city])}
             </Text>
             <View style={styles.note}>
               {mark}
@@ -91,8 +94,8 @@ const styles = StyleSheet.create({
   shelf: { marginBottom: space.sm },
   heading: { minHeight: TARGET_SIZE, marginHorizontal: space.lg },
   cards: { gap: space.md, paddingHorizontal: space.lg },
-  tags: { minHeight: 20, flexDirection: "row", justifyContent: "flex-end", gap: space.xs },
-  name: { marginTop: space.xs, fontSize: 17, lineHeight: 23 },
+  tags: { minHeight: 20, flexDirection: "row", gap: space.xs },
+  name: { marginTop: space.sm, fontSize: 17, lineHeight: 23 },
   note: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6 },
   words: { flex: 1 },
 });

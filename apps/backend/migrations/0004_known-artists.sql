@@ -1,0 +1,1 @@
+CREATE INDEX "artists_is_sample_popularity_index" ON "artists" USING btree ("is_sample","popularity") WHERE "artists"."popularity" > 0;
