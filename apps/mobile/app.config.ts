@@ -68,7 +68,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "./plugins/without-remote-push",
-    ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       { image: "./assets/foreground-amber.png", imageWidth: 180, backgroundColor: "#0E0E10" },

@@ -1,8 +1,26 @@
 import { capture, cutNetwork, expect, expectAccessible, test } from "./fixtures";
 
-test("opens with no connection, on tabs that were never visited", async ({ backend, openApp }) => {
+test("loads only what start-up needs, and opens with no connection, on tabs that were never visited", async ({
+  backend,
+  openApp,
+}) => {
   const page = await openApp(await backend.signUp("ana"));
   await expect(page.getByRole("heading", { name: "Discover" })).toBeVisible();
+  const scriptsLoaded = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType("resource")
+        .map(({ name }) => name)
+        .join(),
+    );
+  expect(await scriptsLoaded()).toContain("/entry-");
+  // Metro loads at start-up whatever two chunks share, as `__common`.
+  expect(await scriptsLoaded()).not.toMatch(/\/(MapCanvas|cities|editor-screens|__common)-/);
+  const worker = await (await page.request.get("/app/service-worker.js")).text();
+  for (const chunk of ["MapCanvas", "cities", "editor-screens", "gesture-kit"]) {
+    expect(worker, "a chunk of its own, kept for use offline").toContain(`/${chunk}-`);
+  }
+
   await cutNetwork(page);
   await page.reload();
 

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from "../../src/screens/editor/import/ImportScreen";
+import { editorRoute } from "../../src/screens/editor/editor-route";
+
+export default editorRoute("ImportScreen");

@@ -1,1 +1,3 @@
-export { EditorHomeScreen as default } from "../../src/screens/editor/EditorHomeScreen";
+import { editorRoute } from "../../src/screens/editor/editor-route";
+
+export default editorRoute("EditorHomeScreen");

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from "../../src/screens/reports/ReportsScreen";
+import { editorRoute } from "../../src/screens/editor/editor-route";
+
+export default editorRoute("ReportsScreen");

@@ -1,1 +1,3 @@
-export { SuggestionsScreen as default } from "../../src/screens/search/SuggestionsScreen";
+import { editorRoute } from "../../src/screens/editor/editor-route";
+
+export default editorRoute("SuggestionsScreen");

@@ -6,9 +6,9 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { InTabContext } from "./in-tab";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { space } from "./metrics";
 import { useTheme } from "./use-theme";
 

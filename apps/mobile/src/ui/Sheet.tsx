@@ -1,14 +1,14 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import type BottomSheetHandle from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
+import { KeyboardAvoidingView } from "./keyboard";
 import { COLUMN_WIDTH, radius, space } from "./metrics";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
+import { type GestureKit, useGestureKit } from "./use-gesture-kit";
 import { useTheme } from "./use-theme";
 
 const SLIDE = { duration: 220 };
@@ -53,15 +53,21 @@ export function Sheet(props: SheetProps) {
   useEffect(() => (isMounted ? () => onClosed.current?.() : undefined), [isMounted]);
 
   if (!isMounted) return null;
+  return <SheetDialog {...shown.current} open={open} onClose={onClose} />;
+}
+
+function SheetDialog(props: SheetProps) {
+  const kit = useGestureKit();
+  if (!kit) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={shown.current.title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <SheetPanel {...shown.current} open={open} onClose={onClose} />
+      <SheetPanel {...props} kit={kit} />
       <ToastHost />
     </Modal>
   );
@@ -77,10 +83,11 @@ function SheetPanel({
   scroll = true,
   flush,
   children,
-}: SheetProps) {
+  kit: { BottomSheet, BottomSheetView, GestureHandlerRootView },
+}: SheetProps & { kit: GestureKit }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const sheet = useRef<BottomSheet>(null);
+  const sheet = useRef<BottomSheetHandle>(null);
   const [roomHeight, setRoomHeight] = useState(useWindowDimensions().height);
   const [dragsAway, setDragsAway] = useState(0);
   const maxHeight = roomHeight - insets.top - space.xxl - HANDLE_HEIGHT;

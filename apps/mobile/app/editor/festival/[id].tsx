@@ -1,1 +1,3 @@
-export { FestivalEditorScreen as default } from "../../../src/screens/editor/FestivalEditorScreen";
+import { editorRoute } from "../../../src/screens/editor/editor-route";
+
+export default editorRoute("FestivalEditorScreen");

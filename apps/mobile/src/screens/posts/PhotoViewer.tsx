@@ -3,13 +3,13 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
 import { Modal, StatusBar, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+import type { GalleryRefType } from "react-native-zoom-toolkit";
 import { IconButton } from "../../ui/IconButton";
 import { radius, space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { createTheme } from "../../ui/theme";
+import { useGestureKit } from "../../ui/use-gesture-kit";
 import { ThemeContext } from "../../ui/use-theme";
 import { PostPhoto, type ShownPhoto } from "./PostPhoto";
 
@@ -28,6 +28,9 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
   const [position, setPosition] = useState(first);
+  const kit = useGestureKit();
+  if (!kit) return null;
+  const { fitContainer, Gallery, GestureHandlerRootView } = kit;
 
   function step(by: number) {
     const next = (position + by + photos.length) % photos.length;

@@ -1,7 +1,7 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import { useRef, useState } from "react";
 import { Image, type View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+import { captureRef } from "../../device/capture-view";
 import { reportError } from "../../device/crash-reports";
 import { shareImage } from "../../device/share-image";
 import { useOutbox } from "../../offline/outbox/use-outbox";

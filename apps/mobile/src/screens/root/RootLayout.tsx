@@ -1,45 +1,44 @@
 import { SplashScreen, Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ApiContext } from "../../api/context";
 import { startCrashReports } from "../../device/crash-reports";
 import { enableOfflineStart } from "../../device/offline-start";
 import { useObservable } from "../../lib/use-observable";
-import { AppBanners } from "../../session/AppBanners";
 import type { Session } from "../../session/session";
-import { UserProvider } from "../../session/UserProvider";
 import { useUserScope } from "../../session/use-account";
 import { useSession } from "../../session/use-session";
 import { SettingsProvider } from "../../settings/SettingsProvider";
 import { ConfirmHost } from "../../ui/ConfirmHost";
+import { KeyboardProvider } from "../../ui/keyboard";
 import { COLUMN_WIDTH } from "../../ui/metrics";
 import { ToastHost } from "../../ui/ToastHost";
+import { preloadGestureKit } from "../../ui/use-gesture-kit";
 import { useTheme } from "../../ui/use-theme";
 import { OnboardingScreen } from "../onboarding/OnboardingScreen";
 import { SignInScreen } from "../sign-in/SignInScreen";
+import { AppBanners } from "./AppBanners";
 import { Coverable } from "./Coverable";
+import { UserProvider } from "./UserProvider";
+
+const AFTER_FIRST_SCREEN_MS = 1_500;
 
 startCrashReports();
-enableOfflineStart();
 SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
   const session = useSession();
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <KeyboardProvider>
-        <SettingsProvider>
-          <Column>
-            <Gate session={session} />
-          </Column>
-          <ToastHost />
-          <ConfirmHost />
-        </SettingsProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <SettingsProvider>
+        <Column>
+          <Gate session={session} />
+        </Column>
+        <ToastHost />
+        <ConfirmHost />
+      </SettingsProvider>
+    </KeyboardProvider>
   );
 }
 
@@ -63,9 +62,17 @@ function Column({ children }: { children: ReactNode }) {
  */
 function Gate({ session }: { session: Session }) {
   const state = useObservable(session.state);
+  const hasStarted = state.status !== "starting";
   useEffect(() => {
-    if (state.status !== "starting") SplashScreen.hideAsync();
-  }, [state.status]);
+    if (!hasStarted) return;
+    SplashScreen.hideAsync();
+    // Neither may compete with the first screen for the network or the processor.
+    const timer = setTimeout(() => {
+      enableOfflineStart();
+      preloadGestureKit();
+    }, AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [hasStarted]);
 
   if (state.status === "starting") return null;
   if (state.status === "signed-out") {

@@ -65,7 +65,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={name}
             role="tab"
-            accessibilityHint={count > 0 ? `${count} new` : undefined}
+            aria-label={count > 0 ? `${label}, ${count} new` : label}
             aria-selected={isCurrent}
             onPress={open}
             style={styles.tab}

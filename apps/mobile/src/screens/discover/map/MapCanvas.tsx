@@ -3,8 +3,8 @@ import { EARTH_RADIUS_KM, type LatLng } from "@festival/shared/geo";
 import { geoCircle, geoMercator, geoPath } from "d3-geo";
 import { memo, useRef, useState } from "react";
 import { Platform, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Text as Label, Path } from "react-native-svg";
+import { useGestureKit } from "../../../ui/use-gesture-kit";
 import { useTheme } from "../../../ui/use-theme";
 import type { City } from "./cities";
 import { MAP_COLORS } from "./map-colors";
@@ -65,6 +65,9 @@ export default function MapCanvas({
   // Gestures can report several times between two renders.
   const latest = useRef(resting);
   if (!moving) latest.current = resting;
+  const kit = useGestureKit();
+  if (!kit) return null;
+  const { Gesture, GestureDetector } = kit;
 
   function move(byX: number, byY: number, zoom = 1) {
     const now = latest.current;

@@ -1,6 +1,6 @@
-import { DueAlerts } from "../screens/sync/DueAlerts";
-import { OfflineBanner } from "../screens/sync/OfflineBanner";
-import { ProblemsBanner } from "../screens/sync/ProblemsBanner";
+import { DueAlerts } from "../sync/DueAlerts";
+import { OfflineBanner } from "../sync/OfflineBanner";
+import { ProblemsBanner } from "../sync/ProblemsBanner";
 
 /** What shows above every screen of someone who is signed in. */
 export function AppBanners() {

@@ -1,0 +1,9 @@
+// A browser makes room for its keyboard itself.
+export { Fragment as KeyboardProvider } from "react";
+export {
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardAvoidingView,
+  View as KeyboardStickyView,
+} from "react-native";
+
+export const useKeyboardHeight = (): number => 0;
