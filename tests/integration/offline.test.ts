@@ -283,4 +283,10 @@ test("what format 1 stored on a device opens whole", async () => {
   const copy = await downloads.read(phone.picks()[0].festival.id);
   expect([copy.lineup.sets.length, copy.friendPlans.friendItems.length]).toEqual([2, 1]);
   expect(problems.warning.get()).toBeNull();
+
+  const declined = Object.entries(files).filter(([name]) => name.includes("/declined/"));
+  const other = plannerPhone(backend, { id: userId }, createMemoryFiles(new Map(declined)));
+  other.link = NO_SIGNAL;
+  // True with no signal only because festival 7 is not fetched.
+  expect(await (await other.launch()).downloads.refreshAll(["7"])).toBe(true);
 });

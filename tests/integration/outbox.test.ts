@@ -3,10 +3,12 @@ import { addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
 import { actionsOn, cardsOf, picture } from "../../apps/backend/src/testing/social";
 import { backendForSuite } from "../../apps/backend/src/testing/suite";
 import { tallyOf } from "../../apps/mobile/src/offline/outbox/unsent";
+import { createMemoryFiles } from "../../apps/mobile/src/offline/testing/memory-files";
 import { getMyPlans } from "../../packages/shared/src/contract/plans";
 import { deletePost, getPost } from "../../packages/shared/src/contract/posts";
 import { LIMITS } from "../../packages/shared/src/limits";
 import { DAY_MS } from "../../packages/shared/src/time/zone";
+import device from "./support/device-format-1.json";
 import { GOOD_SIGNAL, NO_SIGNAL, picked, socialPhone } from "./support/social-phone";
 
 const backend = backendForSuite({ now: "2027-01-10T12:00Z" });
@@ -158,4 +160,17 @@ it("says so, and keeps nothing, when the device cannot store a photo", async () 
   const saving = outbox.post({ text: "Full", photos: [await photo(), await photo("#4CA7E8")] });
   await expect(saving).rejects.toThrow("Couldn't save to this device");
   expect([outbox.unsent.get().posts.length, phone.waiting.photos.size]).toEqual([0, 0]);
+});
+
+it("opens each kind of unsent write that format 1 stored on a device", async () => {
+  const files = createMemoryFiles(new Map(Object.entries(device.files)));
+  const phone = socialPhone(backend, { id: device.userId }, files);
+  phone.link = NO_SIGNAL;
+  const { posts, replies, reactions, deletedIds } = (await phone.launch()).outbox.unsent.get();
+  expect(posts).toMatchObject([
+    { text: "Unsent post", photos: [{ width: 1200 }], stage: { name: "Main" } },
+    { text: "Refused post", failure: "Festival not found" },
+  ]);
+  expect(replies).toMatchObject([{ text: "Unsent reply" }]);
+  expect([Object.values(reactions), deletedIds.length]).toEqual([[true], 2]);
 });

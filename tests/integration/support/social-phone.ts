@@ -50,8 +50,7 @@ const NO_ALERTS = {
 };
 
 /** The app's outbox, feed and socket on the real server. Its storage outlasts each `launch`. */
-export function socialPhone(backend, user) {
-  const files = createMemoryFiles();
+export function socialPhone(backend, user, files = createMemoryFiles()) {
   let credentials = { accessToken: null, refreshToken: user.refreshToken, user };
   let stops = [];
 
