@@ -2,6 +2,7 @@ import { putFollow } from "@festival/shared/contract/plans";
 import { eq } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
 import { bookings, festivals, sets } from "../db/schema/catalog";
+import { festivalNews } from "../db/schema/feed";
 import { transact } from "../services";
 import { announceCatalogChanges } from "../services/feed/catalog-news";
 import { circleOn, noticesOf, slot } from "../testing/feed";
@@ -72,6 +73,20 @@ test("an artist who joins a lineup later is news to their followers alone", asyn
   await announce(changeTo(festival, "lineup", { addedArtistIds: [artist.id] }));
   expect(await cardsOf(fan)).toMatchObject([{ topic: "artists", artistCount: 1 }]);
   expect(await cardsOf(keen)).toEqual([]);
+});
+
+test("my festival's news is found under a pile of other festivals' news", async () => {
+  const [keen, fan] = [await backend.signUp(), await backend.signUp()];
+  const festival = await addFestival(backend, { lineup: ["Buried Deep"] });
+  await attend(keen, festival, "going");
+  await follow(fan, festival.artists[0]);
+  await announce(changeTo(festival, "dates"));
+  const other = await addFestival(backend);
+  const noise = { festivalId: other.id, topic: "dates", forFollowers: true, at: stamp() };
+  await backend.services.db.insert(festivalNews).values(Array(100).fill(noise));
+  for (const reader of [keen, fan]) {
+    expect(await cardsOf(reader)).toMatchObject([{ festival: { id: festival.id } }]);
+  }
 });
 
 test("a bulk import and old editions do not flood a follower's feed", async () => {

@@ -12,7 +12,9 @@ import { forgetDevice, recordDevice } from "../services/notices/devices";
 import { markRead, readNotices } from "../services/notices/read-notices";
 
 export const noticeRoutes: Route[] = [
-  serve(listNotices, ({ viewer, query }, { db }) => readNotices(db, viewer.userId, query)),
+  serve(listNotices, ({ viewer, query }, { database }) =>
+    readNotices(database, viewer.userId, query),
+  ),
   serve(markNoticesRead, ({ viewer, body }, { db }) => markRead(db, viewer.userId, body.upTo)),
   serve(getBadges, ({ viewer }, services) => readBadges(services, viewer.userId)),
   serve(registerDevice, ({ viewer, body }, services) =>

@@ -62,6 +62,7 @@ export const festivals = pgTable(
   (festival) => [
     index().on(festival.seriesId),
     index().on(festival.endsAt),
+    index().on(festival.startDate),
     check(
       "festivals_dates",
       sql`(${festival.startDate} is null) = (${festival.endDate} is null) and ${festival.startDate} <= ${festival.endDate}`,

@@ -1,7 +1,7 @@
 import type { FestivalFilter } from "@festival/shared/contract/discover";
 import type { Services } from "../../services";
 import { type CatalogIndex, cityKey, type Entry } from "./index/catalog-index";
-import { intersect, type Rows } from "./index/rows";
+import { intersect, listOf, type Rows } from "./index/rows";
 import { matchesOf, passesOf } from "./matching";
 import { readScene } from "./scene";
 
@@ -9,6 +9,7 @@ const KM_PER_DEGREE = 111;
 const WHOLE_WORLD_KM = 20_000;
 /** Points are merged on a grid of about this many cells from the centre to the edge. */
 const CELLS_PER_RADIUS = 16;
+const SMALLEST_CELL_DEGREES = 1e-5;
 
 async function findMatches(services: Services, userId: string, filter: FestivalFilter) {
   const needs = { friends: filter.friendsGoing, followed: filter.followedArtists };
@@ -17,10 +18,10 @@ async function findMatches(services: Services, userId: string, filter: FestivalF
 }
 
 const entriesAt = ({ entries }: CatalogIndex, rows: Rows): Entry[] =>
-  rows.array().map((row) => entries[row]!);
+  Array.from(listOf(rows), (row) => entries[row]!);
 
-function countBy(entries: readonly Entry[], keyOf: (entry: Entry) => string) {
-  const groups = new Map<string, { key: string; first: Entry; count: number }>();
+function countBy<Key>(entries: readonly Entry[], keyOf: (entry: Entry) => Key) {
+  const groups = new Map<Key, { key: Key; first: Entry; count: number }>();
   for (const entry of entries) {
     const key = keyOf(entry);
     const group = groups.get(key);
@@ -59,9 +60,10 @@ export async function findPoints(services: Services, userId: string, filter: Fes
   const { rows, index } = await findMatches(services, userId, filter);
   const idealCell = (filter.radiusKm ?? WHOLE_WORLD_KM) / KM_PER_DEGREE / CELLS_PER_RADIUS;
   // A power of two keeps the grid, and so the points, still while the map moves.
-  const cell = 2 ** Math.ceil(Math.log2(idealCell));
+  const cell = 2 ** Math.ceil(Math.log2(Math.max(idealCell, SMALLEST_CELL_DEGREES)));
+  const columns = Math.ceil(360 / cell) + 2;
   return countBy(
     entriesAt(index, rows),
-    ({ lat, lng }) => `${Math.floor(lat / cell)} ${Math.floor(lng / cell)}`,
+    ({ lat, lng }) => Math.floor(lat / cell) * columns + Math.floor(lng / cell),
   ).map(({ first: { lat, lng }, count }) => ({ lat, lng, count }));
 }

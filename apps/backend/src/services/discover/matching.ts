@@ -2,7 +2,7 @@ import type { FestivalFilter, FilterGroup } from "@festival/shared/contract/disc
 import { findGenre } from "@festival/shared/genres";
 import { cityKey, dayNumber } from "./index/catalog-index";
 import type { Facet } from "./index/facet";
-import { intersect, noRows, type Rows, rowsBetween, rowsWithin } from "./index/rows";
+import { intersect, noRows, type Rows, rowsWithin } from "./index/rows";
 import type { Scene } from "./scene";
 
 /** The rows that pass each filter that is set, by group. */
@@ -35,8 +35,8 @@ export function passesOf(scene: Scene, filter: FestivalFilter): Passes {
     ],
     genres: anyOf(facets.genres, genres),
     dates: [
-      ...(from ? [rowsBetween(index.endDays, dayNumber(from), Infinity)] : []),
-      ...(to ? [rowsBetween(index.startDays, -Infinity, dayNumber(to))] : []),
+      ...(from ? [index.endDays.rowsBetween(dayNumber(from), Infinity)] : []),
+      ...(to ? [index.startDays.rowsBetween(-Infinity, dayNumber(to))] : []),
       ...anyOf(facets.months, filter.months),
       ...anyOf(facets.usualMonths, filter.usualMonths),
     ],

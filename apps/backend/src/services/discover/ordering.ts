@@ -21,7 +21,7 @@ const AFTER_EVERY_DAY = 1_000_000;
 const DAY_STEP = 2 ** 32;
 
 function dateKey(index: CatalogIndex, row: number, { latestFirst, firstMonth }: Order): number {
-  let day = latestFirst ? -index.startDays[row]! : index.startDays[row]!;
+  let day = index.startDays.values[row]! * (latestFirst ? -1 : 1);
   if (Number.isNaN(day)) {
     const month = index.usualMonths[row]!;
     day = AFTER_EVERY_DAY + (month > 0 ? (month - firstMonth + 12) % 12 : 12);

@@ -6,7 +6,8 @@ import type { Services } from "../../services";
 import { feedSourcesOf } from "../friends/visibility";
 import { byKind } from "./cards/all";
 import type { Reading } from "./cards/card-type";
-import { concerns, newsCard } from "./cards/news";
+import { concerns, festivalsConcerning, newsCard } from "./cards/news";
+import { myPicks } from "./cards/schedule";
 
 export interface CardRange extends FeedFilter {
   viewer: string;
@@ -35,6 +36,8 @@ type Params = Record<keyof typeof PARAMS, SQL>;
 /** Looking up one friend's rows costs about as much as scanning this many of anyone's. */
 const ROWS_SCANNED_A_FRIEND = sql.raw("80");
 
+const MOST_NEWS_SCANNED = sql.raw("40");
+
 const COLUMNS = sql`position, kind, actor_id, festival_id, post_id, at, status`;
 
 const bound = (name: "head" | "top" | "recent"): SQL => sql.raw(`(select ${name} from bounds)`);
@@ -58,7 +61,8 @@ function activityRows({ viewer, kinds, ownKinds, festivalId, after, limit }: Par
        lateral (select ${COLUMNS} from activity where position = place and ${isWanted} offset 0) latest)
     union all
     (select older.* from (select id from sources union all select ${viewer}) source, lateral (
-       (select ${COLUMNS} from activity where ${isOlder} and kind = 'post' and ${isWanted}
+       (select ${COLUMNS} from activity
+        where 'post' = any(${kinds}::text[]) and ${isOlder} and kind = 'post' and ${isWanted}
         order by position desc limit ${limit})
        union all
        select ${COLUMNS} from activity where ${isOlder} and kind <> 'post' and ${isWanted}) older
@@ -66,15 +70,26 @@ function activityRows({ viewer, kinds, ownKinds, festivalId, after, limit }: Par
      order by position desc)`;
 }
 
-/** News is needed only as far down as the friends' cards reach, when they fill the page. */
-const newsRows = ({ viewer, kinds, festivalId, after, limit }: Params): SQL => sql`
-  select position, 'news' as kind, null::uuid as actor_id, festival_id, null::uuid as post_id, at,
-    null as status
-  from festival_news news
-  where 'news' = any(${kinds}::text[]) and position <= ${bound("top")}
-    and position > (select case when count(*) = ${limit} then min(position) else ${after} end from people)
-    and (${festivalId} is null or festival_id = ${festivalId}) and ${concerns(viewer)}
-  order by position desc`;
+/**
+ * News is needed only as far down as the friends' cards reach, when they fill the page. A short
+ * stretch is read whole, and a long one only for the reader's festivals.
+ */
+function newsRows({ viewer, kinds, festivalId, after, limit }: Params): SQL {
+  const isInRange = (position: SQL): SQL => sql`${position} <= ${bound("top")} and ${position} > (
+    select case when count(*) = ${limit} then min(position) else ${after} end from people)`;
+  return sql`
+    with latest as materialized (
+      select * from festival_news where ${isInRange(sql`position`)} limit ${MOST_NEWS_SCANNED})
+    select position, 'news' as kind, null::uuid as actor_id, festival_id, null::uuid as post_id, at,
+      null as status
+    from (select * from latest where (select count(*) < ${MOST_NEWS_SCANNED} from latest)
+          union all
+          select * from festival_news where (select count(*) = ${MOST_NEWS_SCANNED} from latest)
+            and festival_id = any(${festivalsConcerning(viewer)}) and ${isInRange(sql`position + 0`)}
+          order by position desc offset 0) news
+    where 'news' = any(${kinds}::text[]) and (${festivalId} is null or festival_id = ${festivalId})
+      and ${concerns(viewer)}`;
+}
 
 /** The first of `rows` that make a true card. `offset 0` has them tested one by one, in order. */
 const trueCards = (rows: SQL, isTrue: SQL, limit: SQL): SQL =>
@@ -95,6 +110,7 @@ export function cardQuery<Row>(
     const { viewer, now, limit } = params;
     const reading = { viewer, now, head: bound("head") };
     const isTrue = byKind((type) => (type === newsCard ? sql`false` : type.isTrue(reading)));
+    const wantsPeople = sql`${params.kinds} <> '{news}'`;
     return sql`
       with sources (id) as materialized ${feedSourcesOf(viewer)},
       bounds as materialized (
@@ -103,7 +119,8 @@ export function cardQuery<Row>(
         from (select count(*) as friend_count from sources) circle,
           (select coalesce(${params.head}, last_value) as head from feed_positions) newest,
           least(head, ${params.before} - 1) top),
-      people as materialized (${trueCards(activityRows(params), isTrue, limit)}),
+      people as materialized (${trueCards(activityRows(params), sql`${wantsPeople} and ${isTrue}`, limit)}),
+      my_picks as materialized (${myPicks(viewer)}),
       news as (${trueCards(newsRows(params), newsCard.isTrue(reading), limit)})
       select ${select(reading, sql`row_number() over (order by card.position desc) < ${limit}`)}
       from (select * from people union all select * from news

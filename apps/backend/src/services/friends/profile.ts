@@ -6,7 +6,7 @@ import { z } from "zod";
 import { rowsOf } from "../../db/database";
 import { notFound } from "../../errors";
 import type { Services } from "../../services";
-import { FESTIVAL_BRIEF } from "../feed/festival-brief";
+import { FESTIVAL_BRIEF } from "../catalog/festival-brief";
 import { hasRecap, historyOf, isToCome, LATEST_FIRST } from "./history";
 import { mutualFriendIds } from "./lists";
 import { personJson, seesName, seesPlans } from "./visibility";

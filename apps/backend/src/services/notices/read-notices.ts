@@ -1,15 +1,15 @@
 import type { Page } from "@festival/shared/contract/fields";
 import type { Notice } from "@festival/shared/contract/notices";
 import { and, eq, lte, type SQL, sql } from "drizzle-orm";
-import { type Db, rowsOf } from "../../db/database";
-import { isoText } from "../../db/hot-query";
+import type { Database, Db } from "../../db/database";
+import { hotQuery, isoText } from "../../db/hot-query";
 import { notices } from "../../db/schema/feed";
-import { FESTIVAL_BRIEF } from "../feed/festival-brief";
+import { FESTIVAL_BRIEF } from "../catalog/festival-brief";
 import { personJson, seesName } from "../friends/visibility";
 import { numbersInCursor, type PageQuery, pageFrom } from "../paging";
 
 /** Ends in a `where` clause. A reaction that was taken back keeps its notice hidden, not deleted. */
-export const noticesOf = (userId: string | SQL): SQL => sql`
+export const noticesOf = (userId: SQL): SQL => sql`
   notices notice where notice.user_id = ${userId}
     and (notice.actor_id is null or ${seesName(userId, sql`notice.actor_id`)})
     and (notice.kind <> 'post.reaction' or (
@@ -24,15 +24,10 @@ const SET_CHANGES = sql`array(
   where sets.id = any(notice.moved_set_ids || notice.cancelled_set_ids)
   order by starts_at, sets.id)`;
 
-export async function readNotices(
-  db: Db,
-  userId: string,
-  { cursor, limit, after = "0" }: PageQuery & { after?: string },
-): Promise<Page<Notice>> {
-  const [before = Number.MAX_SAFE_INTEGER] = cursor ? numbersInCursor(cursor, 1) : [];
-  const rows = await rowsOf<Record<string, unknown>>(
-    db,
-    sql`select notice.id, kind, created_at as "createdAt", read, post_id as "postId",
+const findNotices = hotQuery(
+  { userId: "uuid", after: "bigint", before: "bigint", limit: "int" },
+  ({ userId, after, before, limit }) => sql`
+        select notice.id, kind, created_at as "createdAt", read, post_id as "postId",
           (select ${personJson("actor", userId)} from users actor
            where actor.id = notice.actor_id) as person,
           coalesce((select text from replies where id = notice.reply_id),
@@ -41,8 +36,17 @@ export async function readNotices(
            where festival.id = notice.festival_id) as festival,
           case when kind = 'sets.changed' then to_json(${SET_CHANGES}) end as changes
         from ${noticesOf(userId)} and notice.id > ${after} and notice.id < ${before}
-        order by notice.id desc limit ${limit + 1}`,
-  );
+        order by notice.id desc limit (select ${limit})`,
+);
+
+export async function readNotices(
+  database: Database,
+  userId: string,
+  { cursor, limit, after = "0" }: PageQuery & { after?: string },
+): Promise<Page<Notice>> {
+  const [before = Number.MAX_SAFE_INTEGER] = cursor ? numbersInCursor(cursor, 1) : [];
+  const range = { userId, after, before, limit: limit + 1 };
+  const rows = await findNotices<Record<string, unknown>>(database, range);
   // Each kind has only some of the columns.
   const found = rows.map(
     (row) =>

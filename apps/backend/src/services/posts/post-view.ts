@@ -3,7 +3,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { type Db, rowsOf } from "../../db/database";
 import { isoText } from "../../db/hot-query";
 import { notFound } from "../../errors";
-import { FESTIVAL_BRIEF } from "../feed/festival-brief";
+import { FESTIVAL_BRIEF } from "../catalog/festival-brief";
 import { personJson, seesName, seesPost } from "../friends/visibility";
 import { photoUrlSql } from "../media/photo-url";
 

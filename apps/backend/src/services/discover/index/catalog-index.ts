@@ -4,6 +4,7 @@ import { wordsOf } from "@festival/shared/names/fold";
 import { DAY_MS } from "@festival/shared/time/zone";
 import { splitByEnd } from "./ended-rows";
 import { Facet } from "./facet";
+import { RangeColumn } from "./range-column";
 import { noRows, toVector } from "./rows";
 
 /** What filters and sorts need to know of a festival. */
@@ -54,8 +55,8 @@ export class CatalogIndex {
   readonly entries: Entry[] = [];
   readonly rowById = new Map<number, number>();
   readonly ids: number[] = [];
-  readonly startDays: number[] = [];
-  readonly endDays: number[] = [];
+  readonly startDays = new RangeColumn();
+  readonly endDays = new RangeColumn();
   readonly usualMonths: number[] = [];
   readonly popularity: number[] = [];
   /** Three numbers a row. */
@@ -70,7 +71,7 @@ export class CatalogIndex {
     usualMonths: new Facet(),
     states: new Facet(),
   };
-  private readonly endsAtMs: number[] = [];
+  private readonly endsAtMs = new RangeColumn();
   private readonly cityKeys = new Map<string, string>();
   splitAt = splitByEnd(this.endsAtMs);
 
@@ -93,9 +94,9 @@ export class CatalogIndex {
     this.rowById.set(id, row);
     this.entries[row] = entry;
     this.ids[row] = id;
-    this.startDays[row] = startDate ? dayNumber(startDate) : Number.NaN;
-    this.endDays[row] = endDate ? dayNumber(endDate) : Number.NaN;
-    this.endsAtMs[row] = entry.endsAtMs ?? Number.POSITIVE_INFINITY;
+    this.startDays.put(row, startDate ? dayNumber(startDate) : Number.NaN);
+    this.endDays.put(row, endDate ? dayNumber(endDate) : Number.NaN);
+    this.endsAtMs.put(row, entry.endsAtMs ?? Number.POSITIVE_INFINITY);
     this.usualMonths[row] = usualMonth ?? Number.NaN;
     this.popularity[row] = entry.popularity;
     for (const [axis, value] of toVector(entry).entries()) this.places[row * 3 + axis] = value;

@@ -1,7 +1,8 @@
-import { type Rows, rowsBetween } from "./rows";
+import type { RangeColumn } from "./range-column";
+import type { Rows } from "./rows";
 
 /** Which rows have ended at a moment. It is worked out again only once another festival ends. */
-export function splitByEnd(endsAtMs: readonly number[]) {
+export function splitByEnd(endsAtMs: RangeColumn) {
   let held:
     | (Record<"upcoming" | "past" | "all", Rows> & { fromMs: number; untilMs: number })
     | undefined;
@@ -9,10 +10,13 @@ export function splitByEnd(endsAtMs: readonly number[]) {
     if (held && held.fromMs <= nowMs && nowMs < held.untilMs) return held;
     held = {
       fromMs: nowMs,
-      untilMs: endsAtMs.reduce((next, end) => (end > nowMs && end < next ? end : next), Infinity),
-      upcoming: rowsBetween(endsAtMs, nowMs + 1, Infinity),
-      past: rowsBetween(endsAtMs, -Infinity, nowMs),
-      all: rowsBetween(endsAtMs, -Infinity, Infinity),
+      untilMs: endsAtMs.values.reduce(
+        (next, end) => (end > nowMs && end < next ? end : next),
+        Infinity,
+      ),
+      upcoming: endsAtMs.rowsBetween(nowMs + 1, Infinity),
+      past: endsAtMs.rowsBetween(-Infinity, nowMs),
+      all: endsAtMs.rowsBetween(-Infinity, Infinity),
     };
     return held;
   };

@@ -23,18 +23,6 @@ export function listOf(rows: Rows): Int32Array {
   return list;
 }
 
-// The scans below set bits without branching, which is several times quicker than `add` in an `if`.
-
-/** The rows whose value is from `least` to `most`. NaN is in no range. */
-export function rowsBetween(column: readonly number[], least: number, most: number): Rows {
-  const words = wordsFor(column.length);
-  for (let row = 0; row < column.length; row++) {
-    const value = column[row]!;
-    words[row >>> 5]! |= (Number(value >= least) & Number(value <= most)) << row;
-  }
-  return TypedFastBitSet.fromWords(words);
-}
-
 type Vector = [x: number, y: number, z: number];
 
 /** On a sphere of radius one, where the date line and the poles are nothing special. */
@@ -57,6 +45,7 @@ export function rowsWithin(places: readonly number[], centre: LatLng, radiusKm: 
   const angle = radiusKm / EARTH_RADIUS_KM;
   const reach = angle < Math.PI ? (2 * Math.sin(angle / 2)) ** 2 : Number.POSITIVE_INFINITY;
   const words = wordsFor(rowCount);
+  // Setting bits without a branch is several times quicker than `add` in an `if`.
   for (let row = 0; row < rowCount; row++) {
     words[row >>> 5]! |= Number(squaredChord(places, row, from) <= reach) << row;
   }

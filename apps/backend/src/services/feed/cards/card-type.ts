@@ -1,8 +1,8 @@
 import type { CardKind, CardOf } from "@festival/shared/contract/feed";
 import { type SQL, sql } from "drizzle-orm";
+import { FESTIVAL_BRIEF } from "../../catalog/festival-brief";
 import { isToCome } from "../../friends/history";
 import { personJson } from "../../friends/visibility";
-import { FESTIVAL_BRIEF } from "../festival-brief";
 
 /** The parameters of a feed query that a card's SQL may use. */
 export interface Reading {

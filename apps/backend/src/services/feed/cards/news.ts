@@ -12,12 +12,18 @@ const followedBy = (viewer: SQL): SQL =>
 const BOOKINGS = sql`bookings where bookings.festival_id = news.festival_id
   and (news.topic <> 'artists' or artist_id = any(news.artist_ids))`;
 
+const attendedBy = (viewer: SQL): SQL =>
+  sql`select festival_id from attendance where user_id = ${viewer} and status is not null`;
+
 /** For the `festival_news` row named `news`: it is about a festival of mine or an artist I follow. */
 export const concerns = (viewer: SQL): SQL => sql`(
-  (news.topic <> 'artists' and news.festival_id in (
-    select festival_id from attendance where user_id = ${viewer} and status is not null))
-  or (news.for_followers and news.festival_id in (
-    select festival_id from bookings where artist_id = any(array${followedBy(viewer)}))))`;
+  (news.topic <> 'artists' and news.festival_id in (${attendedBy(viewer)}))
+  or (news.for_followers and exists (
+    select from ${BOOKINGS} and (artist_id in ${followedBy(viewer)}) is true offset 0)))`;
+
+/** An array of the only festivals whose news can concern someone. */
+export const festivalsConcerning = (viewer: SQL): SQL => sql`array(${attendedBy(viewer)}
+  union all select festival_id from bookings where artist_id = any(array${followedBy(viewer)}))`;
 
 const ofNews = (value: SQL): SQL =>
   sql`(select ${value} from festival_news news where news.position = card.position)`;
@@ -25,13 +31,12 @@ const ofNews = (value: SQL): SQL =>
 type Facts = Pick<CardOf<"news">, "id" | "topic" | "festival" | "artistCount" | "followedArtists">;
 
 export const newsCard: CardType<"news", Facts> = {
-  isTrue: ({ viewer, now }) =>
+  isTrue: ({ now }) =>
     ofNews(
       ofFestival(sql`${isToCome(now)} and festival.cancelled = (topic = 'cancelled') and case topic
       when 'dates' then festival.state <> 'undated'
       when 'lineup' then festival.state in ('lineup', 'timetable')
       when 'timetable' then festival.state = 'timetable'
-      when 'artists' then exists (select from ${BOOKINGS} and artist_id in ${followedBy(viewer)})
       else true end`),
     ),
   facts: ({ viewer }) =>

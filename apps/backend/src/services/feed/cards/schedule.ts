@@ -21,6 +21,11 @@ export const picksJson = (user: SQL, moreFields = sql``): SQL => sql`array(
     'endsAt', ${isoText(sql`sets.ends_at`)} ${moreFields})
   from ${standingPicks(user, sql`card.festival_id`)} order by sets.starts_at, sets.id)`;
 
+/** The reader's picks, once for each festival that the rows in `people` have a schedule card for. */
+export const myPicks = (viewer: SQL): SQL => sql`
+  select festival_id, to_json(${picksJson(viewer)}) as picks
+  from (select distinct festival_id from people where kind = 'schedule') card`;
+
 /** Both lists are in order of start, so one pass finds every clash. */
 function fitted({ theirs, mine }: Facts): PlannedSet[] {
   const myIds = new Set(mine.map((set) => set.id));
@@ -37,8 +42,9 @@ function fitted({ theirs, mine }: Facts): PlannedSet[] {
 export const scheduleCard: CardType<"schedule", Facts> = {
   isTrue: ({ now }) => sql`${isStillOn(now)}
     and exists (select from ${standingPicks(ACTOR, sql`card.festival_id`)})`,
-  facts: ({ viewer }) => sql`json_build_object(
-    'person', ${ACTOR_JSON}, 'festival', ${FESTIVAL_JSON}, 'mine', ${picksJson(viewer)},
+  facts: () => sql`json_build_object(
+    'person', ${ACTOR_JSON}, 'festival', ${FESTIVAL_JSON},
+    'mine', (select picks from my_picks where festival_id = card.festival_id),
     'theirs', ${picksJson(
       ACTOR,
       sql`, 'billing', billing, 'colorHex', (select color_hex from stages where id = stage_id)`,

@@ -1,0 +1,1 @@
+CREATE INDEX "festivals_start_date_index" ON "festivals" USING btree ("start_date");
