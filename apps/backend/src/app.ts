@@ -4,27 +4,22 @@ import { routePath } from "hono/route";
 import { notFound } from "./errors";
 import { mountRoute } from "./http/mount-route";
 import type { Route } from "./http/route";
-import { busy, sendError } from "./http/send-error";
+import { sendError } from "./http/send-error";
 import { webApp } from "./http/web-app";
 import { ROUTES } from "./routes/all";
 import type { Services } from "./services";
 
 export function createApp(services: Services, routes: Route[] = ROUTES): Hono {
-  const { clock, config, log } = services;
+  const { clock, log } = services;
   const app = new Hono();
   app.route("/", webApp());
 
-  let openRequests = 0;
   app.use(async (http, next) => {
     const startedAt = performance.now();
     http.header(SERVER_TIME_HEADER, String(clock.now()));
     http.header("cache-control", "no-store");
     http.header("x-content-type-options", "nosniff");
-    if (openRequests >= config.maxOpenRequests) throw busy();
-    openRequests += 1;
-    await next().finally(() => {
-      openRequests -= 1;
-    });
+    await next();
     // The route's pattern, not the URL, which holds ids and what people search for.
     const route = `${http.req.method} ${routePath(http)}`;
     log.info({ route, status: http.res.status, ms: Math.round(performance.now() - startedAt) });

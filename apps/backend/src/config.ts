@@ -16,7 +16,7 @@ const environmentSchema = z
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
     RATE_LIMITS: z.enum(["on", "off"]).default("on"),
     TRUSTED_PROXIES: wholeNumber.min(0).default(0),
-    MAX_OPEN_REQUESTS: wholeNumber.min(1).default(400),
+    MAX_OPEN_REQUESTS: wholeNumber.min(1).default(64),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .transform((env) => ({

@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import { createApp } from "./app";
 import { OperatorError } from "./errors";
+import { admissionOf } from "./http/admission";
 import type { Route } from "./http/route";
 import { attachSocketServer } from "./realtime/socket-server";
 import type { Services } from "./services";
@@ -29,7 +30,7 @@ export async function listen(services: Services, routes?: Route[]): Promise<List
   await once(server.listen({ host, port, backlog: BACKLOG }), "listening").catch((error) => {
     throw new OperatorError(`Cannot listen on ${host}:${port} (${error.code}). Set PORT or HOST.`);
   });
-  const closeSockets = attachSocketServer(server, services);
+  const closeSockets = attachSocketServer(server, services, () => admissionOf(services).isBehind);
 
   const reachableHost = { "0.0.0.0": "127.0.0.1", "::": "[::1]", "::1": "[::1]" }[host] ?? host;
   return {

@@ -7,6 +7,7 @@ import type { Services } from "../services";
 import { type Viewer, viewerOfToken } from "../services/accounts/access-tokens";
 import { isEditor } from "../services/accounts/profile";
 import { spend } from "../services/rate-limits";
+import { admissionOf } from "./admission";
 import { readInput } from "./read-input";
 import type { Route } from "./route";
 import { sendJson } from "./send-json";
@@ -51,12 +52,27 @@ async function limitBody({ uploadLimitBytes }: Endpoint, http: Context): Promise
 }
 
 export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Services): void {
-  app.on(endpoint.method, endpoint.path, async (http) => {
+  const admission = admissionOf(services);
+
+  async function answerTo(http: Context): Promise<unknown> {
     // Sign-in comes first, so that a stranger's upload is never read.
     const viewer = await admit(endpoint, http, services);
-    if (endpoint.body) await limitBody(endpoint, http);
-    const input = await readInput(endpoint, http);
-    const answer = await handle({ ...input, viewer, http } as never, services);
+    const handled = (input: object) => handle({ ...input, viewer, http } as never, services);
+    if (!endpoint.body) return handled(await readInput(endpoint, http));
+
+    const read = async (): Promise<object> => {
+      await limitBody(endpoint, http);
+      return readInput(endpoint, http);
+    };
+    const limitBytes = endpoint.uploadLimitBytes ?? LIMITS.jsonBodyBytes;
+    const bytes = Math.min(Number(http.req.header("content-length") ?? limitBytes), limitBytes);
+    return endpoint.uploadLimitBytes
+      ? admission.withBody(bytes, async () => handled(await read()))
+      : handled(await admission.withBody(bytes, read));
+  }
+
+  app.on(endpoint.method, endpoint.path, async (http) => {
+    const answer = await admission.run(() => answerTo(http));
     if (answer instanceof Response) return answer;
     return endpoint.response ? sendJson(http, answer, endpoint.status) : http.body(null, 204);
   });

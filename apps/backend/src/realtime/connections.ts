@@ -25,6 +25,10 @@ export class Connections {
     return this.byUser.size === 0;
   }
 
+  has(userId: string): boolean {
+    return this.byUser.has(userId);
+  }
+
   /** Adds the socket, or gives it a newer token of the same person's. */
   admit(socket: WebSocket, viewer: Viewer): void {
     const others = this.of(viewer.userId);

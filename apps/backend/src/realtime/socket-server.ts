@@ -11,6 +11,7 @@ import type { Services } from "../services";
 import { viewerOfToken } from "../services/accounts/access-tokens";
 import { audienceDispatcher } from "./audiences";
 import { Connections } from "./connections";
+import { eventPacer } from "./pacer";
 
 const SIGN_IN_WITHIN_MS = 10_000;
 const CLOSE_WITHIN_MS = 2000;
@@ -57,7 +58,11 @@ function awaitTokens(socket: WebSocket, services: Services, connections: Connect
 }
 
 /** Serves `/ws` on `server`, and returns a function that closes every socket. */
-export function attachSocketServer(server: Server, services: Services): () => void {
+export function attachSocketServer(
+  server: Server,
+  services: Services,
+  isBehind: () => boolean,
+): () => void {
   const options = {
     path: SOCKET_PATH,
     maxPayload: MOST_MESSAGE_BYTES,
@@ -65,7 +70,8 @@ export function attachSocketServer(server: Server, services: Services): () => vo
   };
   const sockets = new WebSocketServer({ noServer: true, ...options });
   const connections = new Connections(services);
-  const audiences = audienceDispatcher(services, (userId, text) => connections.send(userId, text));
+  const pacer = eventPacer(connections, isBehind);
+  const audiences = audienceDispatcher(services, pacer.send);
   const closeAll = (): void => {
     for (const socket of sockets.clients) socket.close(SOCKET_CLOSE.restarting);
   };
@@ -95,6 +101,7 @@ export function attachSocketServer(server: Server, services: Services): () => vo
     clearInterval(heartbeat);
     unsubscribe();
     audiences.stop();
+    pacer.stop();
     sockets.close();
     closeAll();
   };

@@ -33,7 +33,7 @@ export const planRoutes: Route[] = [
   ),
 
   serve(putFollow, ({ viewer: { userId }, params, body }, services) =>
-    transact(services, (work) => writeFollow(work, userId, { artistId: params.id, ...body })),
+    writeFollow(services, userId, { artistId: params.id, ...body }),
   ),
 
   serve(putPastEdition, ({ viewer: { userId }, params, body }, services) =>

@@ -24,16 +24,26 @@ interface Following {
 /** Refetches what each event has made stale, until the result is called. */
 export function followEvents({ socket, api, reads, store }: Following): () => void {
   const due = new Map<string, () => unknown>();
+  const running = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function soon(name: string, task: () => unknown): void {
     due.set(name, task);
-    timer ??= setTimeout(() => {
-      const tasks = [...due.values()];
-      due.clear();
-      timer = undefined;
-      for (const each of tasks) each();
-    }, GATHER_MS);
+    timer ??= setTimeout(runDue, GATHER_MS);
+  }
+
+  // A refetch waits for its last run, so that a slow server is asked less often and not more.
+  function runDue(): void {
+    timer = undefined;
+    for (const [name, task] of due) {
+      if (running.has(name)) continue;
+      due.delete(name);
+      running.add(name);
+      Promise.allSettled([task()]).then(() => {
+        running.delete(name);
+        if (due.has(name)) timer ??= setTimeout(runDue, GATHER_MS);
+      });
+    }
   }
 
   function refetch(...endpoints: Endpoint[]): void {
@@ -53,7 +63,8 @@ export function followEvents({ socket, api, reads, store }: Following): () => vo
     );
   }
 
-  const refetchAll = (): void => soon("all", () => [reads.invalidateQueries(), store.sync()]);
+  const refetchAll = (): void =>
+    soon("all", () => Promise.all([reads.invalidateQueries(), store.sync()]));
 
   /** The feed's newest page would miss a post that is further down. */
   async function refetchPost(id: string): Promise<void> {
@@ -109,6 +120,7 @@ export function followEvents({ socket, api, reads, store }: Following): () => vo
   const unsubscribe = socket.subscribe(handle);
   return () => {
     unsubscribe();
+    due.clear();
     clearTimeout(timer);
   };
 }
