@@ -70,6 +70,22 @@ it("stores nothing that has been hidden since, or is not to be kept", async () =
   expect(await storage.getItem("user/ana/reads")).not.toMatch(/typed|notes/);
 });
 
+it("writes only when a kept answer changes", async () => {
+  const storage = phoneStorage();
+  const { reads, read } = await launch(storage);
+  await read("festival", () => "Nachtwerk");
+  await untilSaved();
+  const setItem = vi.spyOn(storage, "setItem");
+  await read("search", () => "typed", "never");
+  await read("festival", fail(new RetryLaterError("unreachable")));
+  await untilSaved();
+  expect(setItem).not.toHaveBeenCalled();
+
+  reads.removeQueries({ queryKey: ["festival"] });
+  await untilSaved();
+  expect(await storage.getItem("user/ana/reads")).not.toContain("Nachtwerk");
+});
+
 it("starts cold from a damaged cache", async () => {
   const storage = phoneStorage();
   await storage.setItem("user/ana/reads", '{"buster":"1","clientSt');

@@ -1,9 +1,14 @@
 import { MINUTE_MS } from "@festival/shared/time/zone";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryCache, QueryClient } from "@tanstack/react-query";
+import {
+  type DehydrateOptions,
+  QueryCache,
+  type QueryCacheNotifyEvent,
+  QueryClient,
+} from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { type KeyValueStorage, userKey } from "../lib/storage";
 import { retryWaitMs } from "./backoff";
@@ -53,6 +58,18 @@ export function createReadCache(): QueryClient {
   });
 }
 
+const KEPT: DehydrateOptions = {
+  shouldDehydrateMutation: () => false,
+  shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== "never",
+};
+
+/** A save writes the whole cache, which typing a search or failing to refetch must not cost. */
+function changesWhatIsKept(event: QueryCacheNotifyEvent): boolean {
+  if (event.query.meta?.keep === "never") return false;
+  if (event.type !== "updated") return event.type === "removed";
+  return event.action.type === "success" || event.action.type === "setState";
+}
+
 /** Fills the cache from one person's storage and keeps it saved. Returns the way to stop. */
 export async function persistReadCache(
   queryClient: QueryClient,
@@ -76,12 +93,8 @@ export async function persistReadCache(
   // An unreadable cache is only a cold start.
   await persistQueryClientRestore({ ...target, maxAge: Number.POSITIVE_INFINITY }).catch(() => {});
   queryClient.invalidateQueries();
-  const unsubscribe = persistQueryClientSubscribe({
-    ...target,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== "never",
-    },
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (changesWhatIsKept(event)) persistQueryClientSave({ ...target, dehydrateOptions: KEPT });
   });
   return () => {
     isStopped = true;

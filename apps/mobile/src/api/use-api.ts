@@ -5,7 +5,7 @@ import { ApiContext } from "./context";
 
 export function useApi(): ApiClient {
   const api = use(ApiContext);
-  if (!api) throw new Error("useApi needs a SessionProvider above it");
+  if (!api) throw new Error("useApi needs an ApiContext above it");
   return api;
 }
 

@@ -1,7 +1,7 @@
 import type { Person } from "@festival/shared/contract/people";
 import type { QueryClient } from "@tanstack/react-query";
 import { peopleOf } from "../offline/feed/cards";
-import { forgetPerson } from "../offline/feed/forget-person";
+import { forgetPerson, storedOwners } from "../offline/feed/forget-person";
 import { storedCards } from "../offline/feed/stored-feed";
 import type { SeenPhotos } from "../offline/photos/seen-photos";
 import type { OfflineStore } from "../offline/store";
@@ -23,7 +23,7 @@ export function followFriends({ me, reads, store, photos }: Following): () => vo
   function forgetOthers(): boolean {
     const allowed = new Set([me.id, ...store.friends.get().map(({ id }) => id)]);
     const known = [...before, ...storedCards(reads).flatMap(peopleOf)].map(({ id }) => id);
-    const gone = new Set(known.filter((id) => !allowed.has(id)));
+    const gone = new Set([...known, ...storedOwners(reads)].filter((id) => !allowed.has(id)));
     before = store.friends.get();
     for (const id of gone) forgetPerson(reads, id);
     return gone.size > 0;

@@ -1,8 +1,8 @@
-import type BottomSheetHandle from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { BottomSheet as BottomSheetHandle } from "./gesture-kit";
 import { IconButton } from "./IconButton";
 import { KeyboardAvoidingView } from "./keyboard";
 import { COLUMN_WIDTH, radius, space } from "./metrics";

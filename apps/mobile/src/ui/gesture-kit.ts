@@ -2,4 +2,4 @@
 // keeps them in one chunk; a second would move them into the first load.
 export { BottomSheetView, default as BottomSheet } from "@gorhom/bottom-sheet";
 export { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-export { fitContainer, Gallery } from "react-native-zoom-toolkit";
+export { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";

@@ -4,7 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
 import { Modal, StatusBar, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { GalleryRefType } from "react-native-zoom-toolkit";
+import type { GalleryRefType } from "../../ui/gesture-kit";
 import { IconButton } from "../../ui/IconButton";
 import { radius, space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";

@@ -4,7 +4,6 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ApiContext } from "../../api/context";
 import { startCrashReports } from "../../device/crash-reports";
-import { enableOfflineStart } from "../../device/offline-start";
 import { useObservable } from "../../lib/use-observable";
 import type { Session } from "../../session/session";
 import { useUserScope } from "../../session/use-account";
@@ -14,15 +13,13 @@ import { ConfirmHost } from "../../ui/ConfirmHost";
 import { KeyboardProvider } from "../../ui/keyboard";
 import { COLUMN_WIDTH } from "../../ui/metrics";
 import { ToastHost } from "../../ui/ToastHost";
-import { preloadGestureKit } from "../../ui/use-gesture-kit";
 import { useTheme } from "../../ui/use-theme";
 import { OnboardingScreen } from "../onboarding/OnboardingScreen";
 import { SignInScreen } from "../sign-in/SignInScreen";
 import { AppBanners } from "./AppBanners";
 import { Coverable } from "./Coverable";
 import { UserProvider } from "./UserProvider";
-
-const AFTER_FIRST_SCREEN_MS = 1_500;
+import { useWarmUp } from "./use-warm-up";
 
 startCrashReports();
 SplashScreen.preventAutoHideAsync();
@@ -62,17 +59,10 @@ function Column({ children }: { children: ReactNode }) {
  */
 function Gate({ session }: { session: Session }) {
   const state = useObservable(session.state);
-  const hasStarted = state.status !== "starting";
   useEffect(() => {
-    if (!hasStarted) return;
-    SplashScreen.hideAsync();
-    // Neither may compete with the first screen for the network or the processor.
-    const timer = setTimeout(() => {
-      enableOfflineStart();
-      preloadGestureKit();
-    }, AFTER_FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, [hasStarted]);
+    if (state.status !== "starting") SplashScreen.hideAsync();
+  }, [state.status]);
+  useWarmUp(state.status === "signed-in" ? state.user.reads : undefined);
 
   if (state.status === "starting") return null;
   if (state.status === "signed-out") {
