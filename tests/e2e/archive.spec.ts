@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
 import { deleteMe } from "../../packages/shared/src/contract/accounts";
 import { getArchive } from "../../packages/shared/src/contract/archive";
-import { putScheduleItem } from "../../packages/shared/src/contract/plans";
+import { putAttendance, putScheduleItem } from "../../packages/shared/src/contract/plans";
 import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
 
 test.use({ now: "2027-07-02T12:00Z" });
@@ -35,8 +35,13 @@ test("acceptance check 10: the recap shows 3 sets and their minutes, and can be 
   openApp,
 }) => {
   const { festival, ana, sam } = await afterThreeSets(backend);
-  const page = await openApp(ana, `/person/${ana.id}/recap/${festival.id}`);
+  // Having changed her mind to Interested, she is asked first.
+  const body = { status: "interested", updatedAt: backend.clock.iso() };
+  await ana.call(putAttendance, { params: { id: festival.id }, body });
+  const page = await openApp(ana, "/feed");
   const button = (name) => page.getByRole("button", { name, exact: true });
+  await expect(page.getByText("Did you go to Nachtwerk?")).toBeVisible();
+  await button("I went").click();
   await expect(page.getByRole("heading", { name: "Nachtwerk" })).toBeVisible();
   await expectAccessible(page);
   await capture(page, "recap");

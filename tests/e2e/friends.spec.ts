@@ -26,6 +26,9 @@ test("acceptance check 6: a second request says “Request already sent”", asy
   const page = await openApp(ana, "/friends");
 
   await button(page, "Add a friend").first().click();
+  await page.getByLabel("Handle or profile link").fill("mei");
+  await expect(button(page, "Add friend: Mei")).toBeVisible();
+  await expect(button(page, "Send request")).toHaveCount(0);
   await addByTyping(page, "@nobody_here");
   await expect(page.getByText("Nobody has that handle")).toBeVisible();
   await addByTyping(page, " @Sam ");
@@ -90,6 +93,12 @@ test("a reported post reaches the editors, and a block empties the feed", async 
   await button(page, "Block Sam").click();
   await button(page, "Block").click();
   await expect(page.getByText("Festivals are better together")).toBeVisible();
+
+  await page.goto("/app/settings/blocked");
+  await expect(page.getByText("@sam")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Unblock Sam").click();
+  await expect(page.getByText("Nobody is blocked")).toBeVisible();
 
   await page.goto("/app/editor/reports");
   await expect(page.getByTestId("report")).toContainText(/Spam.*Cheap tickets.*Third one today/);

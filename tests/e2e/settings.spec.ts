@@ -1,4 +1,6 @@
 import type { Page } from "@playwright/test";
+import { addFestival } from "../../apps/backend/src/testing/fixtures";
+import { actionsOn } from "../../apps/backend/src/testing/social";
 import { capture, cutNetwork, expect, expectAccessible, test } from "./fixtures";
 
 const button = (page: Page, name: string | RegExp) =>
@@ -37,12 +39,27 @@ test("acceptance check 12: the dark theme and another icon persist after a resta
   await expect(button(page, /^Alert for new picks/)).toContainText("30 min");
 });
 
-test("changes the password and signs out; the next person starts afresh and deletes their account", async ({
+test("removes a download, changes the password and signs out; the next person starts afresh and deletes their account", async ({
   backend,
   openApp,
 }) => {
   const [ana, sam] = [await backend.signUp("ana"), await backend.signUp("sam")];
+  backend.clock.set("2027-06-01T12:00Z");
+  await actionsOn(backend).attend(ana, await addFestival(backend), "going");
   const page = await openApp(ana, "/settings");
+  await button(page, "Downloads").click();
+  await expect(page.getByText(/^1 festival · \d+ KB$/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Remove Testival").click();
+  await answer(page, "Remove");
+  await expect(page.getByText("Nothing downloaded")).toBeVisible();
+  await button(page, "Back").click();
+
+  await button(page, "Data credits").click();
+  await expect(page.getByRole("link", { name: /^GeoNames.*CC BY 4\.0/ })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Back").click();
+
   await button(page, "Change password").click();
   await page.getByLabel("Current password").fill("wrong horse");
   await page.getByLabel("New password").fill("another horse");

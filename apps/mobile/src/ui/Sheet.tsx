@@ -8,6 +8,7 @@ import { KeyboardAvoidingView } from "./keyboard";
 import { COLUMN_WIDTH, radius, space } from "./metrics";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
+import { useBrowserBack } from "./use-browser-back";
 import { type GestureKit, useGestureKit } from "./use-gesture-kit";
 import { useTheme } from "./use-theme";
 
@@ -36,6 +37,7 @@ interface SheetProps {
 
 export function Sheet(props: SheetProps) {
   const { open, onClose } = props;
+  useBrowserBack(open, onClose);
   // What it last showed stays while it slides away, though the caller has moved on.
   const shown = useRef(props);
   if (open) shown.current = props;

@@ -5,7 +5,7 @@ const EXTENSION = ".jpg";
 
 export function openPhotoFolder(userId: string, kind: PhotoFolderKind): PhotoFolder {
   // The system may purge the cache folder, which is also where the picker leaves its files.
-  const root = kind === "waiting" ? Paths.document : Paths.cache;
+  const root = kind === "seen" ? Paths.cache : Paths.document;
   const folder = new Directory(root, "photos", userId, kind);
   const fileOf = (name: string): File => new File(folder, name + EXTENSION);
 

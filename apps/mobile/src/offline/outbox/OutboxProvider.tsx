@@ -5,6 +5,7 @@ import { openPhotoFolder } from "../../device/photos/folder";
 import { useUserScope } from "../../session/use-account";
 import { useSignOutTask } from "../../session/use-sign-out-task";
 import { receiptsFor } from "../feed/receipts";
+import { emptyFolder } from "../photos/photo-folder";
 import { createSeenPhotos } from "../photos/seen-photos";
 import { SeenPhotosContext } from "../photos/use-photo";
 import { useOfflineStore } from "../react/use-offline-store";
@@ -25,7 +26,9 @@ export function OutboxProvider({ children }: { children: ReactNode }) {
       newId,
       receipts: receiptsFor(reads, photos),
     });
-    const erase = async () => void (await Promise.all([outbox.erase(), photos.erase()]));
+    const draftPhotos = openPhotoFolder(id, "draft");
+    const erase = async () =>
+      void (await Promise.all([outbox.erase(), photos.erase(), emptyFolder(draftPhotos)]));
     return { outbox, photos, signOutTask: { erase } };
   });
   useSignOutTask(signOutTask);

@@ -18,8 +18,8 @@ export interface PhotoFolder {
   list(): Promise<string[]>;
 }
 
-/** `waiting` holds the only copy of an unsent photo. `seen` can be fetched again. */
-export type PhotoFolderKind = "waiting" | "seen";
+/** `draft` and `waiting` hold the only copy of an unsent photo. `seen` can be fetched again. */
+export type PhotoFolderKind = "draft" | "waiting" | "seen";
 
 export async function emptyFolder(
   folder: PhotoFolder,

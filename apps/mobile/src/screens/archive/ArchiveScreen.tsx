@@ -5,7 +5,7 @@ import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { isNotFound } from "../../api/errors";
 import { usePagedRead } from "../../api/use-read";
-import { useMyArchive } from "../../offline/react/use-archive";
+import { useMyArchive, useStoredFriends } from "../../offline/react/use-archive";
 import { useIsAwaitingPlans } from "../../offline/react/use-sync-status";
 import { useAccount } from "../../session/use-account";
 import { EmptyState } from "../../ui/EmptyState";
@@ -16,12 +16,16 @@ import { Screen } from "../../ui/Screen";
 import { SkeletonRows } from "../../ui/Skeleton";
 import { ArchivedFestivalCard } from "./ArchivedFestivalCard";
 import { type ArchiveSelection, ArchiveSheet } from "./ArchiveSheet";
+import { DidYouGo } from "./DidYouGo";
 
 export function ArchiveScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isMine = useAccount().id === id;
+  const owner = useStoredFriends().find((friend) => friend.id === id);
   return (
-    <Screen header={<Header back title="Archive" />}>
+    <Screen
+      header={<Header back title="Archive" subtitle={owner && `Shared by ${owner.displayName}`} />}
+    >
       {isMine ? <MyArchive ownerId={id} /> : <FriendsArchive ownerId={id} />}
     </Screen>
   );
@@ -96,6 +100,7 @@ function FestivalList({ ownerId, festivals, empty, onEdit, onEndReached }: Festi
           onEdit={onEdit}
         />
       )}
+      ListHeaderComponent={onEdit && <DidYouGo style={styles.question} />}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       contentContainerStyle={styles.list}
@@ -103,4 +108,7 @@ function FestivalList({ ownerId, festivals, empty, onEdit, onEndReached }: Festi
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1, gap: space.md, padding: space.lg } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  question: { marginTop: space.sm },
+});

@@ -9,7 +9,7 @@ import { useStoredFriends } from "../../offline/react/use-archive";
 import { usePlanActions } from "../../offline/react/use-plans";
 import { Button } from "../../ui/Button";
 import { Chip, ChipRow } from "../../ui/Chip";
-import { confirm } from "../../ui/confirm";
+import { confirmDiscard } from "../../ui/confirm";
 import { space } from "../../ui/metrics";
 import { Sheet } from "../../ui/Sheet";
 import { SwitchRow } from "../../ui/SwitchRow";
@@ -49,8 +49,7 @@ export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
   }
 
   async function close() {
-    const question = { title: "Discard your changes?", confirmLabel: "Discard", destructive: true };
-    if (!isTouched || (await confirm(question))) setOpen(false);
+    if (!isTouched || (await confirmDiscard())) setOpen(false);
   }
 
   return (

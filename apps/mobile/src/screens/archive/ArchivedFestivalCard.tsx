@@ -3,6 +3,7 @@ import type { Festival } from "@festival/shared/contract/catalog";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { Icon } from "../../ui/Icon";
@@ -34,7 +35,7 @@ export function ArchivedFestivalCard(props: ArchivedFestivalCardProps) {
       <ListRow
         leading={<FestivalTile festival={festival} />}
         title={festival.name}
-        subtitle={`${datesText(festival, { long: true })} · ${countText(seenCount, "set")}`}
+        subtitle={`${datesText(festival, { long: true })} · ${countText(seenCount, onEdit ? "set" : "shared set")}`}
         {...(hasActions && {
           detail: <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="quiet" />,
           "aria-expanded": isOpen,
@@ -97,10 +98,14 @@ function EntryRow({ entry, festival, onPress }: EntryRowProps) {
         </>
       }
       detail={
-        <View style={styles.tags}>
-          {absence && <Tag label={absence} />}
-          {onPress && sharedWithFriends && <Tag variant="accent" label="Shared" />}
-        </View>
+        <>
+          {" "}
+          <View style={styles.tags}>
+            {absence && <Tag label={absence} />}
+            {onPress && sharedWithFriends && <Tag variant="accent" label="Shared" />}
+          </View>
+          {onPress && <Icon icon={Pencil} size={16} tone="quiet" />}
+        </>
       }
       onPress={onPress}
     />

@@ -2,7 +2,7 @@ import { createPost } from "@festival/shared/contract/posts";
 import { LIMITS } from "@festival/shared/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useIsReachable } from "../../api/use-api";
@@ -23,8 +23,9 @@ import { CharactersLeft } from "../posts/CharactersLeft";
 import { orToast } from "../posts/or-toast";
 import { festivalImAt } from "./nearest-festivals";
 import { PhotoTray } from "./PhotoTray";
+import type { StoredDraft } from "./stored-draft";
 import { TagPicker } from "./TagPicker";
-import { useStartingDraft, useStoredDraft } from "./use-draft";
+import { hasContent, useDraft } from "./use-draft";
 
 const postForm = createPost.body.pick({ text: true });
 
@@ -32,13 +33,21 @@ const leave = () => (router.canGoBack() ? router.back() : router.replace("/feed"
 
 export function ComposerScreen() {
   const { festival, edit } = useLocalSearchParams<{ festival?: string; edit?: string }>();
-  const draft = useStartingDraft(edit);
+  const { draft, stored } = useDraft(edit);
   if (draft === undefined) return <Screen />;
-  return <Composer draft={draft} festivalId={festival} editId={draft ? edit : undefined} />;
+  return (
+    <Composer
+      draft={draft}
+      stored={stored}
+      festivalId={festival}
+      editId={draft ? edit : undefined}
+    />
+  );
 }
 
 interface ComposerProps {
   draft: PostDraft | null;
+  stored: StoredDraft;
   festivalId?: string;
   editId?: string;
 }
@@ -56,9 +65,8 @@ function useTags({ draft, festivalId }: ComposerProps) {
 }
 
 function Composer(props: ComposerProps) {
-  const { draft, editId } = props;
+  const { draft, stored, editId } = props;
   const outbox = useOutbox();
-  const storedDraft = useStoredDraft();
   const isReachable = useIsReachable();
   const [tags, setTags] = useTags(props);
   const [photos, setPhotos] = useState(draft?.photos ?? []);
@@ -71,12 +79,18 @@ function Composer(props: ComposerProps) {
   const text = form.watch("text");
 
   // A failed post stays whole in the outbox while it is edited, so it needs no draft.
-  const forgetDraft = () => void (editId || storedDraft.clear());
+  const keepsDraft = useRef(!editId);
+  function forgetDraft() {
+    if (keepsDraft.current) stored.clear().catch(() => {});
+    keepsDraft.current = false;
+  }
   useEffect(() => {
-    if (!editId && !isPosted) storedDraft.save({ text, ...tags }).catch(() => {});
-  }, [storedDraft, editId, isPosted, text, tags]);
+    if (keepsDraft.current) stored.save({ text, photos, ...tags }).catch(() => {});
+  }, [stored, text, photos, tags]);
 
-  const hasUnsaved = editId ? text !== draft?.text : text.trim() !== "" || photos.length > 0;
+  const hasUnsaved = editId
+    ? text !== draft?.text || photos !== draft.photos
+    : hasContent({ text, photos });
   useAskBeforeLeaving(
     hasUnsaved && !isPosted,
     {

@@ -1,34 +1,37 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useMemo, useState } from "react";
-import { z } from "zod";
-import { userKey } from "../../lib/storage";
-import { storedValue } from "../../lib/stored-value";
+import { newId } from "../../device/new-id";
+import { openPhotoFolder } from "../../device/photos/folder";
 import type { PostDraft } from "../../offline/outbox/outbox";
 import { useOutbox } from "../../offline/outbox/use-outbox";
 import { useAccount } from "../../session/use-account";
+import { type StoredDraft, storedDraft } from "./stored-draft";
 
-const tag = z.object({ id: z.string(), name: z.string() }).nullable();
-const draftSchema = z.object({ text: z.string(), festival: tag, stage: tag });
+export const hasContent = ({ text, photos = [] }: PostDraft): boolean =>
+  text.trim() !== "" || photos.length > 0;
 
-/** Holds what is being typed, for the times when no question can be asked, as when the app is killed. */
-export function useStoredDraft() {
-  const { id } = useAccount();
-  return useMemo(() => storedValue(AsyncStorage, userKey(id, "post-draft"), draftSchema), [id]);
-}
-
-/** What the composer opens with: a failed post to edit, an earlier draft, or null for nothing. */
-export function useStartingDraft(editId: string | undefined): PostDraft | null | undefined {
+/**
+ * `draft` is what the composer opens with: a failed post to edit, an earlier draft, or null for
+ * nothing. It is undefined while it is read.
+ */
+export function useDraft(editId: string | undefined): {
+  draft: PostDraft | null | undefined;
+  stored: StoredDraft;
+} {
+  const { id: userId } = useAccount();
   const outbox = useOutbox();
-  const stored = useStoredDraft();
   const [draft, setDraft] = useState<PostDraft | null>();
+  const stored = useMemo(() => {
+    const folder = openPhotoFolder(userId, "draft");
+    return storedDraft({ userId, storage: AsyncStorage, folder, newId });
+  }, [userId]);
 
   useEffect(() => {
-    async function read(): Promise<PostDraft | null> {
-      const draft = editId ? await outbox.draftOf(editId) : await stored.load();
-      return draft?.text.trim() ? draft : null;
-    }
-    read().then(setDraft, () => setDraft(null));
+    (editId ? outbox.draftOf(editId) : stored.load()).then(
+      (found) => setDraft(found && hasContent(found) ? found : null),
+      () => setDraft(null),
+    );
   }, [outbox, stored, editId]);
 
-  return draft;
+  return { draft, stored };
 }

@@ -13,6 +13,7 @@ import { ErrorState } from "../../ui/ErrorState";
 import { space } from "../../ui/metrics";
 import { PullToRefresh } from "../../ui/PullToRefresh";
 import { showToast } from "../../ui/toast";
+import { DidYouGo } from "../archive/DidYouGo";
 import { UnsentPostCard } from "../posts/UnsentPostCard";
 import { ArrivalsPill } from "./ArrivalsPill";
 import { COMPOSE_BUTTON_CLEARANCE } from "./ComposeButton";
@@ -97,7 +98,12 @@ export function FeedList({
         initialNumToRender={6}
         windowSize={9}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={showsPlans ? <NowAndNext festivalId={filter.festivalId} /> : null}
+        ListHeaderComponent={
+          <>
+            {showsPlans && <NowAndNext festivalId={filter.festivalId} />}
+            {!isFiltered && <DidYouGo style={styles.pinned} />}
+          </>
+        }
         ListEmptyComponent={placeholder()}
         ListFooterComponent={
           cards && rows.length > 0 ? <FeedEnd more={feed.more} onRetry={feed.loadMore} /> : null
@@ -133,5 +139,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: COMPOSE_BUTTON_CLEARANCE,
   },
+  pinned: { marginBottom: space.md },
   row: { paddingBottom: space.md },
 });

@@ -19,6 +19,8 @@ const FIND_FRIENDS = {
   onPress: () => router.push("/friends?tab=suggestions"),
 };
 
+const FIND_FESTIVAL = { label: "Find a festival", onPress: () => router.navigate("/") };
+
 const useHasFriends = (): boolean => useObservable(useOfflineStore().friends).length > 0;
 
 export function EmptyFeed({ onClearFilters }: { onClearFilters?(): void }) {
@@ -39,10 +41,10 @@ export function EmptyFeed({ onClearFilters }: { onClearFilters?(): void }) {
       title={hasFriends ? "All quiet for now" : "Festivals are better together"}
       message={
         hasFriends
-          ? "When your friends pick a festival, plan their sets or post, you'll see it here."
+          ? "Your friends' plans and posts show up here. Pick a festival, and they'll see yours."
           : "Add friends to see where they're going, which sets they've picked and what they post."
       }
-      action={FIND_FRIENDS}
+      action={hasFriends ? FIND_FESTIVAL : FIND_FRIENDS}
     />
   );
 }

@@ -1,81 +1,130 @@
-import { listFriends, requestFriendship } from "@festival/shared/contract/friends";
+import { requestFriendship } from "@festival/shared/contract/friends";
 import { getProfile } from "@festival/shared/contract/users";
-import { useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
 import Share from "lucide-react-native/icons/share";
-import { z } from "zod";
-import { isNotFound, RefusedError } from "../../api/errors";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { isNotFound, messageOf } from "../../api/errors";
 import { useApi } from "../../api/use-api";
-import { useApiForm } from "../../api/use-api-form";
-import { usePagedRead } from "../../api/use-read";
-import { shareLink } from "../../device/share-link";
-import { useAccount } from "../../session/use-account";
-import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
-import { FormField } from "../../ui/FormField";
+import { space } from "../../ui/metrics";
+import { SearchField } from "../../ui/SearchField";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { Sheet } from "../../ui/Sheet";
+import { SkeletonRows } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { showToast } from "../../ui/toast";
+import { FriendButton } from "../people/FriendButton";
+import { PersonRow } from "../people/PersonRow";
+import { mutualText } from "../people/people-text";
+import { useProfileLink } from "../people/use-profile-link";
+import { useSearch } from "../search/use-search";
 import { personReference } from "./person-reference";
 
-const addForm = z.object({ person: personReference });
-
 export function AddFriendSheet({ open, onClose }: { open: boolean; onClose(): void }) {
-  const api = useApi();
-  const reads = useQueryClient();
-
-  async function ask(id: string): Promise<string> {
-    const { id: addresseeId, displayName } = await api.call(getProfile, { params: { id } });
-    const { status } = await api.call(requestFriendship, { body: { addresseeId } });
-    return status === "accepted"
-      ? `You and ${displayName} are now friends`
-      : `Request sent to ${displayName}`;
-  }
-
-  const { form, control, submit, isSubmitting, failure } = useApiForm(addForm, {
-    defaultValues: { person: "" },
-    async onSubmit({ person }) {
-      const outcome = await ask(person).catch((error) => {
-        if (!(error instanceof RefusedError)) throw error;
-        const message = isNotFound(error) ? "Nobody has that handle" : error.message;
-        throw new RefusedError(error.status, { code: error.code, message, field: "person" });
-      });
-      reads.invalidateQueries();
-      form.reset();
-      onClose();
-      showToast(outcome);
-    },
-  });
-
   return (
-    <Sheet open={open} onClose={onClose} title="Add a friend">
-      <FormField
-        control={control}
-        name="person"
-        label="Handle or profile link"
-        placeholder="@ana"
-        autoCapitalize="none"
-        autoCorrect={false}
-        keyboardType="email-address"
-        returnKeyType="send"
-        onSubmitEditing={submit}
-      />
-      {failure && <Banner tone="danger" message={failure} />}
-      <Button label="Send request" busy={isSubmitting} onPress={submit} />
-      <MyLink />
+    <Sheet tall flush open={open} onClose={onClose} title="Add a friend">
+      <Finder onDone={onClose} />
     </Sheet>
   );
 }
 
-function MyLink() {
-  const { handle } = useAccount();
-  const url = usePagedRead(listFriends).data?.pages[0]?.profileUrl;
-  if (!url) return null;
-
-  const share = () => shareLink({ title: `Plan festivals with me. I'm @${handle}.`, url });
+/** A name is searched for. A handle or a link names one person, who can be asked at once. */
+function Finder({ onDone }: { onDone(): void }) {
+  const [typed, setTyped] = useState("");
+  const reference = personReference(typed);
+  const request = useRequestByReference(onDone);
+  const send = () => reference && request.mutate(reference);
   return (
     <>
-      <SectionHeading quiet title="Or let them add you" />
+      <View style={styles.inset}>
+        <SearchField
+          label="Name, @handle or profile link"
+          value={typed}
+          invalid={request.isError}
+          onChangeText={(text) => {
+            setTyped(text);
+            request.reset();
+          }}
+          onSubmitEditing={send}
+        />
+        {request.error && (
+          <Text variant="caption" tone="danger" role="alert">
+            {isNotFound(request.error) ? "Nobody has that handle" : messageOf(request.error)}
+          </Text>
+        )}
+        {reference && <Button label="Send request" busy={request.isPending} onPress={send} />}
+        {typed.trim() === "" && <MyLink />}
+      </View>
+      {!reference && <Matches text={typed} onOpen={onDone} />}
+      {reference?.startsWith("@") && !request.isError && (
+        <Matches text={reference} onOpen={onDone} />
+      )}
+    </>
+  );
+}
+
+function useRequestByReference(onSent: () => void) {
+  const api = useApi();
+  const reads = useQueryClient();
+  return useMutation({
+    async mutationFn(id: string): Promise<string> {
+      const { id: addresseeId, displayName } = await api.call(getProfile, { params: { id } });
+      const { status } = await api.call(requestFriendship, { body: { addresseeId } });
+      return status === "accepted"
+        ? `You and ${displayName} are now friends`
+        : `Request sent to ${displayName}`;
+    },
+    onSuccess(outcome) {
+      reads.invalidateQueries();
+      onSent();
+      showToast(outcome);
+    },
+  });
+}
+
+function Matches({ text, onOpen }: { text: string; onOpen(): void }) {
+  const { isActive, answer, fallback, hasMore, loadMore } = useSearch(text, "people");
+  if (!isActive) return null;
+  if (!answer) return <SkeletonRows count={3} />;
+  if (answer.people.length === 0) {
+    return (
+      <Text role="status" tone="quiet" centered style={styles.inset}>
+        {fallback ? "Finding people needs signal." : `Nobody matches “${answer.text}”.`}
+      </Text>
+    );
+  }
+  return (
+    <>
+      {answer.people.map((person) => (
+        <PersonRow
+          key={person.id}
+          person={person}
+          note={person.mutualCount > 0 && mutualText(person.mutualCount)}
+          trailing={
+            <FriendButton
+              person={person}
+              relationship={person.relationship}
+              friendshipId={person.friendshipId}
+            />
+          }
+          onPress={() => {
+            onOpen();
+            router.push(`/person/${person.id}`);
+          }}
+        />
+      ))}
+      {hasMore && <Button variant="text" label="Show more" onPress={loadMore} />}
+    </>
+  );
+}
+
+function MyLink() {
+  const { url, share } = useProfileLink();
+  return (
+    <>
+      <SectionHeading quiet title="Or let them add you" style={styles.heading} />
       <Text selectable variant="caption">
         {url}
       </Text>
@@ -83,3 +132,8 @@ function MyLink() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  inset: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  heading: { marginTop: space.md },
+});

@@ -7,6 +7,8 @@ import {
 import { router } from "expo-router";
 import BookUser from "lucide-react-native/icons/book-user";
 import Inbox from "lucide-react-native/icons/inbox";
+import Search from "lucide-react-native/icons/search";
+import Share from "lucide-react-native/icons/share";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import X from "lucide-react-native/icons/x";
@@ -18,6 +20,7 @@ import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
 import { PagedList } from "../../ui/PagedList";
+import { RowGroup } from "../../ui/RowGroup";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { countText } from "../catalog/festival-text";
 import { FriendButton } from "../people/FriendButton";
@@ -25,6 +28,7 @@ import { PersonMenu } from "../people/PersonMenu";
 import { PersonRow } from "../people/PersonRow";
 import { mutualText } from "../people/people-text";
 import { useFriendActions } from "../people/use-friend-actions";
+import { useProfileLink } from "../people/use-profile-link";
 
 interface ListProps {
   addFriend: { label: string; onPress(): void };
@@ -108,7 +112,6 @@ function RequestRow({
     <PersonRow
       person={person}
       note={mutualCount > 0 && mutualText(mutualCount)}
-      detail={null}
       trailing={
         direction === "outgoing" ? (
           <Chip
@@ -140,16 +143,23 @@ function RequestRow({
 
 export function SuggestionList({ addFriend }: ListProps) {
   const read = usePagedRead(listSuggestions);
+  const link = useProfileLink();
   return (
     <PagedList
       read={read}
       header={
-        <ListRow
-          icon={BookUser}
-          title="Find friends from contacts"
-          chevron
-          onPress={() => router.push("/settings/contacts")}
-        />
+        <View style={styles.ways}>
+          <RowGroup>
+            <ListRow icon={Search} title="Search by name" chevron onPress={addFriend.onPress} />
+            <ListRow
+              icon={BookUser}
+              title="Find friends from contacts"
+              chevron
+              onPress={() => router.push("/settings/contacts")}
+            />
+            <ListRow icon={Share} title="Invite with my link" onPress={link.share} />
+          </RowGroup>
+        </View>
       }
       row={(person) => (
         <PersonRow
@@ -163,7 +173,6 @@ export function SuggestionList({ addFriend }: ListProps) {
           icon={UserPlus}
           title="No suggestions yet"
           message="People in your contacts and friends of your friends show up here."
-          action={addFriend}
         />
       }
     />
@@ -172,6 +181,7 @@ export function SuggestionList({ addFriend }: ListProps) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  ways: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   answers: { flexDirection: "row" },
   atEdge: { marginRight: -space.md },
 });

@@ -2,7 +2,6 @@ import type { Person } from "@festival/shared/contract/people";
 import { router } from "expo-router";
 import type { ComponentProps } from "react";
 import { ListRow } from "../../ui/ListRow";
-import { SampleTag } from "../catalog/FestivalTags";
 import { PersonAvatar } from "./PersonAvatar";
 
 interface PersonRowProps extends Partial<ComponentProps<typeof ListRow>> {
@@ -17,8 +16,9 @@ export function PersonRow({ person, note, ...row }: PersonRowProps) {
     <ListRow
       leading={<PersonAvatar person={person} />}
       title={person.displayName}
-      subtitle={note ? `@${person.handle} · ${note}` : `@${person.handle}`}
-      detail={<SampleTag of={person} />}
+      subtitle={[`@${person.handle}`, note, person.isSample && "Sample"]
+        .filter(Boolean)
+        .join(" · ")}
       onPress={() => router.push(`/person/${person.id}`)}
       {...row}
     />

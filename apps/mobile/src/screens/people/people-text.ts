@@ -1,4 +1,5 @@
 import type { Person } from "@festival/shared/contract/people";
+import { countText } from "../catalog/festival-text";
 
 type Named = Pick<Person, "displayName">;
 
@@ -13,7 +14,7 @@ export function peopleParts(people: readonly Named[], count = people.length): st
       : firstName(person),
   );
   const others = count - named.length;
-  return others > 0 ? [...names, `${others} ${others === 1 ? "other" : "others"}`] : names;
+  return others > 0 ? [...names, countText(others, "other")] : names;
 }
 
 /** What comes before the part at `position` in a list of `length`. */
@@ -28,5 +29,4 @@ export const peopleText = (people: readonly Named[], count = people.length): str
 
 export const isOrAre = (count: number): string => (count === 1 ? "is" : "are");
 
-export const mutualText = (count: number): string =>
-  `${count} mutual ${count === 1 ? "friend" : "friends"}`;
+export const mutualText = (count: number): string => countText(count, "mutual friend");

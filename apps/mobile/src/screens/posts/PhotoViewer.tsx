@@ -9,6 +9,7 @@ import { IconButton } from "../../ui/IconButton";
 import { radius, space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { createTheme } from "../../ui/theme";
+import { useBrowserBack } from "../../ui/use-browser-back";
 import { useGestureKit } from "../../ui/use-gesture-kit";
 import { ThemeContext } from "../../ui/use-theme";
 import { PostPhoto, type ShownPhoto } from "./PostPhoto";
@@ -28,6 +29,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
   const [position, setPosition] = useState(first);
+  useBrowserBack(true, onClose);
   const kit = useGestureKit();
   if (!kit) return null;
   const { fitContainer, Gallery, GestureHandlerRootView } = kit;

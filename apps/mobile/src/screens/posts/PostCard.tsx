@@ -17,8 +17,8 @@ import { type Glyph, Icon } from "../../ui/Icon";
 import { space, TARGET_SIZE } from "../../ui/metrics";
 import { Span, Text } from "../../ui/Text";
 import { Touchable, type TouchableProps } from "../../ui/Touchable";
-import { cardStyles } from "../feed/cards/card-styles";
 import { BYLINE_AVATAR_SIZE, Byline } from "../people/Byline";
+import { cardStyles } from "../people/card-styles";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { PersonMenu } from "../people/PersonMenu";
 import { firstName } from "../people/people-text";
@@ -41,6 +41,7 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
   const isMine = useAccount().id === author.id;
   const { reacted, reactionCount, replyCount } = useUnsent((unsent) => tallyOf(post, unsent));
   const open = () => router.push(`/post/${id}`);
+  const writeReply = () => router.push(`/post/${id}?write=1`);
 
   async function remove() {
     const isSure = await confirm({
@@ -77,7 +78,7 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
         }
       >
         <Span bold>{isMine ? "You" : festival ? firstName(author) : author.displayName}</Span>
-        <PostPlace festival={festival?.name} stage={post.stageName} />
+        <PostPlace festival={festival} stage={post.stageName} writtenAt={post.createdAt} />
       </Byline>
       {onOwnScreen ? (
         <Text selectable>{post.text}</Text>
@@ -102,7 +103,7 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
           icon={MessageSquare}
           label="Reply"
           count={replyCount}
-          onPress={onOwnScreen?.onReply ?? open}
+          onPress={onOwnScreen?.onReply ?? (replyCount > 0 ? open : writeReply)}
         />
       </View>
     </Card>

@@ -1,7 +1,7 @@
 import { getPost, type Post, type Reply } from "@festival/shared/contract/posts";
 import { useQueryClient } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, type TextInput, View } from "react-native";
 import { isNotFound } from "../../api/errors";
 import { useRead } from "../../api/use-read";
@@ -16,13 +16,13 @@ import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
 import { SkeletonRows } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
-import { useAskBeforeLeaving } from "../../ui/use-ask-before-leaving";
 import { useTheme } from "../../ui/use-theme";
 import { FriendStack } from "../people/FriendStack";
 import { peopleText } from "../people/people-text";
 import { PostCard } from "./PostCard";
 import { ReplyField } from "./ReplyField";
 import { ReplyRow } from "./ReplyRow";
+import { useReplyDraft } from "./use-reply-draft";
 
 /** The post with its replies or, until they come and with no signal, as its card had it. */
 function usePost(id: string) {
@@ -43,7 +43,7 @@ function usePost(id: string) {
 }
 
 export function PostScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, write } = useLocalSearchParams<{ id: string; write?: string }>();
   const { colors } = useTheme();
   const me = useAccount();
   const { read, detail, post } = usePost(id);
@@ -51,14 +51,7 @@ export function PostScreen() {
   const list = useRef<FlatList<Reply>>(null);
   const keyboardHeight = useKeyboardHeight();
   const hasJustReplied = useRef(false);
-  const [text, setText] = useState("");
-  const hasText = text.trim() !== "";
-  useAskBeforeLeaving(hasText, {
-    title: "Discard your reply?",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep writing",
-    destructive: true,
-  });
+  const [text, setText] = useReplyDraft(id);
 
   const unsent = useUnsent(({ replies, deletedIds }) => ({ replies, deletedIds }));
   const sent = (detail?.replies ?? []).filter((reply) => !unsent.deletedIds.includes(reply.id));
@@ -86,10 +79,11 @@ export function PostScreen() {
     <Screen
       header={<Header back title="Post" />}
       footer={
-        (post || hasText) && (
+        (post || text !== "") && (
           <ReplyField
             ref={field}
             postId={id}
+            autoFocus={write !== undefined}
             text={text}
             onChangeText={setText}
             onSent={() => {

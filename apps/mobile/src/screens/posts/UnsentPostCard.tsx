@@ -2,31 +2,31 @@ import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
 import type { UnsentPost } from "../../offline/outbox/unsent";
 import { useOutbox } from "../../offline/outbox/use-outbox";
+import { useMyFestivals } from "../../offline/react/use-plans";
 import { useAccount } from "../../session/use-account";
+import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { Chip, ChipRow } from "../../ui/Chip";
 import { confirm } from "../../ui/confirm";
 import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
-import { space } from "../../ui/metrics";
+import { radius, space } from "../../ui/metrics";
 import { Span, Text } from "../../ui/Text";
 import { useTheme } from "../../ui/use-theme";
-import { cardStyles } from "../feed/cards/card-styles";
 import { Age, BYLINE_AVATAR_SIZE, Byline } from "../people/Byline";
+import { cardStyles } from "../people/card-styles";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { orToast } from "./or-toast";
 import { PhotoGrid } from "./PhotoGrid";
 import { PostPlace } from "./PostPlace";
 
 const LOOKS = {
-  local: { icon: Clock, tone: "quiet" },
-  uploading: { icon: CloudUpload, tone: "accent" },
-  failed: { icon: CircleAlert, tone: "danger" },
+  local: { icon: Clock, tone: "quiet", ground: "raised" },
+  uploading: { icon: CloudUpload, tone: "accent", ground: "accentWash" },
+  failed: { icon: CircleAlert, tone: "danger", ground: "dangerWash" },
 } as const;
 
 function statusText({ syncState, failure, photos }: UnsentPost): string {
@@ -40,7 +40,8 @@ export function UnsentPostCard({ post }: { post: UnsentPost }) {
   const { colors } = useTheme();
   const me = useAccount();
   const outbox = useOutbox();
-  const { icon, tone } = LOOKS[post.syncState];
+  const mine = useMyFestivals().find(({ festival }) => festival.id === post.festival?.id);
+  const { icon, tone, ground } = LOOKS[post.syncState];
   const isFailed = post.syncState === "failed";
 
   async function discard() {
@@ -58,7 +59,6 @@ export function UnsentPostCard({ post }: { post: UnsentPost }) {
       testID="unsent-post"
       style={[
         cardStyles.card,
-        isFailed && cardStyles.endsWithControls,
         isFailed
           ? { borderColor: colors.danger }
           : [styles.waiting, { borderColor: colors.fieldOutline }],
@@ -72,33 +72,46 @@ export function UnsentPostCard({ post }: { post: UnsentPost }) {
         }
       >
         <Span bold>You</Span>
-        <PostPlace festival={post.festival?.name} stage={post.stage?.name} />
+        <PostPlace
+          festival={mine?.festival ?? post.festival}
+          stage={post.stage?.name}
+          writtenAt={post.createdAt}
+        />
       </Byline>
+      {/* Above the photos, which can fill the screen. */}
+      <View style={[styles.status, { backgroundColor: colors[ground] }]}>
+        <View aria-live="polite" style={styles.line}>
+          <Icon icon={icon} size={16} tone={tone} />
+          <Text variant="caption" style={styles.message}>
+            {statusText(post)}
+          </Text>
+        </View>
+        {isFailed && (
+          <View style={styles.remedies}>
+            <Button variant="text" label="Retry" onPress={() => orToast(outbox.retry(post.id))} />
+            <Button
+              variant="text"
+              label="Edit"
+              onPress={() => router.push(`/compose?edit=${post.id}`)}
+            />
+          </View>
+        )}
+      </View>
       <Text selectable>{post.text}</Text>
       <PhotoGrid photos={post.photos} />
-      <View aria-live="polite" style={styles.status}>
-        <Icon icon={icon} size={16} tone={tone} />
-        <Text variant="caption" tone={tone} style={styles.message}>
-          {statusText(post)}
-        </Text>
-      </View>
-      {isFailed && (
-        <ChipRow wrap>
-          <Chip
-            accented
-            icon={RotateCw}
-            label="Retry"
-            onPress={() => orToast(outbox.retry(post.id))}
-          />
-          <Chip label="Edit" onPress={() => router.push(`/compose?edit=${post.id}`)} />
-        </ChipRow>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   waiting: { borderStyle: "dashed" },
-  status: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingTop: space.xs },
+  status: { paddingHorizontal: space.md, borderRadius: radius.control },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.sm },
+  remedies: {
+    flexDirection: "row",
+    gap: space.lg,
+    marginTop: -space.sm,
+    paddingLeft: space.xl - 2,
+  },
   message: { flex: 1 },
 });

@@ -84,6 +84,7 @@ function YearChoice({ found, onBack, onAdded }: YearChoiceProps) {
           autoFocus
           label="Which year did you go?"
           keyboardType="number-pad"
+          onSubmitEditing={() => isLoading || add()}
           maxLength={4}
           value={typed}
           error={problem}

@@ -1,3 +1,4 @@
+import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import type { HistoryEntry, Profile } from "@festival/shared/contract/users";
 import { hueFor } from "@festival/shared/hues";
 import { seriesNameOf } from "@festival/shared/names/series-name";
@@ -5,31 +6,66 @@ import { router } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useApi } from "../../api/use-api";
 import { Chip } from "../../ui/Chip";
 import { DateTile } from "../../ui/DateTile";
 import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { space } from "../../ui/metrics";
 import { SectionHeading } from "../../ui/SectionHeading";
-import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
+import { datesAndPlaceText, STATUS_LABELS } from "../catalog/festival-text";
 
-export function Upcoming({ plans }: { plans: NonNullable<Profile["upcoming"]> }) {
-  if (plans.length === 0) return null;
+interface UpcomingProps {
+  plans: NonNullable<Profile["upcoming"]>;
+  /** A friend's id, to offer Compare where they are going and there are set times. */
+  compareWith?: string;
+}
+
+export function Upcoming({ plans, compareWith }: UpcomingProps) {
+  return (["going", "interested"] as const).map((status) => {
+    const festivals = plans.filter((plan) => plan.status === status).map((plan) => plan.festival);
+    if (festivals.length === 0) return null;
+    const canCompare = compareWith && status === "going";
+    return (
+      <View key={status}>
+        <SectionHeading title={STATUS_LABELS[status]} />
+        {festivals.map((festival) => (
+          <Row
+            key={festival.id}
+            festival={festival}
+            trailing={
+              canCompare &&
+              festival.state === "timetable" &&
+              !festival.cancelled && (
+                <Chip
+                  label="Compare"
+                  aria-label={`Compare at ${festival.name}`}
+                  onPress={() =>
+                    router.push(`/festival/${festival.id}/compare?with=${compareWith}`)
+                  }
+                />
+              )
+            }
+          />
+        ))}
+      </View>
+    );
+  });
+}
+
+/** A button leaves no room for the Sample tag, so there the second line says it. */
+function Row({ festival, trailing }: { festival: FestivalBrief; trailing: ReactNode }) {
+  const about = datesAndPlaceText(festival, { nowMs: useApi().now() });
+  const isCrowded = festival.isSample && Boolean(trailing);
   return (
-    <View>
-      <SectionHeading title="Coming up" />
-      {plans.map(({ festival, status }) => (
-        <FestivalRow
-          key={festival.id}
-          festival={festival}
-          {...(status === "interested" &&
-            !festival.cancelled && { trailing: <Tag label="Interested" /> })}
-          style={styles.row}
-        />
-      ))}
-    </View>
+    <FestivalRow
+      festival={festival}
+      {...(isCrowded && { subtitle: `${about} · Sample`, detail: null })}
+      trailing={trailing}
+      style={styles.row}
+    />
   );
 }
 
@@ -63,10 +99,18 @@ export function History({ personId, entries, empty, action, onRemove }: HistoryP
         />
       )
     );
-    const shared = { trailing, style: styles.row };
-    if (festival) return <FestivalRow key={id} festival={festival} {...shared} />;
+    if (festival) return <Row key={id} festival={festival} trailing={trailing} />;
     const tile = <DateTile month="Year" day={`’${String(year).slice(2)}`} hue={hueFor(name)} />;
-    return <ListRow key={id} leading={tile} title={name} subtitle={String(year)} {...shared} />;
+    return (
+      <ListRow
+        key={id}
+        leading={tile}
+        title={name}
+        subtitle={String(year)}
+        trailing={trailing}
+        style={styles.row}
+      />
+    );
   }
 
   return (

@@ -20,19 +20,19 @@ import { RowGroup } from "../../ui/RowGroup";
 import { Screen } from "../../ui/Screen";
 import { Tag } from "../../ui/Tag";
 import { countText, genresText } from "../catalog/festival-text";
+import { useProfileLink } from "../people/use-profile-link";
 import { AddPastFestival } from "./AddPastFestival";
 import { EditProfileSheet } from "./EditProfileSheet";
 import { History, Upcoming } from "./FestivalLists";
 import { Identity } from "./Identity";
 import { useMyFestivalLists } from "./use-my-festival-lists";
-import { useShareProfile } from "./use-share-profile";
 
 export function MyProfileScreen({ back }: { back?: boolean }) {
   const me = useAccount();
   const profile = useRead(getProfile, { params: { id: me.id } }).data;
   const { upcoming, history, remove } = useMyFestivalLists(profile);
   const { friendRequests } = useBadges();
-  const shareProfile = useShareProfile();
+  const link = useProfileLink();
   const [sheet, setSheet] = useState<"edit" | "past">();
   const close = () => setSheet(undefined);
 
@@ -61,7 +61,7 @@ export function MyProfileScreen({ back }: { back?: boolean }) {
           icon={Share}
           label="Share"
           aria-label="Share profile"
-          onPress={shareProfile}
+          onPress={link.share}
           style={styles.button}
         />
       </View>

@@ -75,7 +75,7 @@ function OtherProfile({ profile }: { profile: Profile }) {
           />
         </>
       )}
-      {upcoming && <Upcoming plans={upcoming} />}
+      {upcoming && <Upcoming plans={upcoming} compareWith={id} />}
       {history && <History personId={id} entries={history} empty="No past festivals yet." />}
       {mutualCount > 0 && (
         <View>

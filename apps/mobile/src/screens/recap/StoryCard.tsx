@@ -57,9 +57,13 @@ export function StoryCard({ story, page, ref }: StoryCardProps) {
         >
           {page.headline}
         </Text>
-        <Text variant="rowTitle" color={ink}>
-          {page.detail}
-        </Text>
+        {page.bill && <Bill names={page.bill} ink={ink} />}
+        {page.detail ? (
+          <Text variant="rowTitle" color={ink}>
+            {page.detail}
+          </Text>
+        ) : null}
+        {page.chart && page.chart.length > 1 && <Chart rows={page.chart} ink={ink} />}
         {note ? <Text color={ink} style={styles.note}>{`“${note}”`}</Text> : null}
         {companions ? <Text color={ink}>{companions}</Text> : null}
       </View>
@@ -82,6 +86,46 @@ export function StoryCard({ story, page, ref }: StoryCardProps) {
   );
 }
 
+const HEADLINERS = 3;
+
+function Bill({ names, ink }: { names: string[]; ink: string }) {
+  return (
+    <View style={styles.bill}>
+      {names.map((name, position) => (
+        <Text
+          key={name}
+          color={ink}
+          maxFontSizeMultiplier={1.4}
+          style={position < HEADLINERS ? styles.headliner : styles.support}
+        >
+          {name}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function Chart({ rows, ink }: { rows: NonNullable<StoryPage["chart"]>; ink: string }) {
+  return (
+    <View style={styles.chart}>
+      {rows.map(({ label, value, share }, position) => (
+        <View key={label} style={styles.measure}>
+          <Text variant="label" color={ink}>
+            {label} · {value}
+          </Text>
+          <View
+            style={[
+              styles.length,
+              { width: `${share * 100}%`, backgroundColor: ink },
+              position > 0 && styles.faint,
+            ]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: 400, padding: space.xl, gap: space.md, overflow: "hidden" },
   ring: { position: "absolute", borderWidth: 24, borderRadius: 999, opacity: 0.08 },
@@ -89,7 +133,19 @@ const styles = StyleSheet.create({
   kicker: { textTransform: "uppercase", letterSpacing: 1.5 },
   headline: { fontWeight: "800", letterSpacing: -1 },
   note: { fontSize: 17, lineHeight: 24, fontStyle: "italic", marginTop: space.sm },
+  bill: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: 2 },
+  headliner: {
+    width: "100%",
+    fontSize: 26,
+    lineHeight: 31,
+    fontWeight: "800",
+    letterSpacing: -0.5,
+  },
+  support: { maxWidth: "100%", fontSize: 17, lineHeight: 23, fontWeight: "600" },
+  chart: { gap: space.sm, marginTop: space.md },
+  measure: { gap: 2 },
+  length: { height: 10, borderRadius: 5 },
   bars: { height: 64, flexDirection: "row", alignItems: "flex-end", gap: space.xs },
-  bar: { flex: 1, maxWidth: 18, borderRadius: 4 },
+  bar: { flex: 1, maxWidth: 28, borderRadius: 4 },
   faint: { opacity: 0.25 },
 });

@@ -13,6 +13,10 @@ export interface StoryPage {
   kicker: string;
   headline: string;
   detail: string;
+  /** Artists, set like a poster's. */
+  bill?: string[];
+  /** A bar chart, each `share` from 0 to 1. */
+  chart?: { label: string; value: string; share: number }[];
   /** A note and companions, and whether they may leave the owner's phone. */
   personal?: { note: string | null; companions: string | null; isShared: boolean };
 }
@@ -26,13 +30,15 @@ export interface Story {
   pages: StoryPage[];
 }
 
-const NAMES_LISTED = 4;
+const MOST_BILLED = 12;
+const MOST_STAGES = 4;
 
-function namesText(seen: ArchiveEntry[]): string {
-  const names = seen.slice(0, NAMES_LISTED).map(({ set }) => set.billing);
-  const others = seen.length - names.length;
-  return names.join(" · ") + (others > 0 ? ` and ${others} more` : "");
-}
+/** The longest sets, as a poster would bill them. */
+const billOf = (sets: readonly ArchiveEntry["set"][]): string[] => [
+  ...new Set(
+    [...sets].sort((a, b) => lengthInMinutes(b) - lengthInMinutes(a)).map((set) => set.billing),
+  ),
+];
 
 /** Null when there is no recap to tell. */
 export function storyOf(
@@ -45,7 +51,9 @@ export function storyOf(
   const seen = figures.setIds.map((id) => entries.find(({ set }) => set.id === id)!);
   const sets = seen.map(({ set }) => set);
   const tallies = tallyStages(sets);
-  const { stage } = seen.find((entry) => entry.stage.id === figures.topStageId)!;
+  const stageOf = (id: string) => seen.find((entry) => entry.stage.id === id)!.stage;
+  const stage = stageOf(figures.topStageId);
+  const bill = billOf(sets);
   const longestMinutes = Math.max(1, ...sets.map(lengthInMinutes));
   const setCount = countText(seen.length, "set");
   const time = formatMinutes(figures.totalMinutes);
@@ -62,7 +70,14 @@ export function storyOf(
         headline: festival.name,
         detail: `${datesText(festival, { long: true })}\n${placeText(festival)}\n${summary}`,
       },
-      { key: "count", hue: HUES.pink, kicker: "Seen", headline: setCount, detail: namesText(seen) },
+      {
+        key: "count",
+        hue: HUES.pink,
+        kicker: `${name} saw`,
+        headline: setCount,
+        bill: bill.slice(0, MOST_BILLED),
+        detail: bill.length > MOST_BILLED ? `and ${bill.length - MOST_BILLED} more` : "",
+      },
       {
         key: "time",
         hue: HUES.teal,
@@ -76,6 +91,11 @@ export function storyOf(
         kicker: "Top stage",
         headline: stage.name,
         detail: `${countText(tallies[0]!.setCount, "set")} · ${formatMinutes(tallies[0]!.minutes)}`,
+        chart: tallies.slice(0, MOST_STAGES).map((tally) => ({
+          label: stageOf(tally.stageId).name,
+          value: String(tally.setCount),
+          share: tally.setCount / tallies[0]!.setCount,
+        })),
       },
       ...seen.map((entry, position) => ({
         key: entry.set.id,

@@ -11,7 +11,6 @@ import { space } from "../../../ui/metrics";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { showToast } from "../../../ui/toast";
-import { SampleTag } from "../../catalog/FestivalTags";
 import { FestivalTile } from "../../catalog/FestivalTile";
 import { datesText } from "../../catalog/festival-text";
 
@@ -29,14 +28,12 @@ export function FestivalLine({
       <Touchable style={styles.festival} onPress={() => router.push(`/festival/${festival.id}`)}>
         <FestivalTile festival={festival} />
         <View style={styles.words}>
-          <View style={styles.name}>
-            <Text variant="rowTitle" numberOfLines={2} style={styles.shrinking}>
-              {festival.name}
-            </Text>
-            <SampleTag of={festival} />
-          </View>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {festival.name}
+          </Text>
           <Text variant="caption" tone="quiet" numberOfLines={2}>
             {datesText(festival, { nowMs })} · {festival.city}
+            {festival.isSample && " · Sample"}
           </Text>
         </View>
       </Touchable>
@@ -92,6 +89,4 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flex: 1, gap: 1 },
-  name: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  shrinking: { flexShrink: 1 },
 });

@@ -5,10 +5,10 @@ import { ActionSheet } from "../../../ui/ActionSheet";
 import { Card } from "../../../ui/Card";
 import { Span } from "../../../ui/Text";
 import { Age, BYLINE_AVATAR_SIZE, Byline } from "../../people/Byline";
+import { cardStyles } from "../../people/card-styles";
 import { FriendStack } from "../../people/FriendStack";
 import { PersonAvatar } from "../../people/PersonAvatar";
 import { isOrAre, joinerAt, peopleParts } from "../../people/people-text";
-import { cardStyles } from "./card-styles";
 import { AttendChip, FestivalLine } from "./FestivalLine";
 
 export function GoingCard({ card }: { card: CardOf<"going"> }) {

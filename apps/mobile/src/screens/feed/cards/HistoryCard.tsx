@@ -10,7 +10,7 @@ import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { useTheme } from "../../../ui/use-theme";
 import { countText } from "../../catalog/festival-text";
-import { cardStyles } from "./card-styles";
+import { cardStyles } from "../../people/card-styles";
 import { FriendByline } from "./FriendByline";
 
 export function HistoryCard({ card }: { card: CardOf<"history"> }) {

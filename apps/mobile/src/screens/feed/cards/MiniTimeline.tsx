@@ -2,7 +2,6 @@ import type { PlannedSet } from "@festival/shared/contract/feed";
 import type { FestivalClock } from "@festival/shared/rules/festival-time";
 import { formatDate } from "@festival/shared/time/format";
 import Check from "lucide-react-native/icons/check";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../ui/Icon";
 import { radius, space } from "../../../ui/metrics";
@@ -15,7 +14,7 @@ const MOST_DAYS = 4;
 const ROW_HEIGHT = 16;
 
 /** A narrower block has no room for its icon. */
-const LEAST_LENGTH_FOR_ICON = 0.055;
+const LEAST_LENGTH_FOR_ICON = 0.04;
 
 /** A drawing only: the sentence beside it says the same. */
 export function MiniTimeline({ sets, clock }: { sets: PlannedSet[]; clock: FestivalClock }) {
@@ -44,26 +43,14 @@ export function MiniTimeline({ sets, clock }: { sets: PlannedSet[]; clock: Festi
   );
 }
 
+/** A set that I picked too has a tick, and one that clashes with mine is faint. */
 function Block({ set, start, length }: TimelineDay["blocks"][number]) {
-  const { colors, tint } = useTheme();
-  const { fill, onFill } = tint(set.colorHex);
-  const isClash = set.fit === "clash";
+  const { fill, onFill } = useTheme().tint(set.colorHex);
   return (
     <View style={[styles.slot, { left: `${start * 100}%`, width: `${length * 100}%` }]}>
-      <View
-        style={[
-          styles.block,
-          isClash
-            ? { backgroundColor: colors.dangerWash, borderColor: colors.danger }
-            : { backgroundColor: fill, borderColor: fill },
-        ]}
-      >
-        {set.fit !== "free" && length >= LEAST_LENGTH_FOR_ICON && (
-          <Icon
-            icon={isClash ? TriangleAlert : Check}
-            size={10}
-            color={isClash ? colors.danger : onFill}
-          />
+      <View style={[styles.block, { backgroundColor: fill }, set.fit === "clash" && styles.faint]}>
+        {set.fit === "match" && length >= LEAST_LENGTH_FOR_ICON && (
+          <Icon icon={Check} size={11} color={onFill} />
         )}
       </View>
     </View>
@@ -80,7 +67,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    borderWidth: 1,
     borderRadius: 5,
   },
+  faint: { opacity: 0.28 },
 });

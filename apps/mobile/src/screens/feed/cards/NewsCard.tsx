@@ -16,9 +16,9 @@ import { useTheme } from "../../../ui/use-theme";
 import { countText, namesText } from "../../catalog/festival-text";
 import { genreHue } from "../../catalog/genre-hue";
 import { Age, Byline } from "../../people/Byline";
-import { cardStyles } from "./card-styles";
+import { cardStyles } from "../../people/card-styles";
+import { IconFace } from "../../people/IconFace";
 import { AttendChip, FestivalLine } from "./FestivalLine";
-import { IconFace } from "./IconFace";
 
 const LOOKS = {
   dates: { icon: CalendarCheck, headline: "Dates announced" },

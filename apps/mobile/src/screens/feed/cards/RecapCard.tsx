@@ -13,9 +13,9 @@ import { Touchable } from "../../../ui/Touchable";
 import { useTheme } from "../../../ui/use-theme";
 import { genreHue } from "../../catalog/genre-hue";
 import { Age, Byline } from "../../people/Byline";
-import { cardStyles } from "./card-styles";
+import { cardStyles } from "../../people/card-styles";
+import { IconFace } from "../../people/IconFace";
 import { FriendByline } from "./FriendByline";
-import { IconFace } from "./IconFace";
 
 /** "45 min", "2.5 h", "19 h" */
 function lengthText(minutes: number): string {

@@ -1,4 +1,5 @@
 import type { CardOf, PlannedSet } from "@festival/shared/contract/feed";
+import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import { progressOf } from "@festival/shared/rules/sets";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
@@ -18,7 +19,7 @@ import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { showToast } from "../../../ui/toast";
 import { countText, namesText } from "../../catalog/festival-text";
-import { cardStyles } from "./card-styles";
+import { cardStyles } from "../../people/card-styles";
 import { FriendByline } from "./FriendByline";
 import { MiniTimeline } from "./MiniTimeline";
 import { refitted } from "./mini-timeline";
@@ -39,7 +40,8 @@ export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
   const matchCount = card.matchCount + gained("match");
   const clashCount = card.clashCount + gained("clash");
   const compare = () => router.push(`/festival/${festival.id}/compare?with=${person.id}`);
-  const billings = { names: sets.slice(0, 2).map(({ billing }) => billing), count: setCount };
+  const nowMs = useNow();
+  const addable = sets.filter((set) => set.fit === "free" && progressOf(set, nowMs) !== "past");
 
   return (
     <Card testID="schedule-card" style={[cardStyles.card, cardStyles.endsWithControls]}>
@@ -49,17 +51,18 @@ export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
       </FriendByline>
       <Touchable onPress={compare} style={styles.plan}>
         <MiniTimeline sets={sets} clock={festival} />
-        {picks.length > 0 ? (
-          <Fit matchCount={matchCount} clashCount={clashCount} />
-        ) : (
-          <Text variant="caption" tone="quiet" numberOfLines={2}>
-            {namesText(billings)}
-          </Text>
-        )}
+        <View style={styles.facts}>
+          <Highlights sets={sets} addable={addable} hasPicks={picks.length > 0} />
+          {picks.length > 0 && <Fit matchCount={matchCount} clashCount={clashCount} />}
+        </View>
       </Touchable>
       <View style={styles.actions}>
         <Button variant="text" label="Compare" onPress={compare} />
-        <AddToMine festival={festival} sets={sets} />
+        <AddToMine
+          festival={festival}
+          ids={addable.map(({ id }) => id)}
+          hasClashes={clashCount > 0}
+        />
       </View>
     </Card>
   );
@@ -67,6 +70,30 @@ export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
 
 const countOf = (sets: readonly PlannedSet[], fit: PlannedSet["fit"]): number =>
   sets.filter((set) => set.fit === fit).length;
+
+interface HighlightsProps {
+  sets: readonly PlannedSet[];
+  addable: readonly PlannedSet[];
+  hasPicks: boolean;
+}
+
+/** Names what "Add to mine" would add or, failing that, where we will meet. */
+function Highlights({ sets, addable, hasPicks }: HighlightsProps) {
+  const shared = sets.filter(({ fit }) => fit === "match");
+  const choices: [string, readonly PlannedSet[]][] = [
+    [hasPicks ? "Fits your plan: " : "", addable],
+    ["Together at ", shared],
+    ["", sets],
+  ];
+  const [lead, named] = choices.find(([, some]) => some.length > 0) ?? ["", sets];
+  const names = named.slice(0, 2).map(({ billing }) => billing);
+  return (
+    <Text variant="caption" numberOfLines={2}>
+      <Span tone="quiet">{lead}</Span>
+      {namesText({ names, count: named.length })}
+    </Text>
+  );
+}
 
 function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: number }) {
   return (
@@ -80,7 +107,7 @@ function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: numbe
       {clashCount > 0 && (
         <View style={styles.fact}>
           <Icon icon={TriangleAlert} size={13} tone="danger" />
-          <Text variant="caption" tone="danger">
+          <Text variant="caption" tone="quiet">
             {clashCount} clash
           </Text>
         </View>
@@ -89,14 +116,16 @@ function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: numbe
   );
 }
 
+interface AddToMineProps {
+  festival: FestivalBrief;
+  ids: string[];
+  hasClashes: boolean;
+}
+
 /** Adds every set that fits around mine. Those that clash are a choice to make in Compare. */
-function AddToMine({ festival, sets }: Pick<CardOf<"schedule">, "festival" | "sets">) {
+function AddToMine({ festival, ids, hasClashes }: AddToMineProps) {
   const { pick, unpick, setAttendance } = usePlanActions();
   const status = useAttendance(festival.id);
-  const nowMs = useNow();
-  const ids = sets
-    .filter((set) => set.fit === "free" && progressOf(set, nowMs) !== "past")
-    .map(({ id }) => id);
 
   async function undo() {
     await unpick(festival.id, ids);
@@ -107,7 +136,7 @@ function AddToMine({ festival, sets }: Pick<CardOf<"schedule">, "festival" | "se
   async function add() {
     tick();
     if (!(await pick(festival.id, ids))) return;
-    const leftOut = countOf(sets, "clash") > 0 ? ", leaving out the clashes" : "";
+    const leftOut = hasClashes ? ", leaving out the clashes" : "";
     showToast(`Added ${countText(ids.length, "set")}${leftOut}`, {
       action: { label: "Undo", onPress: undo },
     });
@@ -118,6 +147,7 @@ function AddToMine({ festival, sets }: Pick<CardOf<"schedule">, "festival" | "se
 
 const styles = StyleSheet.create({
   plan: { gap: space.sm, minHeight: 44 },
+  facts: { gap: 2 },
   fit: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
   fact: { flexDirection: "row", alignItems: "center", gap: space.xs },
   actions: {

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { space } from "../../../ui/metrics";
+import { space } from "../../ui/metrics";
 
 // Rows of controls are taller than they look, so cards that start or end with one pad it less.
 export const cardStyles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { type Glyph, Icon } from "../../../ui/Icon";
-import { radius } from "../../../ui/metrics";
-import { useTheme } from "../../../ui/use-theme";
-import { BYLINE_AVATAR_SIZE } from "../../people/Byline";
+import { type Glyph, Icon } from "../../ui/Icon";
+import { radius } from "../../ui/metrics";
+import { useTheme } from "../../ui/use-theme";
+import { BYLINE_AVATAR_SIZE } from "./Byline";
 
 interface IconFaceProps {
   icon: Glyph;

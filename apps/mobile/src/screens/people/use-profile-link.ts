@@ -5,14 +5,16 @@ import { shareLink } from "../../device/share-link";
 import { useAccount } from "../../session/use-account";
 import { showToast } from "../../ui/toast";
 
-export function useShareProfile(): () => void {
+/** The link to my profile, and the way to share it. */
+export function useProfileLink(): { url: string; share(): void } {
   const { handle } = useAccount();
   const { baseUrl } = useApi();
   // The server knows its public address; with no signal, the one that the app calls will do.
   const known = useRead(listFriends, { query: { limit: 1 } }).data?.profileUrl;
   const url = known ?? `${baseUrl}/app/person/@${handle}`;
-  return () =>
+  const share = () =>
     shareLink({ title: `Plan festivals with me. I'm @${handle}.`, url }).catch(() =>
       showToast("Couldn't share the link", { tone: "danger" }),
     );
+  return { url, share };
 }
