@@ -52,7 +52,7 @@ it("draws every kind of card, and the photo viewer, with native views", async ()
   await renderApp("/feed", { "GET /feed": { items: CARDS, nextCursor: null, readPosition: 0 } });
   await act(() => jest.advanceTimersByTimeAsync(500));
   for (const sentence of [
-    "Sam at Nachtwerk",
+    "Sam posted about Nachtwerk",
     "Sam and 3 others are going",
     "Sam planned 1 set at Nachtwerk",
     "Sam's recap of Nachtwerk",
