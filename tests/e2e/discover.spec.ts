@@ -1,7 +1,15 @@
 import type { Page } from "@playwright/test";
 import { plansOn } from "../../apps/backend/src/services/discover/testing/plans";
 import { addFestival } from "../../apps/backend/src/testing/fixtures";
-import { capture, cutNetwork, expect, expectAccessible, restoreNetwork, test } from "./fixtures";
+import {
+  capture,
+  cutNetwork,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  stallNetwork,
+  test,
+} from "./fixtures";
 import { addDiscoverWorld, JANUARY } from "./support/discover-world";
 
 test.use({ now: JANUARY });
@@ -37,6 +45,7 @@ test("acceptance check 5: techno in July lists only matches, and clearing restor
   await button(page, "Germany (2)").click();
   await button(page, "Jul (1)").click();
   await button(page, "Choose dates").click();
+  await expect(button(page, "Saturday 31 July 2027")).toBeInViewport();
   await button(page, "Thursday 1 July 2027").click();
   await button(page, "Saturday 31 July 2027").click();
   await look(page, "discover-calendar");
@@ -60,6 +69,11 @@ test("acceptance check 5: techno in July lists only matches, and clearing restor
   await look(page, "discover-empty");
   await button(page, "Without July: 2").click();
   await expect(cards(page)).toHaveText([/Fjordlyd/, /Elbklang/]);
+
+  await stallNetwork(page);
+  await button(page, "Lineup out").click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await look(page, "discover-loading");
 });
 
 test("a radius is chosen by city or on the map, and Nearest asks for home once", async ({

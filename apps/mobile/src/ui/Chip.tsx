@@ -35,7 +35,7 @@ export function Chip({ label, detail, icon, trailingIcon, accented, style, ...re
         {label}
       </Text>
       {detail ? (
-        <Text variant="caption" tone={isLit ? "accent" : "quiet"}>
+        <Text variant="caption" tone={isLit ? "accent" : "quiet"} style={styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1, fontWeight: "500" },
+  detail: { marginLeft: -2 },
   wrapped: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrolled: { gap: space.sm, paddingHorizontal: space.lg },

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, type Ref, useEffect, useRef, useState } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { BottomSheet as BottomSheetHandle } from "./gesture-kit";
@@ -30,6 +30,7 @@ interface SheetProps {
   tall?: boolean;
   /** False for content that scrolls itself, such as a list; give that `tall` too. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Leaves the side margins to the children, as for `ListRow`s. */
   flush?: boolean;
   children: ReactNode;
@@ -83,6 +84,7 @@ function SheetPanel({
   footer,
   tall,
   scroll = true,
+  scrollRef,
   flush,
   children,
   kit: { BottomSheet, BottomSheetView, GestureHandlerRootView },
@@ -139,6 +141,7 @@ function SheetPanel({
                 </View>
                 {scroll ? (
                   <ScrollView
+                    ref={scrollRef}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[styles.scrolled, margins]}
                   >

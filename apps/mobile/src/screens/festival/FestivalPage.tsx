@@ -31,6 +31,7 @@ import {
   lineupSizeText,
   NO_DAY,
 } from "./lineup-items";
+import { NextEdition } from "./NextEdition";
 import { NoLineup } from "./NoLineup";
 
 /** A day can have a thousand sets, which would bury what follows the lineup. */
@@ -104,6 +105,7 @@ export function FestivalPage({ festival, copy, detail, onScroll }: FestivalPageP
           <>
             <FestivalSummary festival={festival} nowMs={nowMs}>
               <FriendsThere festival={festival} friends={friends} nowMs={nowMs} />
+              <NextEdition festival={festival} editions={detail?.editions ?? []} nowMs={nowMs} />
             </FestivalSummary>
             <FollowedActs
               festival={festival}

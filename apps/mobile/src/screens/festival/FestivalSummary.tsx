@@ -17,7 +17,7 @@ import { NextSteps } from "./NextSteps";
 interface FestivalSummaryProps {
   festival: Festival;
   nowMs: number;
-  /** The friends there. */
+  /** What goes between my plans and the buttons, such as the friends there. */
   children: ReactNode;
 }
 

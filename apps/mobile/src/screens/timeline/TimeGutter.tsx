@@ -2,10 +2,12 @@ import { formatTime } from "@festival/shared/time/format";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
+import { useTheme } from "../../ui/use-theme";
 import { offsetOf, type TimeAxis } from "./axis";
 import { useGridRoom, useTextScale } from "./use-grid-scale";
 
 const LABEL_HEIGHT = 14;
+const DOT_SIZE = 7;
 
 interface TimeGutterProps {
   axis: TimeAxis;
@@ -14,6 +16,7 @@ interface TimeGutterProps {
 }
 
 export function TimeGutter({ axis, hours, nowMs }: TimeGutterProps) {
+  const { colors } = useTheme();
   const { gutterWidth } = useGridRoom();
   const labelHeight = LABEL_HEIGHT * useTextScale();
   const topOf = (ms: number) => offsetOf(axis, ms) - labelHeight / 2;
@@ -35,6 +38,14 @@ export function TimeGutter({ axis, hours, nowMs }: TimeGutterProps) {
           </Text>
         ))}
       {nowMs !== undefined && (
+        <View
+          style={[
+            styles.dot,
+            { top: offsetOf(axis, nowMs) - DOT_SIZE / 2, backgroundColor: colors.accent },
+          ]}
+        />
+      )}
+      {nowMs !== undefined && (
         <Text
           testID="now"
           variant="micro"
@@ -50,5 +61,12 @@ export function TimeGutter({ axis, hours, nowMs }: TimeGutterProps) {
 
 const styles = StyleSheet.create({
   label: { position: "absolute", left: space.md, fontVariant: ["tabular-nums"] },
+  dot: {
+    position: "absolute",
+    right: 0,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE,
+  },
   hour: { fontWeight: "400" },
 });

@@ -1,5 +1,5 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Chip, ChipRow } from "../../../ui/Chip";
 import { Segmented } from "../../../ui/Segmented";
 import { rangeLabel, usualMonthsLabel } from "./active-filters";
@@ -14,7 +14,14 @@ const TIMES = [
   { value: "past", label: "Past" },
 ] as const;
 
-export function DateFilter({ view, counts, onChange, nowMs }: FilterPartProps & { nowMs: number }) {
+interface DateFilterProps extends FilterPartProps {
+  nowMs: number;
+  /** Scrolls the sheet to here, since the calendar opens below its edge. */
+  onReveal(y: number): void;
+}
+
+export function DateFilter({ view, counts, onChange, nowMs, onReveal }: DateFilterProps) {
+  const isOpening = useRef(false);
   const [showsCalendar, setShowsCalendar] = useState(false);
   const setDates = (dates: DiscoverView) => onChange(withGroup(view, "dates", dates));
   const thisMonth = monthAt(nowMs);
@@ -24,7 +31,13 @@ export function DateFilter({ view, counts, onChange, nowMs }: FilterPartProps & 
   ]);
   const range = rangeLabel(view);
   return (
-    <FilterSection title="Dates">
+    <FilterSection
+      title="Dates"
+      onLayout={({ nativeEvent }) => {
+        if (isOpening.current) onReveal(nativeEvent.layout.y);
+        isOpening.current = false;
+      }}
+    >
       <Segmented<NonNullable<DiscoverView["when"]>>
         label="Coming or past festivals"
         options={TIMES}
@@ -56,7 +69,10 @@ export function DateFilter({ view, counts, onChange, nowMs }: FilterPartProps & 
           label={range ?? "Choose dates"}
           accented={Boolean(range)}
           aria-expanded={showsCalendar}
-          onPress={() => setShowsCalendar(!showsCalendar)}
+          onPress={() => {
+            isOpening.current = !showsCalendar;
+            setShowsCalendar(!showsCalendar);
+          }}
         />
       </ChipRow>
       {showsCalendar && (

@@ -1,14 +1,18 @@
-import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ComponentProps } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { tick } from "../../../device/haptics";
 import { Chip } from "../../../ui/Chip";
 import { space } from "../../../ui/metrics";
 import { Text } from "../../../ui/Text";
 import { numberText } from "../../catalog/festival-text";
 
-export function FilterSection({ title, children }: { title: string; children: ReactNode }) {
+export function FilterSection({
+  title,
+  children,
+  onLayout,
+}: { title: string } & Pick<ViewProps, "children" | "onLayout">) {
   return (
-    <View role="group" aria-label={title} style={styles.section}>
+    <View role="group" aria-label={title} onLayout={onLayout} style={styles.section}>
       <Text role="heading" {...{ "aria-level": 3 }} variant="rowTitle" style={styles.title}>
         {title}
       </Text>
@@ -29,7 +33,7 @@ export function Option({ label, count, onPress, ...chip }: OptionProps) {
     <Chip
       label={label}
       {...(count !== undefined && {
-        detail: numberText(count),
+        detail: `(${numberText(count)})`,
         "aria-label": `${label} (${numberText(count)})`,
       })}
       disabled={count === 0 && !chip.selected}

@@ -1,5 +1,6 @@
 import { listFestivals } from "@festival/shared/contract/discover";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { ScrollView } from "react-native";
 import { useRead } from "../../../api/use-read";
 import { Button } from "../../../ui/Button";
 import { Sheet } from "../../../ui/Sheet";
@@ -27,6 +28,7 @@ interface FilterSheetProps {
 export function FilterSheet({ open, view, home, nowMs, onChange, onClose }: FilterSheetProps) {
   const [changed, setChanged] = useState<DiscoverView>();
   const [timesCleared, setTimesCleared] = useState(0);
+  const scroller = useRef<ScrollView>(null);
   const draft = changed ?? view;
   const { data, error } = useRead(
     listFestivals,
@@ -49,6 +51,7 @@ export function FilterSheet({ open, view, home, nowMs, onChange, onClose }: Filt
   return (
     <Sheet
       tall
+      scrollRef={scroller}
       open={open}
       onClose={apply}
       title="Filters"
@@ -76,7 +79,7 @@ export function FilterSheet({ open, view, home, nowMs, onChange, onClose }: Filt
     >
       <LocationFilter key={timesCleared} {...part} home={home} />
       <GenreFilter {...part} />
-      <DateFilter {...part} nowMs={nowMs} />
+      <DateFilter {...part} nowMs={nowMs} onReveal={(y) => scroller.current?.scrollTo({ y })} />
       <ShowOnlyFilter {...part} />
     </Sheet>
   );

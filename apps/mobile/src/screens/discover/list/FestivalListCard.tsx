@@ -19,7 +19,6 @@ import {
   genresText,
   joinFacts,
   numberText,
-  placeText,
   STATUS_LABELS,
 } from "../../catalog/festival-text";
 import { genreHue } from "../../catalog/genre-hue";
@@ -42,7 +41,8 @@ const distanceText = (km: number): string =>
 export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListCardProps) => {
   const status = useAttendance(festival.id);
   const { friendsGoing, followedArtists } = festival;
-  const hasDateHint = festival.startDate || festival.usualMonth;
+  // The line of dates already says when there are none.
+  const hasTag = festival.state !== "undated" || festival.cancelled;
   const distance = origin && distanceText(distanceKm(origin, festival));
   const facts = joinFacts([
     festival.isSample && "Sample",
@@ -62,10 +62,10 @@ export const FestivalListCard = memo(({ festival, nowMs, origin }: FestivalListC
           <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
             {festival.name}
           </Text>
-          <StateTag festival={festival} nowMs={nowMs} />
+          {hasTag && <StateTag festival={festival} nowMs={nowMs} />}
         </View>
         <Text variant="caption" tone="quiet">
-          {hasDateHint ? datesAndPlaceText(festival, { nowMs }) : placeText(festival)}
+          {datesAndPlaceText(festival, { nowMs })}
         </Text>
         {facts ? (
           <Text variant="caption" tone="quiet" numberOfLines={1}>

@@ -21,7 +21,10 @@ interface NoMatchesProps {
 }
 
 export function NoMatches({ view, counts, nowMs, onChange }: NoMatchesProps) {
-  const ways = waysOut(view, counts, nowMs).slice(0, MOST_WAYS_OUT);
+  // A way that leaves no filter is the main button over again.
+  const ways = waysOut(view, counts, nowMs)
+    .filter((way) => hasFilters(way.view))
+    .slice(0, MOST_WAYS_OUT);
   const undated = undatedOffer(filteredMonths(view, nowMs), counts.usualMonths);
   return (
     <View>
@@ -29,7 +32,9 @@ export function NoMatches({ view, counts, nowMs, onChange }: NoMatchesProps) {
         <EmptyState
           icon={SearchX}
           title="No festivals match"
-          message={ways.length > 0 ? "Start again, or let one filter go." : "Try fewer filters."}
+          message={
+            ways.length > 0 ? "Start again, or let one filter go." : "Try other filters, or none."
+          }
           action={{ label: "Clear filters", onPress: () => onChange(withoutFilters(view)) }}
         />
       ) : (
