@@ -3,6 +3,7 @@ import type { Connections } from "./connections";
 const ROUND_MS = 250;
 const PEOPLE_A_ROUND = 100;
 const PEOPLE_A_ROUND_WHEN_BEHIND = 2;
+const PACE_STEP = 4;
 
 /**
  * Each event makes an app refetch, so events are a load that the server sets itself. They go out at
@@ -13,7 +14,8 @@ export function eventPacer(
   isBehind: () => boolean,
 ) {
   const held = new Map<string, Set<string>>();
-  let allowance = PEOPLE_A_ROUND;
+  let pace = PEOPLE_A_ROUND;
+  let allowance = pace;
 
   function release(): void {
     for (const [userId, texts] of held) {
@@ -25,7 +27,9 @@ export function eventPacer(
   }
 
   const rounds = setInterval(() => {
-    allowance = isBehind() ? PEOPLE_A_ROUND_WHEN_BEHIND : PEOPLE_A_ROUND;
+    // The pace recovers by steps, or one quiet moment would put the server behind again.
+    pace = isBehind() ? PEOPLE_A_ROUND_WHEN_BEHIND : Math.min(pace + PACE_STEP, PEOPLE_A_ROUND);
+    allowance = pace;
     release();
   }, ROUND_MS);
 

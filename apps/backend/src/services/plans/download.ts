@@ -42,16 +42,18 @@ const readPicks = hotQuery({ festivalId: "bigint", userId: "uuid" }, ({ festival
                    and not removed order by set_id`;
   const friends = sql`users where id = any(array(
     select user_id from their_items union select user_id from their_attendance)) order by id`;
-  const itemJson = sql`json_build_object('userId', user_id, 'setId', set_id::text)`;
+  // A row for each friend costs far less than one for each pick, and is mostly only hashed.
+  const picksJson = sql`json_build_array(user_id, set_ids)`;
   const statusJson = sql`json_build_object('userId', user_id, 'status', status)`;
   return sql`
     with their_items as (
-      select user_id, set_id from schedule_items where ${ofFriends} and not removed),
+      select user_id, string_agg(set_id::text, ',' order by set_id) as set_ids
+      from schedule_items where ${ofFriends} and not removed group by user_id),
     their_attendance as (
       select user_id, status from attendance where ${ofFriends} and status is not null)
     select ${FESTIVAL_JSON} as festival,
       ${listOf(ITEM_JSON, mine)} as "myItems",
-      ${listOf(itemJson, sql`their_items order by user_id, set_id`)} as "friendItems",
+      ${listOf(picksJson, sql`their_items order by user_id`)} as "friendPicks",
       ${listOf(statusJson, sql`their_attendance order by user_id`)} as "friendAttendance",
       ${listOf(personJson("users", "a friend"), friends)} as friends
     from festivals where id = ${festivalId}`;
@@ -69,7 +71,17 @@ const lineupsOf = perServer(
     }),
 );
 
-type PicksRow = FriendPlans & { festival: Festival; myItems: ScheduleItem[] };
+interface Picks extends Omit<FriendPlans, "friendItems"> {
+  myItems: ScheduleItem[];
+  friendPicks: [userId: string, setIds: string][];
+}
+
+const spelledOut = ({ friendPicks, ...others }: Picks) => ({
+  ...others,
+  friendItems: friendPicks.flatMap(([userId, setIds]) =>
+    setIds.split(",").map((setId) => ({ userId, setId })),
+  ),
+});
 
 /**
  * Leaves out the lineup, and the picks, if the device says it has their current version. Everyone
@@ -80,7 +92,7 @@ export async function downloadOf(
   subject: { festivalId: string; userId: string },
   known: { lineupVersion?: number; picksVersion?: string },
 ): Promise<{ lineup?: LineupRecords; rest: Download }> {
-  const [row] = await readPicks<PicksRow>(services.database, subject);
+  const [row] = await readPicks<Picks & { festival: Festival }>(services.database, subject);
   if (!row) throw notFound("Festival");
   const { festival, ...picks } = row;
   for (const each of picks.friendAttendance) {
@@ -89,7 +101,11 @@ export async function downloadOf(
   const digest = createHash("sha256").update(JSON.stringify(picks)).digest("base64url");
   const picksVersion = digest.slice(0, 16);
   const { id, lineupVersion } = festival;
-  const rest = { festival, picksVersion, ...(known.picksVersion !== picksVersion && picks) };
+  const rest = {
+    festival,
+    picksVersion,
+    ...(known.picksVersion !== picksVersion && spelledOut(picks)),
+  };
   if (known.lineupVersion === lineupVersion) return { rest };
   const lineup = await lineupsOf(services).forceFetch(`${id}@${lineupVersion}`, { context: id });
   return { lineup, rest };
