@@ -2,7 +2,7 @@ import { toIso } from "@festival/shared/time/zone";
 import type { Services } from "../../services";
 import { REVISION_SQL } from "../catalog/revision";
 import type { CatalogIndex } from "./index/catalog-index";
-import { indexAt } from "./index/current-index";
+import { heldIndex, indexAt } from "./index/current-index";
 import { FOLLOWED_ARTISTS, FRIENDS_GOING, SEEN_ARTISTS } from "./viewer-sql";
 
 const festivalsBooking = (artists: string): string =>
@@ -25,13 +25,19 @@ export interface Scene {
   ties: Record<Tie, number[]>;
 }
 
+/** The catalog as this server last saw it, for someone with no ties. It may be out of date. */
+export function guessScene(services: Services, nowMs: number): Scene | undefined {
+  const index = heldIndex(services);
+  return index && { index, nowMs, genres: [], ties: { friends: [], followed: [], seen: [] } };
+}
+
 /** Reads the catalog's revision along with the viewer's ties, so a stale index never answers. */
 export async function readScene(
   services: Services,
   userId: string,
   needs: Partial<Record<Tie, boolean>>,
+  nowMs = services.clock.now(),
 ): Promise<Scene> {
-  const nowMs = services.clock.now();
   const columns = TIES.filter((tie) => needs[tie]).map(
     (tie) => `, (select json_agg(festival_id) from (${TIE_SQL[tie]}) tie) as ${tie}`,
   );

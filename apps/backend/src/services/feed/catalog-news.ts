@@ -43,7 +43,7 @@ function topicOf({ previous, addedArtistIds, ...now }: Changed): NewsTopic | und
 async function addNews(work: Work, changed: Changed[], isBulk: boolean): Promise<void> {
   const news = changed.flatMap((change) => {
     const topic = topicOf(change);
-    if (!topic || (isBulk && (topic === "artists" || !change.previous))) return [];
+    if (!topic || (isBulk && topic === "artists")) return [];
     const artistIds = topic === "artists" ? change.addedArtistIds : [];
     return { festivalId: change.festivalId, topic, artistIds, forFollowers: !isBulk, at: work.now };
   });
@@ -97,7 +97,9 @@ export async function announceCatalogChanges(
   changes: readonly CatalogChange[],
 ): Promise<void> {
   const { id, state, cancelled, datesConfirmed, lineupVersion, endsAt } = festivals;
-  for (const batch of inBatches(changes)) {
+  const isBulk = changes.length > BULK_FESTIVALS;
+  // Nobody has plans yet for what a bulk import adds.
+  for (const batch of inBatches(isBulk ? changes.filter(({ previous }) => previous) : changes)) {
     const byId = new Map(batch.map((change) => [change.festivalId, change]));
     const rows = await work.db
       .select({ id, state, cancelled, datesConfirmed, lineupVersion, endsAt })
@@ -111,7 +113,7 @@ export async function announceCatalogChanges(
       work.publish({ kind: "socket", to: { festivalId }, event });
     }
     const upcoming = changed.filter((festival) => !hasEnded(festival, work.nowMs));
-    await addNews(work, upcoming, changes.length > BULK_FESTIVALS);
+    await addNews(work, upcoming, isBulk);
     for (const change of upcoming) await tellPickers(work, change);
   }
 }

@@ -42,6 +42,8 @@ async function catchUp(services: Services, index: CatalogIndex): Promise<Catalog
 
 const cacheOf = perServer((): { index?: CatalogIndex; loading?: Promise<CatalogIndex> } => ({}));
 
+export const heldIndex = (services: Services): CatalogIndex | undefined => cacheOf(services).index;
+
 /** This server's index, at least as new as `revision`. Requests that wait share one load. */
 export async function indexAt(services: Services, revision: number): Promise<CatalogIndex> {
   const cache = cacheOf(services);
