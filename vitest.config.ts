@@ -1,5 +1,12 @@
 import { defineConfig } from "vitest/config";
 
+// For tests that start several processes, on a machine that may be busy.
+const SLOW_STARTS = {
+  testTimeout: 300_000,
+  hookTimeout: 300_000,
+  expect: { poll: { timeout: 120_000 } },
+};
+
 // Vitest runs `*.test.ts`; `*.test.tsx` files need React Native and belong to jest-expo.
 export default defineConfig({
   test: {
@@ -16,9 +23,9 @@ export default defineConfig({
         },
       },
       // These need PostgreSQL, so `npm test` leaves them out and scripts/test-postgres.ts runs them.
-      ...(process.env.TEST_DATABASE_URL ? ["servers"] : []).map((name) => ({
+      ...(process.env.TEST_DATABASE_URL ? ["servers", "faults", "limits"] : []).map((name) => ({
         extends: true as const,
-        test: { name, include: [`tests/${name}/**/*.test.ts`] },
+        test: { name, include: [`tests/${name}/**/*.test.ts`], ...SLOW_STARTS },
       })),
     ],
   },

@@ -249,6 +249,65 @@ describe("when things go wrong", () => {
     expect(await actions.pick(id, [setIds[0]])).toBe(true);
   });
 
+  test("with storage full a refused note stays in line, and is handed back later", async () => {
+    const phone = await readyPhone();
+    const { actions, problems, lanes } = phone.store;
+    phone.link = NO_SIGNAL;
+    const companions = [(await backend.signUp()).id];
+    await actions.editArchive(id, [setIds[0]], { companions, note: "With Zed" });
+    phone.files.limits.totalLength = 0;
+    phone.link = GOOD_SIGNAL;
+    await phone.store.plans.lane.flush();
+    await phone.store.plans.lane.flush();
+    expect(problems.warning.get().message).toMatch(/wasn't saved.*Free some space/);
+    expect(lanes.unsentCount.get()).toBeGreaterThan(0);
+
+    phone.files.limits.totalLength = Infinity;
+    await reconnect(phone);
+    expect(problems.all.get()).toMatchObject([{ note: { text: "With Zed" } }]);
+  });
+
+  test("with storage full a download shows but is not called saved, until there is room", async () => {
+    const phone = plannerPhone(backend, await backend.signUp());
+    const { downloads, problems, sync } = await phone.launch();
+    await sync();
+    phone.files.limits.totalLength = phone.files.usedLength() + 1000;
+    await downloads.keep(id);
+    expect(await downloads.read(id)).toMatchObject({ isKept: false, lineup: expect.any(Object) });
+    expect(problems.warning.get().message).toContain("Free some space");
+
+    phone.files.limits.totalLength = Infinity;
+    await sync();
+    phone.link = NO_SIGNAL;
+    expect((await (await phone.launch()).downloads.read(id)).lineup.sets).toHaveLength(90);
+  });
+
+  test.each([
+    ["emptied", () => ""],
+    ["zeroed", (text) => "\0".repeat(text.length)],
+    ["of the wrong shape", () => '{"version":1,"data":{"festival":{},"confirmed":{}}}'],
+  ])("any one stored file, %s, is reported and fetched again", async (_, damage) => {
+    const { phone } = await withFriendsPick();
+    await phone.store.actions.pick(id, [setIds[0]]);
+    await reconnect(phone);
+    const whole = new Map(phone.files.contents);
+    expect(whole.size).toBe(4);
+    for (const [name, text] of whole) {
+      phone.quit();
+      phone.files.contents.set(name, damage(text));
+      phone.link = NO_SIGNAL;
+      const { downloads, problems, friends } = await phone.launch();
+      await downloads.read(id);
+      // The list of friends serves only to name companions.
+      if (!name.endsWith("/friends")) expect(problems.warning.get().message).toContain("damaged");
+      await reconnect(phone);
+      const { isKept, friendPlans } = await downloads.read(id);
+      const lengths = [phone.picks(), friends.get(), friendPlans.friendItems].map((l) => l.length);
+      expect([isKept, lengths], name).toEqual([true, [1, 1, 1]]);
+      expect(phone.files.contents.get(name)).not.toBe(damage(text));
+    }
+  });
+
   test("damaged files are fetched again, and cost only the edit that was in one", async () => {
     const phone = await readyPhone();
     phone.link = NO_SIGNAL;

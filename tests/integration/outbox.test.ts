@@ -174,3 +174,36 @@ it("opens each kind of unsent write that format 1 stored on a device", async () 
   expect(replies).toMatchObject([{ text: "Unsent reply" }]);
   expect([Object.values(reactions), deletedIds.length]).toEqual([[true], 2]);
 });
+
+it("sends a waiting post, and so frees its photos, when storage has filled up", async () => {
+  const { user, phone, outbox } = await signedIn();
+  phone.link = NO_SIGNAL;
+  await outbox.post({ text: "Before", photos: [await photo(), await photo("#4CA7E8")] });
+  phone.files.limits.totalLength = 0;
+  await expect(outbox.post({ text: "After" })).rejects.toThrow("Free some space");
+
+  phone.link = GOOD_SIGNAL;
+  await expect.poll(outbox.flush).toBe(true);
+  expect(await cardsOf(user)).toMatchObject([{ post: { text: "Before", photos: [{}, {}] } }]);
+  expect(phone.waiting.photos.size).toBe(0);
+});
+
+it("reports a damaged post, holds one whose photo is damaged, and sends the rest", async () => {
+  const { user, phone, outbox } = await signedIn();
+  phone.link = NO_SIGNAL;
+  await outbox.post({ text: "Torn" });
+  await outbox.post({ text: "Blurred", photos: [await photo()] });
+  await outbox.post({ text: "Whole" });
+  phone.quit();
+  for (const [name, text] of phone.files.contents) {
+    if (text.includes("Torn")) phone.files.contents.set(name, text.slice(0, 40));
+  }
+  for (const [name, bytes] of phone.waiting.photos) phone.waiting.photos.set(name, bytes.fill(0));
+
+  phone.link = GOOD_SIGNAL;
+  const app = await phone.launch();
+  await app.outbox.flush();
+  expect(await cardsOf(user)).toMatchObject([{ post: { text: "Whole" } }]);
+  expect(app.store.problems.all.get()[0].title).toBe("1 unsent change couldn't be read");
+  expect(JSON.stringify(app.outbox.unsent.get().posts)).toMatch(/Blurred.*can't be posted/);
+});

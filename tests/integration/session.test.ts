@@ -180,3 +180,32 @@ it.each([
     .poll(async () => (await backend.nobody.send(refresh, { body: { refreshToken } })).status)
     .toBe(401);
 });
+
+it("signs in and renews with storage full, and is remembered once there is room", async () => {
+  const person = await backend.signUp();
+  const phone = newPhone();
+  const full = vi.spyOn(phone.storage, "setItem").mockRejectedValue(new Error("No space"));
+  const user = await (await phone.launch()).signIn(person);
+  backend.clock.advance(DAY_MS);
+  await user.reads.fetchQuery({ queryKey: ["me"], queryFn: () => user.api.call(getMe) });
+  await user.setAccount({ ...user.profile.get().account, displayName: "Renamed" });
+  await expect.poll(() => full.mock.calls.some(([key]) => key.endsWith("/reads"))).toBe(true);
+  expect(user.reads.getQueryData(["me"])).toMatchObject({ id: person.id });
+
+  full.mockRestore();
+  backend.clock.advance(DAY_MS);
+  await user.api.call(getMe);
+  phone.link = NO_SIGNAL;
+  expect((await phone.launch()).state().status).toBe("signed-in");
+});
+
+it("asks for a sign-in when the session is damaged, and keeps what waits for it", async () => {
+  const { person, phone } = await signedInPhone();
+  const draftKey = `user/${person.id}/post-draft`;
+  await phone.storage.setItem(draftKey, "Typed");
+  for (const key of ["session", "clock-offset"]) await phone.storage.setItem(key, '{"versi');
+  const app = await phone.launch();
+  expect(app.state().status).toBe("signed-out");
+  await (await app.signIn(person)).api.call(getMe);
+  expect(await phone.storage.getItem(draftKey)).toBe("Typed");
+});

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, statSync, writeFileSync } from "node:fs";
 import pino from "pino";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
@@ -25,7 +25,8 @@ async function openDatabase(config: Config): Promise<Database> {
 
 function storedSecret(config: Config): string {
   const file = dataPath(config, "secret");
-  if (!existsSync(file)) {
+  // A crash or a full disk can leave it empty, and an empty key would sign nothing safely.
+  if (!statSync(file, { throwIfNoEntry: false })?.size) {
     writeFileSync(file, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
   }
   return readFileSync(file, "utf8");

@@ -55,6 +55,7 @@ export function socialPhone(backend, user, files = createMemoryFiles()) {
   let stops = [];
 
   const phone = {
+    files,
     storage: phoneStorage(),
     waiting: photoFolder(),
     seen: photoFolder(),

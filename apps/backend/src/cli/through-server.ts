@@ -92,8 +92,8 @@ export async function runThroughServer(
   const { config, cwd, stderr } = context;
   const terminal = { isTTY: stderr.isTTY, columns: stderr.columns };
   const response = await connect(config, { args, cwd, terminal }).catch((error) => {
-    // No key file, or one left by a server that was killed.
-    if (["ENOENT", "ECONNREFUSED"].includes(error.code)) return undefined;
+    // No key file, or one that a killed server left behind or never finished.
+    if (error instanceof SyntaxError || ["ENOENT", "ECONNREFUSED"].includes(error.code)) return;
     throw serverStopped();
   });
   if (response?.statusCode !== 200) return undefined;

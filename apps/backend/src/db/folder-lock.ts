@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { hostname, uptime } from "node:os";
 import { lock } from "proper-lockfile";
@@ -7,22 +8,36 @@ interface Holder {
   pid: number;
   host: string;
   bootedAtMs: number;
+  startedAtTick?: string;
 }
 
 const STALE_MS = 4000;
 const RETRY_MS = 250;
 const SAME_BOOT_MS = 60_000;
 
+/** On Linux, tells a process from a later one with its id, as in a restarted container. */
+function startTickOf(pid: number): string | undefined {
+  try {
+    // The 22nd field. The second is the program's name, in brackets, and may hold spaces.
+    return readFileSync(`/proc/${pid}/stat`, "utf8").split(") ").at(-1)!.split(" ")[19];
+  } catch {
+    return undefined;
+  }
+}
+
 const thisProcess = (): Holder => ({
   pid: process.pid,
   host: hostname(),
   bootedAtMs: Date.now() - uptime() * 1000,
+  startedAtTick: startTickOf(process.pid),
 });
 
-function isRunningHere({ pid, host, bootedAtMs }: Holder): boolean {
+function isRunningHere({ pid, host, bootedAtMs, startedAtTick }: Holder): boolean {
   const self = thisProcess();
   const sameBoot = host === self.host && Math.abs(bootedAtMs - self.bootedAtMs) < SAME_BOOT_MS;
   if (!sameBoot || pid === self.pid) return false;
+  const tick = startTickOf(pid);
+  if (tick && startedAtTick) return tick === startedAtTick;
   try {
     return process.kill(pid, 0);
   } catch (error) {

@@ -12,7 +12,7 @@ import { readInput } from "./read-input";
 import type { Route } from "./route";
 import { sendJson } from "./send-json";
 
-const FORM_OVERHEAD_BYTES = 16 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 async function admit(
   { access }: Endpoint,

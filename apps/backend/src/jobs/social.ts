@@ -20,4 +20,9 @@ export const socialJobs: Job[] = [
         lt(photos.uploadedAt, toIso(work.nowMs - UNUSED_PHOTO_KEPT_MS)),
       ),
   },
+  {
+    name: "sweep unfinished photos",
+    everyMs: DAY_MS,
+    run: ({ nowMs }, { media }) => media.removeUnfinished(nowMs - HOUR_MS),
+  },
 ];

@@ -15,7 +15,7 @@ import { openPostgres } from "../db/postgres";
 import { MIGRATIONS_DIR } from "../paths";
 
 // Creating and migrating PGlite takes seconds; loading a dump of one takes a fraction of that.
-async function migratedDump(): Promise<Blob> {
+export async function migratedDump(): Promise<Blob> {
   const hash = createHash("sha256");
   for (const name of readdirSync(MIGRATIONS_DIR).filter((file) => file.endsWith(".sql"))) {
     hash.update(readFileSync(join(MIGRATIONS_DIR, name)));

@@ -6,6 +6,16 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
+export class NotSavedError extends Error {
+  override readonly name = "NotSavedError";
+
+  constructor(cause: unknown) {
+    super("Couldn't save to this device. Free some space, or remove a download in Settings.", {
+      cause,
+    });
+  }
+}
+
 /** A key for one person's data. Signing out by choice erases every such key. */
 export const userKey = (userId: string, name: string): string => `user/${userId}/${name}`;
 

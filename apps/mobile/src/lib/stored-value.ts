@@ -1,9 +1,10 @@
 import { z } from "zod";
-import type { KeyValueStorage } from "./storage";
+import { type KeyValueStorage, NotSavedError } from "./storage";
 
 export interface StoredValue<Value> {
   /** Undefined when nothing readable is stored. */
   load(): Promise<Value | undefined>;
+  /** Throws `NotSavedError`. */
   save(value: Value): Promise<void>;
   clear(): Promise<void>;
 }
@@ -21,7 +22,10 @@ export function storedValue<Value>(
         .getItem(key)
         .then((text) => (text === null ? undefined : envelope.parse(JSON.parse(text)).value))
         .catch(() => undefined),
-    save: (value) => storage.setItem(key, JSON.stringify({ version: 1, value })),
+    save: (value) =>
+      storage.setItem(key, JSON.stringify({ version: 1, value })).catch((cause) => {
+        throw new NotSavedError(cause);
+      }),
     clear: () => storage.removeItem(key),
   };
 }

@@ -1,4 +1,5 @@
 import { type Observable, observable } from "../lib/observable";
+import type { NotSavedError } from "../lib/storage";
 import type { Documents } from "./storage/documents";
 import { createJournal, type Filed } from "./storage/journal";
 
@@ -16,6 +17,7 @@ export interface Problems {
   all: Observable<readonly Problem[]>;
   /** Something to say once, such as that storage is full. */
   warning: Observable<{ message: string } | null>;
+  /** Throws `NotSavedError`, so that the edit and its text stay in line until there is room. */
   record(problem: ProblemDetails): Promise<void>;
   dismiss(id: string): Promise<void>;
   warn(message: string): void;
@@ -41,9 +43,11 @@ export function createProblems(context: {
     warning,
     async record(problem) {
       // A replayed edit fails the same way twice.
-      if (!journal.entries.get().some((each) => isSame(each, problem))) {
-        await journal.add([problem]);
-      }
+      if (journal.entries.get().some((each) => isSame(each, problem))) return;
+      await journal.add([problem]).catch((error: NotSavedError) => {
+        warning.set({ message: `${problem.title}. ${error.message}` });
+        throw error;
+      });
     },
     dismiss: journal.remove,
     warn: (message) => warning.set({ message }),

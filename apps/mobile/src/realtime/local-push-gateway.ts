@@ -67,11 +67,21 @@ export function createLocalPushGateway(options: GatewayOptions): PushGateway {
     return [{ id: latest.id, title, body: latest.title, href: "/notices" }, ...urgent];
   }
 
+  // Also in memory, so that full storage neither silences notices nor repeats them.
+  let unsavedLastId: string | undefined;
+
   const announce = coalescing(async () => {
-    const query = { after: await lastAnnounced.load(), limit: NOTICES_READ_AT_ONCE };
+    const query = {
+      after: unsavedLastId ?? (await lastAnnounced.load()),
+      limit: NOTICES_READ_AT_ONCE,
+    };
     const { items } = await api.call(listNotices, { query });
     if (!items[0] || !registration) return;
-    await lastAnnounced.save(items[0].id);
+    const lastId = items[0].id;
+    unsavedLastId = await lastAnnounced.save(lastId).then(
+      () => undefined,
+      () => lastId,
+    );
     for (const push of pushesFor(items.filter(isWanted).reverse())) {
       const wasShown = await notifier.showNow(push).catch(() => false);
       for (const handler of handlers) handler(push, wasShown);

@@ -83,6 +83,10 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
   const revoke = (refreshToken: string | null) =>
     guest.call(logout, { body: { refreshToken } }).then(owedLogout.clear, () => {});
 
+  // Full storage must not lock anyone out. Each renewal of the tokens tries again.
+  const remember = (signedIn: SignedIn, profile: Profile) =>
+    Promise.allSettled([vault.save(signedIn), storedProfile.save(profile), owedLogout.clear()]);
+
   async function open(initial: Profile, credentials: Credentials): Promise<void> {
     const { id } = initial.account;
     const profile = observable(initial);
@@ -97,7 +101,7 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
       const changed = { ...profile.get(), ...changes };
       if (!isOpen || JSON.stringify(changed) === JSON.stringify(profile.get())) return;
       profile.set(changed);
-      await storedProfile.save(changed);
+      await storedProfile.save(changed).catch(() => {});
     }
 
     function close(): void {
@@ -117,7 +121,8 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
       credentials,
       async onRenewed(signedIn) {
         refreshToken = signedIn.refreshToken;
-        await Promise.all([vault.save(signedIn), change({ account: signedIn.user })]);
+        await change({ account: signedIn.user });
+        if (isOpen) await remember(signedIn, profile.get());
       },
       // Tokens can end while someone is leaving by choice, and their data must still be erased.
       onSignedOut: () => isLeaving || expire(),
@@ -172,7 +177,7 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
         storedClockOffset.load(),
       ]);
       if (storedOffsetMs) offsetMs.set(storedOffsetMs);
-      offsetMs.subscribe(() => storedClockOffset.save(offsetMs.get()));
+      offsetMs.subscribe(() => storedClockOffset.save(offsetMs.get()).catch(() => {}));
 
       const credentials = profile && (await vault.load(profile.account.id));
       if (credentials) return open(profile, credentials);
@@ -182,7 +187,7 @@ export function createSession({ connection, storage, vault }: SessionParts): Ses
     async signIn(signedIn, { isNew = false } = {}) {
       const profile = { account: signedIn.user, needsOnboarding: isNew };
       await forgetting;
-      await Promise.all([vault.save(signedIn), storedProfile.save(profile), owedLogout.clear()]);
+      await remember(signedIn, profile);
       await open(profile, signedIn);
     },
   };

@@ -3,12 +3,15 @@ import { type ReactNode, useEffect, useState } from "react";
 import { launcher } from "../device/app-icon";
 import { useObservable } from "../lib/use-observable";
 import { ThemeProvider } from "../ui/ThemeProvider";
+import { showToast } from "../ui/toast";
 import { openSettings } from "./settings";
 import { ChangeSettingsContext, SettingsContext } from "./use-settings";
 
 /** Shows nothing until the settings are read, so that the wrong theme never flashes. */
 export function SettingsProvider({ children }: { children: ReactNode }) {
-  const [store] = useState(() => openSettings(AsyncStorage));
+  const [store] = useState(() =>
+    openSettings(AsyncStorage, (message) => showToast(message, { tone: "danger" })),
+  );
   const settings = useObservable(store);
   const appIcon = settings?.appIcon;
   useEffect(() => appIcon && launcher.restoreIcon(appIcon), [appIcon]);

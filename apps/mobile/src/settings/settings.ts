@@ -1,7 +1,7 @@
 import { ALERT_MINUTES } from "@festival/shared/contract/plans";
 import { z } from "zod";
 import { type Observable, observable } from "../lib/observable";
-import type { KeyValueStorage } from "../lib/storage";
+import type { KeyValueStorage, NotSavedError } from "../lib/storage";
 import { storedValue } from "../lib/stored-value";
 import { ACCENTS, type Accent } from "../ui/theme";
 
@@ -20,20 +20,32 @@ export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** This device's settings; null until they have been read. */
 export interface SettingsStore extends Observable<Settings | null> {
-  change(changes: Partial<Settings>): Promise<void>;
+  /** Says whether it was stored. If not, the change is undone and `warn` is told why. */
+  change(changes: Partial<Settings>): Promise<boolean>;
 }
 
-export function openSettings(storage: KeyValueStorage): SettingsStore {
+export function openSettings(
+  storage: KeyValueStorage,
+  warn: (message: string) => void,
+): SettingsStore {
   const stored = storedValue(storage, "settings", settingsSchema);
   const current = observable<Settings | null>(null);
-  stored.load().then((settings) => current.set(settings ?? DEFAULT_SETTINGS));
+  const showStored = async () => current.set((await stored.load()) ?? DEFAULT_SETTINGS);
+  showStored();
   return {
     get: current.get,
     subscribe: current.subscribe,
-    change(changes) {
+    async change(changes) {
       const changed = { ...(current.get() ?? DEFAULT_SETTINGS), ...changes };
       current.set(changed);
-      return stored.save(changed);
+      try {
+        await stored.save(changed);
+        return true;
+      } catch (error) {
+        warn((error as NotSavedError).message);
+        await showStored();
+        return false;
+      }
     },
   };
 }

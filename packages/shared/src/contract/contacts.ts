@@ -27,7 +27,11 @@ export const replaceContacts = endpoint({
   path: "/me/contacts",
   summary: "Replace the hashes of my contacts; matches appear in the friend suggestions",
   access: "user",
-  body: z.object({ hashes: z.array(contactHash).max(LIMITS.contactHashes) }),
+  body: z.object({
+    hashes: z
+      .array(contactHash)
+      .max(LIMITS.contactHashes, `Send at most ${LIMITS.contactHashes.toLocaleString("en")}`),
+  }),
   response: contactStatusSchema,
 });
 

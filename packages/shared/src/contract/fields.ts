@@ -16,8 +16,9 @@ export const plainDate = z.iso
 /** Accepts any offset and gives UTC with milliseconds, so that instants compare as strings. */
 export const instant = z.iso
   .datetime({ offset: true, error: "Use a time such as 2027-07-09T21:00:00Z", abort: true })
-  .refine(inSupportedYears, { error: "Use a year from 1900 to 2999", abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  // A year wider on each side, since a supported date can begin or end there in UTC.
+  .refine((text) => text >= "1899" && text < "3001", "Use a year from 1900 to 2999");
 
 /** A list in a query string: `a,b,c`. */
 export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item, most = 100) =>
@@ -27,7 +28,10 @@ export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item, m
     z.array(item).max(most),
   );
 
-export const queryNumber = z.coerce.number<number | string>("Must be a number");
+export const queryNumber = z.coerce.number<number | string>({
+  // A number that is out of range keeps zod's own message, which names the limit.
+  error: ({ code }) => (code === "invalid_type" ? "Must be a number" : undefined),
+});
 
 export const queryFlag = z.union([z.boolean(), z.stringbool()], "Must be true or false");
 

@@ -115,7 +115,7 @@ export const importFile = endpoint({
   path: "/editor/imports",
   summary: "Preview or apply a file of festivals, artists or set times",
   access: "editor",
-  uploadLimitBytes: LIMITS.importBytes + LIMITS.jsonBodyBytes,
+  uploadLimitBytes: LIMITS.importBytes,
   body: readingOptionsSchema.extend({
     file: fileField("Choose a file"),
     kind: z.enum(IMPORT_KINDS),

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { Refusal } from "../../errors";
 import { importTools } from "../../testing/imports";
+import { seeded } from "../../testing/seeded";
 import { backendForSuite } from "../../testing/suite";
 import { workbookOf } from "../../testing/workbook";
 
@@ -215,6 +216,6 @@ it("gives a report or a refusal for any damaged file, never a crash", async () =
       if (result instanceof Error) expect(result).toBeInstanceOf(Refusal);
       else expect(result.applied).toBe(result.problem === null);
     }),
-    { seed: 20_270_709, numRuns: 200 },
+    seeded(20_270_709, 200),
   );
-}, 60_000);
+});

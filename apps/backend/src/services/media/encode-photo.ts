@@ -1,6 +1,6 @@
 import { LIMITS } from "@festival/shared/limits";
 import { encode as blurhashOf } from "blurhash";
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Metadata, type Sharp } from "sharp";
 import { Refusal } from "../../errors";
 
 export interface EncodedPhoto {
@@ -12,6 +12,14 @@ export interface EncodedPhoto {
 }
 
 const EDGE_PIXELS = { full: 2048, thumbnail: 720, placeholder: 24 };
+
+/** A JPEG's own limit. Whole rows are held while a picture is scaled down. */
+const LONGEST_EDGE_PIXELS = 65_535;
+const MOST_HELD_BYTES = 4 * LIMITS.photoPixels;
+const LIGHT_BYTES = 64 * 2 ** 20;
+
+// No upload is read twice, and the cache would keep its pixels.
+sharp.cache(false);
 
 // Only the decoders that photos need ever see an upload; SVG, for one, is a whole language.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -34,16 +42,44 @@ const tooLarge = (limit: string): Refusal =>
 const within = (image: Sharp, edge: number): Sharp =>
   image.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
 
+/** Most JPEGs and PNGs pass through a few rows at a time. The rest are unpacked whole. */
+function heldBytesOf({ format, isProgressive, width, height, depth }: Metadata): number {
+  if ((format === "jpeg" || format === "png") && !isProgressive) return 0;
+  return width * height * (depth === "ushort" ? 8 : 4);
+}
+
+let heavyWork: Promise<unknown> = Promise.resolve();
+
+/** A file of a few bytes can take hundreds of megabytes, so those wait for each other. */
+function oneAtATime<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = heavyWork.then(work);
+  heavyWork = result.then(
+    () => {},
+    () => {},
+  );
+  return result;
+}
+
 async function decode(bytes: Buffer): Promise<() => Sharp> {
   // Cameras write many harmless oddities, so only real damage is refused.
   const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const { width, height } = await image.metadata();
+  const metadata = await image.metadata();
+  const { width, height } = metadata;
   if (width * height > LIMITS.photoPixels) throw tooLarge(`${LIMITS.photoPixels / 1e6} megapixels`);
-  const { data, info } = await within(image, EDGE_PIXELS.full)
-    .flatten({ background: "white" })
-    .toColourspace("srgb")
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+  if (Math.max(width, height) > LONGEST_EDGE_PIXELS) {
+    throw tooLarge(`${LONGEST_EDGE_PIXELS.toLocaleString("en")} pixels on a side`);
+  }
+  const heldBytes = heldBytesOf(metadata);
+  if (heldBytes > MOST_HELD_BYTES) {
+    throw tooLarge(`${MOST_HELD_BYTES / 1e6} MB when unpacked. Save it as a JPEG`);
+  }
+  const scale = () =>
+    within(image, EDGE_PIXELS.full)
+      .flatten({ background: "white" })
+      .toColourspace("srgb")
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+  const { data, info } = await (heldBytes > LIGHT_BYTES ? oneAtATime(scale) : scale());
   return () => sharp(data, { raw: { width: info.width, height: info.height, channels: 3 } });
 }
 

@@ -22,8 +22,11 @@ function idOfUpload(secret: string, ownerId: string, bytes: Buffer): string {
   return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
+/** The disk, the user's quota or the file's size has reached its limit. */
+const NO_ROOM = new Set(["ENOSPC", "EDQUOT", "EFBIG"]);
+
 async function saveFiles(
-  media: MediaStore,
+  { media, log }: Services,
   id: string,
   files: Record<PhotoSize, Buffer>,
 ): Promise<void> {
@@ -31,11 +34,15 @@ async function saveFiles(
     for (const size of SIZES) await media.save(fileName(id, size), files[size]);
   } catch (error) {
     await media.remove(fileName(id, "full"));
-    const { code } = error as NodeJS.ErrnoException;
-    if (code !== "ENOSPC" && code !== "EDQUOT") throw error;
+    const { code = "" } = error as NodeJS.ErrnoException;
+    if (!NO_ROOM.has(code)) throw error;
+    log.error({ code }, "the media folder is full");
     throw new Refusal("storage_full", "The server has no room for photos. Try again later.");
   }
 }
+
+const hasFiles = async (media: MediaStore, id: string): Promise<boolean> =>
+  (await Promise.all(filesOf([{ id }]).map((name) => media.has(name)))).every(Boolean);
 
 /** Returns the photo's URL, which is the same whenever this person sends these bytes. */
 export async function storePhoto(
@@ -47,19 +54,19 @@ export async function storePhoto(
   const known = await transact(services, ({ db, now }) =>
     db.update(photos).set({ uploadedAt: now }).where(eq(photos.id, id)).returning(),
   );
-  if (known.length > 0) return photoUrlOf(id);
+  // A crash while a photo was being removed leaves its row without its files.
+  if (known.length > 0 && (await hasFiles(services.media, id))) return photoUrlOf(id);
 
   // Loaded on first use: the image library is large, and most commands never need it.
   const { encodePhoto } = await import("./encode-photo");
   const { full, thumbnail, ...shape } = await encodePhoto(bytes);
   // Files are written and removed only while their row is held, so the two cannot drift apart.
   await transact(services, async ({ db, now }) => {
-    const added = await db
+    await db
       .insert(photos)
       .values({ id, ownerId, uploadedAt: now, ...shape })
-      .onConflictDoNothing()
-      .returning();
-    if (added.length > 0) await saveFiles(services.media, id, { full, thumbnail });
+      .onConflictDoUpdate({ target: photos.id, set: { uploadedAt: now } });
+    if (!(await hasFiles(services.media, id))) await saveFiles(services, id, { full, thumbnail });
   });
   return photoUrlOf(id);
 }

@@ -19,8 +19,14 @@ export function openPhotoFolder(userId: string, kind: PhotoFolderKind): PhotoFol
       folder.create({ idempotent: true, intermediates: true });
       // A photo gets its name only once it is whole.
       const draft = fileOf(`draft-${name}`);
-      if (typeof source === "string") await new File(source).copy(draft, { overwrite: true });
-      else draft.write(new Uint8Array(source));
+      try {
+        if (typeof source === "string") await new File(source).copy(draft, { overwrite: true });
+        else draft.write(new Uint8Array(source));
+      } catch (error) {
+        // Half a photo would hold on to the last of the space.
+        if (draft.exists) draft.delete();
+        throw error;
+      }
       await draft.move(fileOf(name), { overwrite: true });
     },
     uriOf,

@@ -3,8 +3,8 @@ import { downloadFestival, type FriendPlans } from "@festival/shared/contract/pl
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { ApiClient } from "../../api/client";
 import { isNotFound, RefusedError } from "../../api/errors";
+import type { NotSavedError } from "../../lib/storage";
 import { coalescing, takingTurns } from "../in-turn";
-import type { NotSavedError } from "../storage/documents";
 import type { DownloadFiles } from "./download-files";
 import { hasFriendPlans, NO_FRIEND_PLANS, onlyFriends } from "./friend-plans";
 import { hasLineup, indexLineup, type Lineup } from "./lineup";
@@ -62,6 +62,8 @@ export interface FestivalCopy {
 // A large lineup on one bar of signal takes longer than an ordinary call may.
 const LINEUP_TIMEOUT_MS = 60_000;
 
+const damageTo = (what: string): string => `${what} was damaged. It comes back when you're online.`;
+
 export function createFestivalCopy(id: string, context: CopyContext): FestivalCopy {
   const { api, files, warn } = context;
   const withStorage = takingTurns();
@@ -98,6 +100,7 @@ export function createFestivalCopy(id: string, context: CopyContext): FestivalCo
 
   async function loadSummary(): Promise<void> {
     const stored = await files.readSummary(id);
+    if (stored.state === "damaged") warn(damageTo("A download"));
     if (stored.state !== "whole") return update({ isWanted: true });
     const { festival, friendPlans, fetchedAtMs, lineupBytes: bytes } = stored.data;
     picksVersion = stored.data.picksVersion;
@@ -112,7 +115,7 @@ export function createFestivalCopy(id: string, context: CopyContext): FestivalCo
     if (stored.state === "whole") return update({ lineup: indexLineup(stored.data) });
     storedLineup = null;
     update({ isKept: false, sizeBytes: 0 });
-    warn(`The download of ${state.festival?.name} was damaged. It comes back when you're online.`);
+    warn(damageTo(`The download of ${state.festival?.name}`));
     refresh();
   }
 

@@ -6,10 +6,10 @@ import type {
   PastEdition,
 } from "@festival/shared/contract/plans";
 import { toIso, toMs } from "@festival/shared/time/zone";
+import { NotSavedError } from "../../lib/storage";
 import type { Downloads } from "../downloads/downloads";
 import { takingTurns } from "../in-turn";
 import type { Problems } from "../problems";
-import { NotSavedError } from "../storage/documents";
 import { type Edit, hasPicksAt, type ItemEdit } from "./edits";
 import type { MyPlans } from "./plans";
 import { editionKey } from "./state";

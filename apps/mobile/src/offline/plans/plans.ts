@@ -4,11 +4,12 @@ import { getMyPlans } from "@festival/shared/contract/plans";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { ApiClient } from "../../api/client";
 import { type Observable, observable } from "../../lib/observable";
+import type { NotSavedError } from "../../lib/storage";
 import type { Lineup } from "../downloads/lineup";
 import { takingTurns } from "../in-turn";
 import type { Lane, LaneEntry, LaneOptions } from "../lanes/lane";
 import type { Problems } from "../problems";
-import type { Documents, NotSavedError } from "../storage/documents";
+import type { Documents } from "../storage/documents";
 import { applyEdit, type Edit, type ItemEdit, isWholeEdit, sendEdit, subjectOf } from "./edits";
 import { draftOf, isWholeState, NO_PLANS, type PlansState, stateOf } from "./state";
 

@@ -1,18 +1,8 @@
-import { userKey } from "../../lib/storage";
+import { NotSavedError, userKey } from "../../lib/storage";
 import type { FileStore } from "./file-store";
 
 /** Raise it when a stored shape changes, and teach `read` to upgrade the older ones. */
 const FORMAT_VERSION = 1;
-
-export class NotSavedError extends Error {
-  override readonly name = "NotSavedError";
-
-  constructor(cause: unknown) {
-    super("Couldn't save to this device. Free some space, or remove a download in Settings.", {
-      cause,
-    });
-  }
-}
 
 /** An unreadable document may be fine another time, or for a later release, so it is left alone. */
 export type Stored<Data> =

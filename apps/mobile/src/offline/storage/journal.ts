@@ -14,6 +14,7 @@ export interface Journal<Value> {
   load(): Promise<number>;
   /** Entries appear once they are stored. Throws `NotSavedError`. */
   add(values: readonly Value[]): Promise<void>;
+  /** For what can be worked out again: with storage full, it lasts only until the next load. */
   change(id: string, change: Partial<Value>): Promise<void>;
   remove(id: string): Promise<void>;
 }
@@ -69,7 +70,7 @@ export function createJournal<Value extends object>(
     const entry = entries.get().find((each) => each.id === id);
     if (!entry) return;
     const changed = { ...entry, ...fields };
-    await documents.write(nameOf(id), changed);
+    await documents.write(nameOf(id), changed).catch(() => {});
     entries.set(entries.get().map((each) => (each === entry ? changed : each)));
   }
 

@@ -32,8 +32,7 @@ export function AppearanceSettings() {
     if (launcher.closesApp && !(await confirm(question))) return;
     try {
       // Saved first, since the app may be gone a moment later.
-      await change({ appIcon: icon });
-      await launcher.changeIcon(icon);
+      if (await change({ appIcon: icon })) await launcher.changeIcon(icon);
     } catch (error) {
       reportError(error);
       change({ appIcon });

@@ -164,6 +164,27 @@ it("reports a doubtful match, and merges nothing", async () => {
   expect(await all()).toHaveLength(3);
 });
 
+it("warns of a namesake far away, unless it is another year or a name that any town has", async () => {
+  await run([
+    { name: "Fernside", ...JULY },
+    { name: "Midsummer", ...JULY },
+    { name: "Jazz Festival", ...JULY },
+  ]);
+  const lisbon = { city: "Lisbon", country: "PT", lat: 38.72, lng: -9.14 };
+  const { warnings } = await run(
+    [
+      { name: "FERNSIDE", ...JULY, ...lisbon },
+      { name: "Midsummer", start: "2028-07-09", ...lisbon },
+      { name: "Jazz Festival", ...JULY, ...lisbon },
+    ],
+    { source: "another" },
+  );
+  expect(warnings.map(({ reason }) => reason)).toEqual([
+    expect.stringMatching(/may be "Fernside" in Utrecht \(id \d+, 18\d\d km away/),
+  ]);
+  expect(await all()).toHaveLength(6);
+});
+
 it("never puts unconfirmed dates over confirmed ones", async () => {
   const rumour = [{ id: "fernside", name: "Fernside", start: "2027-07-02" }];
   await run(rumour, { datesConfirmed: false, rankByOrder: true });

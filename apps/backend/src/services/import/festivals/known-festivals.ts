@@ -36,6 +36,10 @@ function isAround(places: LatLng[]): SQL {
   return sql`${cell} = any(${sql.param([...cells])}::int[])`;
 }
 
+const isNamedIn = (rows: FileFestival[]): SQL =>
+  sql`lower(${festivals.name}) in
+    (select lower(unnest(${sql.param(rows.map(({ name }) => name))}::text[])))`;
+
 /** The real festivals of the catalog, and those that an import is adding. Samples are never here. */
 export class KnownFestivals {
   private readonly bySourceId = new Map<string, { source: string; festival: FestivalRow }[]>();
@@ -54,7 +58,8 @@ export class KnownFestivals {
       links.map(({ festivalId }) => festivalId),
     );
     const places = rows.flatMap(({ place }) => place ?? []);
-    const isWanted = places.length === rows.length ? or(isLinked, isAround(places)) : undefined;
+    const isWanted =
+      places.length === rows.length ? or(isLinked, isAround(places), isNamedIn(rows)) : undefined;
     const stored = await db
       .select()
       .from(festivals)
@@ -107,6 +112,17 @@ export class KnownFestivals {
     );
     const isOneSeries = new Set(named.map(({ seriesId }) => seriesId)).size === 1;
     return isOneSeries ? named.map((festival) => ({ festival, km: 0 })) : [];
+  }
+
+  /** Those of its very name beyond the neighbourhood: it may have moved, or one place is wrong. */
+  farNamesakes({ name, place }: FileFestival): Neighbour[] {
+    if (!place) return [];
+    return (this.byName.get(looseKey(name)) ?? [])
+      .slice(0, MOST_UNDER_ONE_KEY)
+      .filter((festival) => festival.name.toLowerCase() === name.toLowerCase())
+      .map((festival) => ({ festival, km: distanceKm(place, festival) }))
+      .filter(({ km }) => km > NEIGHBOURHOOD_KM)
+      .sort((a, b) => a.km - b.km);
   }
 
   withSameWebsite(row: FileFestival): Neighbour[] {

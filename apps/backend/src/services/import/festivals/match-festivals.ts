@@ -111,7 +111,8 @@ export class FestivalMatcher {
     const sharesSite = this.known
       .withSameWebsite(row)
       .filter((each) => each.km <= SAME_FESTIVAL_KM && !this.claims.has(each.festival));
-    return [...this.known.namesakes(row), ...sharesSite].find((each) => {
+    const suspects = [...this.known.namesakes(row), ...sharesSite, ...this.known.farNamesakes(row)];
+    return suspects.find((each) => {
       const { festival } = each;
       if (areOtherEditions(row, festival)) return false;
       // A file that lists both has said that they differ, unless they share a site and dates.

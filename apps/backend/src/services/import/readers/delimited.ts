@@ -3,11 +3,14 @@ import { CsvError, parse } from "csv-parse/sync";
 import { findHeader } from "../columns/find-columns";
 import { separateClashfinderComments } from "./clashfinder";
 import {
+  countIn,
   countLineBreaks,
   isBlank,
+  MAX_CELLS,
   MAX_ROWS,
   type Reading,
   type SheetRow,
+  tooManyCells,
   tooManyRows,
   unreadableFile,
 } from "./sheet";
@@ -60,6 +63,7 @@ export function readDelimited(raw: string, kind: ImportKind, map: Record<string,
     fitOf(parseRows(trial, each, { isTrial: true }), kind, map),
   );
   const separator = SEPARATORS[fits.indexOf(Math.max(...fits))]!;
+  if (countIn(text, separator) > MAX_CELLS) throw tooManyCells();
   const format = timezone ? "Clashfinder CSV" : "Table";
   return { format, timezone, sheets: [{ rows: parseRows(text, separator) }] };
 }

@@ -18,6 +18,10 @@ export async function fileAt(path: string): Promise<ImportFile> {
 }
 
 export function fileOf(name: string, content: Uint8Array | string): ImportFile {
-  const bytes = Buffer.from(content);
-  return { name, sizeBytes: bytes.length, open: () => Readable.from([bytes]) };
+  const bytes = typeof content === "string" ? Buffer.from(content) : content;
+  return {
+    name,
+    sizeBytes: bytes.length,
+    open: () => Readable.from([bytes], { objectMode: false }),
+  };
 }

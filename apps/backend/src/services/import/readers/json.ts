@@ -9,17 +9,24 @@ import {
   type Reading,
   type Sheet,
   tooLarge,
+  tooManyCells,
   tooManyRows,
   unreadableFile,
 } from "./sheet";
 
 type LineOf = (value: object) => number;
 
-/** The line on which each object or array opens, in the order in which they close. */
+const MAX_DEPTH = 100;
+
+/**
+ * The line on which each object or array opens, in the order in which they close. Refuses what
+ * would fill the memory if it were parsed.
+ */
 function openingLines(text: string): number[] {
   const closed: number[] = [];
   const open: number[] = [];
   let line = 1;
+  let commas = 0;
   let inString = false;
   for (let at = 0; at < text.length; at++) {
     const character = text[at];
@@ -28,13 +35,15 @@ function openingLines(text: string): number[] {
     else if (character === "\n") line++;
     else if (character === "{" || character === "[") open.push(line);
     else if (character === "}" || character === "]") closed.push(open.pop()!);
+    else if (character === "," && ++commas > MAX_CELLS) throw tooManyCells();
+    if (open.length > MAX_DEPTH) throw tooLarge(`The JSON is nested over ${MAX_DEPTH} deep.`);
+    if (closed.length > 4 * MAX_ROWS) throw tooManyRows();
   }
   return closed;
 }
 
 function parseWithLines(text: string): { json: unknown; lineOf: LineOf } {
   const opened = openingLines(text);
-  if (opened.length > 4 * MAX_ROWS) throw tooManyRows();
   const lines = new Map<object, number>();
   try {
     const json = JSON.parse(text, (_, value) => {

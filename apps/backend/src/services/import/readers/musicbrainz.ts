@@ -1,12 +1,12 @@
 // The event dump has one event a line, in the web service's JSON:
 // https://musicbrainz.org/doc/Development/JSON_Data_Dumps
 // Tags, genres, ratings and annotations are not CC0, so the schema below leaves them out.
-import { createInterface } from "node:readline";
 import { findCountry } from "@festival/shared/countries";
+import { LIMITS } from "@festival/shared/limits";
 import { z } from "zod";
 import { addTo } from "../collections";
 import type { ImportFile } from "./import-file";
-import type { BilledArtist, Reading, SheetRow } from "./sheet";
+import { type BilledArtist, type Reading, type SheetRow, tooLarge } from "./sheet";
 
 const named = z.object({ id: z.string(), name: z.string() });
 const area = z.object({
@@ -142,6 +142,23 @@ function editionRow(events: KeptEvent[]): SheetRow {
   };
 }
 
+/** The dump has no size limit, so a line must have one. Node's own reader keeps any length. */
+async function* linesOf(file: ImportFile): AsyncGenerator<string> {
+  let unfinished = "";
+  let count = 0;
+  for await (const chunk of file.open().setEncoding("utf8")) {
+    const lines = (chunk as string).split("\n");
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop()!;
+    count += lines.length;
+    yield* lines;
+    if (unfinished.length > LIMITS.importBytes) {
+      throw tooLarge(`Line ${count + 1} is over ${LIMITS.importBytes / 2 ** 20} MB.`);
+    }
+  }
+  yield unfinished;
+}
+
 export async function readMusicBrainzDump(
   file: ImportFile,
   onProgress: (share: number) => void,
@@ -151,7 +168,7 @@ export async function readMusicBrainzDump(
   const partsById = new Map<string, KeptEvent[]>();
   let line = 0;
   let charactersRead = 0;
-  for await (const text of createInterface({ input: file.open(), crlfDelay: Infinity })) {
+  for await (const text of linesOf(file)) {
     line++;
     charactersRead += text.length;
     if (line % 1000 === 0) onProgress(charactersRead / file.sizeBytes);

@@ -1,5 +1,4 @@
 import { isUtf8 } from "node:buffer";
-import { buffer } from "node:stream/consumers";
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import type { ImportKind } from "@festival/shared/contract/imports";
 import { LIMITS } from "@festival/shared/limits";
@@ -11,7 +10,7 @@ import { readCalendar } from "./icalendar";
 import type { ImportFile } from "./import-file";
 import { readJson } from "./json";
 import { isMusicBrainzDump, readMusicBrainzDump } from "./musicbrainz";
-import { countLineBreaks, type Reading, tooLarge, unreadableFile } from "./sheet";
+import { countLineBreaks, MAX_ROWS, type Reading, tooLarge, unreadableFile } from "./sheet";
 import { readWorkbook } from "./workbook";
 
 /** Formats that are not read, by their first bytes, with what to do instead. */
@@ -24,6 +23,9 @@ const OTHER_FORMATS: [signature: string, advice: string][] = [
 
 /** Left around a table that was pasted from a chat or a README. */
 const CODE_FENCE = /^```\w*$/gm;
+
+/** A calendar spends several lines on each row. */
+const MAX_LINES = 4 * MAX_ROWS;
 
 async function firstChunk(file: ImportFile): Promise<Buffer> {
   for await (const chunk of file.open()) return chunk;
@@ -49,8 +51,11 @@ function decode(bytes: Buffer, encoding = "utf-8"): string {
 function readText(text: string, kind: ImportKind, map: Record<string, string>): Reading {
   const start = text.trimStart();
   if (!start) throw unreadableFile("The file is empty.");
-  if (/^BEGIN:VCALENDAR/i.test(start)) return readCalendar(text, kind);
   if (/^(?:\{\s*["}]|\[\s*[[\]{"])/.test(start)) return readJson(text, kind);
+  if (countLineBreaks(text) > MAX_LINES) {
+    throw tooLarge(`The file has over ${MAX_LINES.toLocaleString("en")} lines. Split it.`);
+  }
+  if (/^BEGIN:VCALENDAR/i.test(start)) return readCalendar(text, kind);
   if (isClashfinderText(text)) return readClashfinderText(text, kind);
   return readDelimited(text, kind, map);
 }
@@ -70,7 +75,7 @@ export async function readFile(request: ImportRequest): Promise<Reading> {
   if (file.sizeBytes > LIMITS.importBytes) {
     throw tooLarge(`The file is over ${LIMITS.importBytes / 2 ** 20} MB. Split it.`);
   }
-  const bytes = await buffer(file.open());
+  const bytes = Buffer.concat(await file.open().toArray());
   if (signature.startsWith("PK\x03\x04")) return readWorkbook(bytes);
   return readText(decode(bytes, encoding).replace(CODE_FENCE, ""), kind, map);
 }

@@ -38,7 +38,7 @@ export interface Reading {
 export const MAX_ROWS = 500_000;
 export const MAX_COLUMNS = 500;
 /** Rows times columns, empty cells included. */
-export const MAX_CELLS = 20_000_000;
+export const MAX_CELLS = 10_000_000;
 
 export const unreadableFile = (message: string): Refusal =>
   new Refusal("unsupported_file", message, { field: "file" });
@@ -49,13 +49,18 @@ export const tooLarge = (message: string): Refusal =>
 export const tooManyRows = (): Refusal =>
   tooLarge(`The file has over ${MAX_ROWS.toLocaleString("en")} rows. Split it.`);
 
+export const tooManyCells = (): Refusal =>
+  tooLarge(`The file has over ${MAX_CELLS.toLocaleString("en")} cells. Split it.`);
+
 export const isBlank = (cells: readonly string[]): boolean => cells.every((cell) => !cell.trim());
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
-export function countLineBreaks(text: string): number {
-  let breaks = 0;
-  for (let at = text.indexOf("\n"); at !== -1; at = text.indexOf("\n", at + 1)) breaks++;
-  return breaks;
+export function countIn(text: string, part: string): number {
+  let count = 0;
+  for (let at = text.indexOf(part); at !== -1; at = text.indexOf(part, at + 1)) count++;
+  return count;
 }
+
+export const countLineBreaks = (text: string): number => countIn(text, "\n");

@@ -1,12 +1,21 @@
 import { formatDate } from "@festival/shared/time/format";
-import { addDays, toIso, wallClock } from "@festival/shared/time/zone";
+import {
+  addDays,
+  HOUR_MS,
+  MINUTE_MS,
+  momentInZone,
+  toIso,
+  toMs,
+  wallClock,
+} from "@festival/shared/time/zone";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { seeded } from "../../../testing/seeded";
 import { RowProblem } from "../findings";
 import { EditionDateReader } from "./edition-dates";
 import { SetTimeReader } from "./set-times";
 
-const SEEDED = { seed: 20_270_709, numRuns: 1500 };
+const SEED = 20_270_709;
 /** Friday to Sunday. */
 const FESTIVAL = {
   startDate: "2027-07-09",
@@ -139,7 +148,7 @@ describe("a set's times", () => {
           expect(reader.read(cells)).toEqual({ startMs, endMs: startMs + length * 60_000 });
         },
       ),
-      SEEDED,
+      seeded(SEED, 1500),
     );
   });
 });
@@ -206,6 +215,54 @@ it("any text gives real times or a reason, never a crash", () => {
       ];
       for (const moment of moments) expect(new Date(moment).getTime()).not.toBeNaN();
     }),
-    { ...SEEDED, numRuns: 4000 },
+    seeded(SEED, 4000),
+  );
+});
+
+it("reads a festival's dates the same however they are spelled", () => {
+  const pattern = fc.constantFrom(
+    ...["yyyy-MM-dd", "yyyy/M/d", "d MMMM yyyy", "MMM d, yyyy", "EEE d MMM yyyy", "do MMMM yyyy"],
+    ...["d.M.yyyy", "dd/MM/yyyy", "dd-MMM-yyyy", "yyyyMMdd"],
+  );
+  const separator = fc.constantFrom(" - ", " – ", " to ", undefined);
+  fc.assert(
+    fc.property(
+      fc.nat(36_500),
+      fc.nat(20),
+      pattern,
+      separator,
+      (day, length, spelling, between) => {
+        const [startDate, endDate] = [day, day + length].map((days) => addDays("1970-01-01", days));
+        const [start, end] = [startDate, endDate].map((date) => formatDate(date, spelling));
+        const row = between ? { start: start + between + end } : { start, end };
+        expect(new EditionDateReader([row], "dmy").read(row)).toMatchObject({ startDate, endDate });
+      },
+    ),
+    seeded(SEED, 500),
+  );
+});
+
+it("turns a zone's clock into a moment and back as Intl does, also when the clocks change", () => {
+  const zone = fc.constantFrom(...Intl.supportedValuesOf("timeZone"));
+  const anyDay = fc.nat(60 * 365).map((days) => addDays("1980-01-01", days));
+  const changeDay = fc.constantFrom(
+    "2027-03-14",
+    "2027-03-28",
+    "2027-04-03",
+    "2027-10-31",
+    "2027-11-07",
+  );
+  fc.assert(
+    fc.property(zone, fc.oneof(anyDay, changeDay), fc.nat(1439), (timeZone, day, minutes) => {
+      const ms = toMs(day) + minutes * MINUTE_MS;
+      const clock = new Date(ms).toLocaleString("sv", { timeZone }).replace(" ", "T").slice(0, 16);
+      expect(wallClock(ms, timeZone)).toBe(clock);
+      const [date, hour, minute] = clock.split(/[T:]/);
+      const back = momentInZone(date, Number(hour) * 60 + Number(minute), timeZone);
+      expect(wallClock(back, timeZone)).toBe(clock);
+      // A repeated hour means its first time.
+      expect(ms - back).toSatisfy((earlierMs) => earlierMs >= 0 && earlierMs <= 3 * HOUR_MS);
+    }),
+    seeded(SEED, 500),
   );
 });

@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { artists } from "../../../db/schema/catalog";
 import { importTools } from "../../../testing/imports";
+import { seeded } from "../../../testing/seeded";
 import { backendForSuite } from "../../../testing/suite";
 import { changeCatalog } from "../../catalog/change";
 import { addSets, updateSets } from "../../catalog/sets";
@@ -251,6 +252,6 @@ it("after any series of files, holds the last one's sets, loses none, and is at 
         expect((await run(rows, { replace, dryRun: true })).changes).toEqual([]);
       }
     }),
-    { seed: 20_270_709, numRuns: 25 },
+    seeded(20_270_709, 25),
   );
-}, 60_000);
+});
