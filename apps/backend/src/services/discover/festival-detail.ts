@@ -14,9 +14,10 @@ const SERIES_SQL = `
   where series_id = (select series_id from festivals where id = $1)
   order by start_date desc, id desc`;
 
+// `offset 0` finds the friends' rows first. Otherwise the planner reads the festival's whole crowd.
 const FRIENDS_SQL = `
   select ${FRIEND_JSON} as person, status
-  from (${FRIENDS_ATTENDANCE}) theirs join users on users.id = theirs.user_id
+  from (${FRIENDS_ATTENDANCE} offset 0) theirs join users on users.id = theirs.user_id
   where theirs.festival_id = $2
   order by users.display_name, users.id`;
 

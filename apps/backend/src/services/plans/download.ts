@@ -37,7 +37,9 @@ const readLineup = hotQuery({ festivalId: "bigint" }, ({ festivalId }) => {
 });
 
 const readPicks = hotQuery({ festivalId: "bigint", userId: "uuid" }, ({ festivalId, userId }) => {
-  const ofFriends = sql`festival_id = ${festivalId} and user_id = any(array${friendIdsOf(userId)})`;
+  // Friend by friend. Left to itself, the planner reads the rows of the festival's whole crowd.
+  const eachFriend = sql`${friendIdsOf(userId)} friend`;
+  const ofFriend = sql`festival_id = ${festivalId} and user_id = friend_id`;
   const mine = sql`schedule_items where festival_id = ${festivalId} and user_id = ${userId}
                    and not removed order by set_id`;
   const friends = sql`users where id = any(array(
@@ -47,10 +49,12 @@ const readPicks = hotQuery({ festivalId: "bigint", userId: "uuid" }, ({ festival
   const statusJson = sql`json_build_object('userId', user_id, 'status', status)`;
   return sql`
     with their_items as (
-      select user_id, string_agg(set_id::text, ',' order by set_id) as set_ids
-      from schedule_items where ${ofFriends} and not removed group by user_id),
+      select picks.* from ${eachFriend}, lateral (
+        select user_id, string_agg(set_id::text, ',' order by set_id) as set_ids
+        from schedule_items where ${ofFriend} and not removed group by user_id offset 0) picks),
     their_attendance as (
-      select user_id, status from attendance where ${ofFriends} and status is not null)
+      select theirs.* from ${eachFriend}, lateral (
+        select user_id, status from attendance where ${ofFriend} and status is not null offset 0) theirs)
     select ${FESTIVAL_JSON} as festival,
       ${listOf(ITEM_JSON, mine)} as "myItems",
       ${listOf(picksJson, sql`their_items order by user_id`)} as "friendPicks",
