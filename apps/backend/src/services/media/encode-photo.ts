@@ -1,5 +1,6 @@
 import { LIMITS } from "@festival/shared/limits";
 import { encode as blurhashOf } from "blurhash";
+import pLimit from "p-limit";
 import sharp, { type Metadata, type Sharp } from "sharp";
 import { Refusal } from "../../errors";
 
@@ -27,14 +28,10 @@ sharp.unblock({
   operation: ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((name) => `VipsForeignLoad${name}Buffer`),
 });
 
-const notAPhoto = (): Refusal =>
-  new Refusal(
-    "unsupported_file",
-    "This file is not a readable JPEG, PNG, WebP, AVIF or GIF photo",
-    {
-      field: "file",
-    },
-  );
+function refuseAsUnreadable(): never {
+  const message = "This file is not a readable JPEG, PNG, WebP, AVIF or GIF photo";
+  throw new Refusal("unsupported_file", message, { field: "file" });
+}
 
 const tooLarge = (limit: string): Refusal =>
   new Refusal("too_large", `This photo is larger than ${limit}`, { field: "file" });
@@ -48,67 +45,51 @@ function heldBytesOf({ format, isProgressive, width, height, depth }: Metadata):
   return width * height * (depth === "ushort" ? 8 : 4);
 }
 
-let heavyWork: Promise<unknown> = Promise.resolve();
-
-/** A file of a few bytes can take hundreds of megabytes, so those wait for each other. */
-function oneAtATime<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = heavyWork.then(work);
-  heavyWork = result.then(
-    () => {},
-    () => {},
-  );
-  return result;
-}
-
-async function decode(bytes: Buffer): Promise<() => Sharp> {
-  // Cameras write many harmless oddities, so only real damage is refused.
-  const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const metadata = await image.metadata();
+function checkSize(metadata: Metadata): void {
   const { width, height } = metadata;
   if (width * height > LIMITS.photoPixels) throw tooLarge(`${LIMITS.photoPixels / 1e6} megapixels`);
   if (Math.max(width, height) > LONGEST_EDGE_PIXELS) {
     throw tooLarge(`${LONGEST_EDGE_PIXELS.toLocaleString("en")} pixels on a side`);
   }
-  const heldBytes = heldBytesOf(metadata);
-  if (heldBytes > MOST_HELD_BYTES) {
+  if (heldBytesOf(metadata) > MOST_HELD_BYTES) {
     throw tooLarge(`${MOST_HELD_BYTES / 1e6} MB when unpacked. Save it as a JPEG`);
   }
-  const scale = () =>
-    within(image, EDGE_PIXELS.full)
-      .flatten({ background: "white" })
-      .toColourspace("srgb")
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-  const { data, info } = await (heldBytes > LIGHT_BYTES ? oneAtATime(scale) : scale());
-  return () => sharp(data, { raw: { width: info.width, height: info.height, channels: 3 } });
 }
+
+async function reencode(image: Sharp): Promise<EncodedPhoto> {
+  const { data, info } = await within(image, EDGE_PIXELS.full)
+    .flatten({ background: "white" })
+    .toColourspace("srgb")
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseAsUnreadable);
+  const { width, height } = info;
+  const pixels = (): Sharp => sharp(data, { raw: { width, height, channels: 3 } });
+  const full = await pixels().jpeg({ quality: 82 }).toBuffer();
+  const thumbnail = await within(pixels(), EDGE_PIXELS.thumbnail).jpeg({ quality: 76 }).toBuffer();
+  const tiny = await within(pixels(), EDGE_PIXELS.placeholder)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const tinyPixels = new Uint8ClampedArray(tiny.data);
+  const placeholder = blurhashOf(tinyPixels, tiny.info.width, tiny.info.height, 4, 3);
+  return { full, thumbnail, width, height, placeholder };
+}
+
+// Each photo at work holds one of Node's four threads, which token checks and gzip also need.
+const lightLane = pLimit(2);
+// A file of a few bytes can take hundreds of megabytes to unpack.
+const heavyLane = pLimit(1);
 
 /** Made again from the pixels alone, so that no location or other metadata survives. */
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   // The limit on the request leaves room for the form around the file.
   if (bytes.length > LIMITS.photoBytes) throw tooLarge(`${LIMITS.photoBytes / 2 ** 20} MB`);
-  const pixels = await decode(bytes).catch((error) => {
-    throw error instanceof Refusal ? error : notAPhoto();
-  });
-  const [full, thumbnail, tiny] = await Promise.all([
-    pixels().jpeg({ quality: 82 }).toBuffer({ resolveWithObject: true }),
-    within(pixels(), EDGE_PIXELS.thumbnail).jpeg({ quality: 76 }).toBuffer(),
-    within(pixels(), EDGE_PIXELS.placeholder)
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true }),
-  ]);
-  return {
-    full: full.data,
-    thumbnail,
-    width: full.info.width,
-    height: full.info.height,
-    placeholder: blurhashOf(
-      new Uint8ClampedArray(tiny.data),
-      tiny.info.width,
-      tiny.info.height,
-      4,
-      3,
-    ),
-  };
+  if (bytes.length === 0) refuseAsUnreadable();
+  // Cameras write many harmless oddities, so only real damage is refused.
+  const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
+  const metadata = await image.metadata().catch(refuseAsUnreadable);
+  checkSize(metadata);
+  const lane = heldBytesOf(metadata) > LIGHT_BYTES ? heavyLane : lightLane;
+  return lane(() => reencode(image));
 }
