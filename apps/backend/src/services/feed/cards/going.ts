@@ -36,6 +36,19 @@ const named = (ids: SQL): SQL => sql`array(
   select (select ${personJson("friend", "a friend")} from users friend where friend.id = named_id)
   from unnest(${ids}[1:${MOST_NAMED}]) named_id)`;
 
+/** With few friends among a large crowd, a scan of the festival's rows is long in meeting one. */
+const FEW_FRIENDS = sql.raw("200");
+
+function latestFriendsPosition(head: SQL): SQL {
+  const isStanding = sql`position between card.position and ${head} and ${stoodAt(head, sql`goer`)}`;
+  return sql`case when (select friend_count from bounds) <= ${FEW_FRIENDS}
+    then (select max(position) from sources, lateral (
+      select * from (select position, away_from, away_until from activity
+        where kind = 'going' and actor_id = sources.id and festival_id = card.festival_id offset 0) goer
+      where ${isStanding}) friends)
+    else (select position from ${FRIENDS_ROWS} and ${isStanding} order by position desc limit 1) end`;
+}
+
 type Facts = Omit<CardOf<"going">, "id" | "kind" | "position" | "at">;
 
 /**
@@ -44,9 +57,7 @@ type Facts = Omit<CardOf<"going">, "id" | "kind" | "position" | "at">;
  */
 export const goingCard: CardType<"going", Facts> = {
   isTrue: ({ now, head }) => sql`${isStillOn(now)}
-    and card.position = (select position from ${FRIENDS_ROWS}
-      and position between card.position and ${head} and ${stoodAt(head, sql`goer`)}
-      order by position desc limit 1)
+    and card.position = ${latestFriendsPosition(head)}
     and (card.status is not null or exists (select from ${FRIENDS_ROWS} and status is not null))`,
   facts: () => sql`(
     select json_build_object('festival', ${FESTIVAL_JSON},
