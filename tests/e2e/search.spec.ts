@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { TestBackend } from "../../apps/backend/src/testing/backend";
 import { addArtist, addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
 import { SERVER_TIME_HEADER } from "../../packages/shared/src/contract/headers";
 import { putAttendance } from "../../packages/shared/src/contract/plans";
@@ -19,6 +20,8 @@ const field = (page: Page) => page.getByRole("searchbox", { name: "Search" });
 const results = (page: Page) => page.getByTestId("search-results");
 const row = (page: Page, name: string | RegExp) =>
   results(page).getByRole("button", { name }).first();
+
+const headersOf = ({ clock }: TestBackend) => ({ [SERVER_TIME_HEADER]: String(clock.now()) });
 
 async function inspect(page: Page, state: string) {
   await expectAccessible(page);
@@ -55,6 +58,7 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
   await befriend(backend, jamie, jana);
   await addFestival(backend, NACHTWERK);
   await addArtist(backend, "The Jackdaws", { genres: ["rock"] });
+  for (let number = 10; number < 32; number++) await addArtist(backend, `Kestrel ${number}`);
   const jazz = await addFestival(backend, { name: "Blue Quay Jazz", city: "Porto", country: "PT" });
   const going = { status: "going", updatedAt: backend.clock.iso() } as const;
   await jamie.call(putAttendance, { params: { id: jazz.id }, body: going });
@@ -66,7 +70,7 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
   await page.route(isSearch, async (route) => {
     const q = new URL(route.request().url()).searchParams.get("q");
     asked.push(q);
-    if (q === "ja") await held;
+    if (q === "ja" || q === "kestrel") await held;
     await route.continue().catch(() => {});
   });
   await expect(page.getByRole("heading", { name: "Coming up" })).toBeVisible();
@@ -104,6 +108,32 @@ test("acceptance check 9: two letters fill the sections, one runs no query, and 
   await inspect(page, "recent");
   await page.getByRole("button", { name: "Clear recent searches" }).click();
   await expect(row(page, /^jamie$/)).toBeHidden();
+
+  held = new Promise((resolve) => {
+    release = resolve;
+  });
+  await page.getByRole("tab", { name: "Artists" }).click();
+  await field(page).fill("kestrel");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await inspect(page, "loading");
+  let isFailing = true;
+  const isNextPage = (url: URL) => isSearch(url) && url.searchParams.has("cursor");
+  await page.route(isNextPage, (route) =>
+    isFailing
+      ? route.fulfill({ status: 500, headers: headersOf(backend), json: {} })
+      : route.fallback(),
+  );
+  release();
+  await expect(row(page, /^Kestrel 10/)).toBeVisible();
+  await expect(async () => {
+    await results(page).evaluate((list) => list.scrollBy(0, list.scrollHeight));
+    await expect(page.getByText("More didn't load")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await inspect(page, "more-failed");
+  isFailing = false;
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expect(row(page, /^Kestrel 31/)).toBeAttached();
+  await page.getByRole("tab", { name: "All" }).click();
 
   await field(page).fill("Moth Weekender");
   await expect(page.getByText("No results for “Moth Weekender”")).toBeVisible();
@@ -172,7 +202,7 @@ test("offline, downloads are searched with the same matching, and a set is added
   await expect(row(page, /^Nachtwerk/)).toBeVisible();
   await inspect(page, "slow");
 
-  const headers = { [SERVER_TIME_HEADER]: String(backend.clock.now()) };
+  const headers = headersOf(backend);
   const json = { code: "rate_limited", message: "Too many tries. Wait a minute." };
   await page.route(isSearch, (route) => route.fulfill({ status: 429, headers, json }));
   await field(page).fill("jarl");

@@ -1,8 +1,11 @@
 import { createHash } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { artists as artistsTable } from "../../apps/backend/src/db/schema/catalog";
+import { transact } from "../../apps/backend/src/services";
 import { issueResetCode } from "../../apps/backend/src/services/accounts/passwords";
+import { indexNames } from "../../apps/backend/src/services/search/name-index";
 import { testClient } from "../../apps/backend/src/testing/client";
-import { addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
+import { addArtist, addFestival, befriend } from "../../apps/backend/src/testing/fixtures";
 import {
   actionsOn,
   cardsOf,
@@ -194,6 +197,20 @@ describe("what the other server keeps in memory", () => {
     await editor.call(editArtist, { params: { id: basedOn.id }, body: { values, basedOn } });
     expect(await found("halcyon drey")).toEqual(["Halcyon Drey"]);
     expect(await artists()).toMatchObject([{ name: "Halcyon Drey" }, { name: "Juniper Wrasse" }]);
+  });
+
+  it("finds a name whose transaction commits after later ones have been searched", async () => {
+    const reader = through(there, await here.signUp());
+    const found = async (q) =>
+      (await reader.call(search, { query: { q } })).artists.map(({ name }) => name);
+    await transact(here.services, async (work) => {
+      const slow = { name: "Tardy Marmot", nameKey: "tardy marmot", updatedAt: work.now };
+      const [{ id }] = await work.db.insert(artistsTable).values(slow).returning();
+      await indexNames(work, "artists", [id]);
+      await addArtist(here, "Prompt Gannet");
+      expect([await found("prompt gannet"), await found("tardy")]).toEqual([["Prompt Gannet"], []]);
+    });
+    expect(await found("tadry marmot")).toEqual(["Tardy Marmot"]);
   });
 
   it("follows a person's new name in search", async () => {

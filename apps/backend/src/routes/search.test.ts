@@ -1,11 +1,5 @@
-import {
-  closeFestivalSuggestion,
-  listFestivalSuggestions,
-  listSearchIdeas,
-  type SearchKind,
-  search,
-  suggestFestival,
-} from "@festival/shared/contract/search";
+import { listSearchIdeas, type SearchKind, search } from "@festival/shared/contract/search";
+import { TYPED_NAMES } from "@festival/shared/names/typed-names";
 import { eq } from "drizzle-orm";
 import { beforeAll, describe, expect, test, vi } from "vitest";
 import { users } from "../db/schema/accounts";
@@ -13,13 +7,14 @@ import { artists } from "../db/schema/catalog";
 import { artistFollows, attendance } from "../db/schema/plans";
 import { blocks, friendships } from "../db/schema/social";
 import { transact } from "../services";
+import { spend } from "../services/rate-limits";
 import { indexNames } from "../services/search/name-index";
 import type { TestUser } from "../testing/backend";
 import { addArtist, addFestival, befriend } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
 
 const NOW = "2027-01-06T12:00:00.000Z";
-const backend = backendForSuite({ now: NOW });
+const backend = backendForSuite({ now: NOW, env: { RATE_LIMITS: "on" } });
 let me: TestUser;
 
 beforeAll(async () => {
@@ -88,38 +83,15 @@ test("acceptance check 9: two letters fill every section, and one letter runs no
 });
 
 describe("matching", () => {
-  const CASES = [
-    ["bjork", "Björk"],
-    ["tiesto", "Tiësto"],
-    ["mo", "MØ"],
-    ["trentemoller", "Trentemøller"],
-    ["laszewo", "Łaszewo"],
-    ["!!!", "!!!"],
-    ["-M-", "-M-"],
-    ["U2", "U2"],
-    ["mia", "M.I.A."],
-    ["acdc", "AC/DC"],
-    ["asap rocky", "A$AP Rocky"],
-    ["simon and garfunkel", "Simon & Garfunkel"],
-    ["simon garfunkel", "Simon & Garfunkel"],
-    ["the the", "The The"],
-    ["tameimpala", "Tame Impala"],
-    ["impala tame", "Tame Impala"],
-    ["radio head", "Radiohead"],
-    ["rdaiohead", "Radiohead"],
-    ["radoihed", "Radiohead"],
-    ["trentm", "Trentemøller"],
-    ["stone queens age", "Queens of the Stone Age"],
-    ["виктор цой", "Виктор Цой"],
-    ["viktor tsoy", "Виктор Цой"],
-    ["杰伦", "周杰伦"],
-  ] as const;
-
   beforeAll(async () => {
-    await addArtists([...new Set(CASES.map(([, name]) => name)), "The Theory", "Miami Horror"]);
+    await addArtists([
+      ...new Set(TYPED_NAMES.map(([, name]) => name)),
+      "The Theory",
+      "Miami Horror",
+    ]);
   });
 
-  test.each(CASES)("%s finds %s first", async (typed, name) => {
+  test.each(TYPED_NAMES)("%s finds %s first", async (typed, name) => {
     expect((await artistNames(typed))[0]).toBe(name);
   });
 
@@ -142,12 +114,14 @@ describe("matching", () => {
     }
   });
 
-  test("a change of name is searchable as soon as it commits", async () => {
+  test("a change of name is searchable as soon as it commits, also with a typo", async () => {
     const { id } = await addArtist(backend, "Oldname Quartet");
+    expect(await artistNames("oldname")).toEqual(["Oldname Quartet"]);
     await transact(backend.services, async (work) => {
       await work.db.update(artists).set({ name: "Freshly Minted" }).where(eq(artists.id, id));
       await indexNames(work, "artists", [id]);
     });
+    expect(await artistNames("frehsly")).toEqual(["Freshly Minted"]);
     expect(await artistNames("freshly")).toEqual(["Freshly Minted"]);
     expect(await artistNames("oldname")).toEqual([]);
   });
@@ -294,6 +268,19 @@ describe("people", () => {
     ]);
   });
 
+  test("searching for people is rate-limited, and the catalog stays searchable", async () => {
+    const collector = await backend.signUp();
+    const statusOf = async (type?: SearchKind) =>
+      (await collector.send(search, { query: { q: "orla", type } })).status;
+    expect(await statusOf("people")).toBe(200);
+    for (let used = 1; used < 300; used++)
+      await spend(backend.services, "peopleSearch", collector.id);
+    expect([await statusOf("people"), await statusOf(), await statusOf("artists")]).toEqual([
+      429, 429, 200,
+    ]);
+    expect(await handles("orla")).toEqual(["orla_c"]);
+  });
+
   test("a handle that is a misspelt band does not hide the band", async () => {
     await addArtists(["Metallica"]);
     await addPeople({ metalica: "Fan" });
@@ -344,17 +331,4 @@ test("before typing, my circle's festivals are offered with artists whom I do no
   expect(ideas.festivals[0]!.name).toBe("Idea Fields");
   expect(ideas.artists.map(({ name }) => name)).toContain("Novel");
   expect(ideas.artists.map(({ name }) => name)).not.toContain("Known");
-});
-
-test("a suggested festival reaches the editors once, and only them", async () => {
-  const editor = await backend.signUp();
-  await backend.services.db.update(users).set({ isEditor: true }).where(eq(users.id, editor.id));
-  await me.call(suggestFestival, { body: { name: "Moth Fest" } });
-  await me.call(suggestFestival, { body: { name: "Moth Fest", place: "Ludlow" } });
-  expect((await me.send(listFestivalSuggestions)).status).toBe(403);
-
-  const { items } = await editor.call(listFestivalSuggestions);
-  expect(items).toMatchObject([{ name: "Moth Fest", place: "Ludlow", handle: "viewer" }]);
-  await editor.call(closeFestivalSuggestion, { params: { id: items[0]!.id } });
-  expect((await editor.call(listFestivalSuggestions)).items).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { matchName } from "./match";
 import { parseQuery } from "./query";
 import { type Hit, isSpelledRight, type Rankable, type Ranking, rankHits } from "./rank";
+import { createSieve } from "./sieve";
 import { spellOut } from "./spelling";
 
 /** Folds every name at once, which is the slow part, and returns the search over them. */
@@ -8,15 +9,16 @@ export function createNameRanker<Item extends Rankable>(
   items: readonly Item[],
 ): (text: string) => Ranking<Hit<Item>> {
   const spelled = items.map(spellOut);
+  const sieve = createSieve(spelled);
   return (text) => {
     const query = parseQuery(text);
     if (!query) return { best: [], moreEditions: [] };
     const hitsOf = (withTypos: boolean): Hit<Item>[] => {
       const hits: Hit<Item>[] = [];
-      spelled.forEach((each, position) => {
-        const match = matchName(query, each, withTypos);
+      for (const position of sieve(query, withTypos)) {
+        const match = matchName(query, spelled[position]!, withTypos);
         if (match) hits.push({ item: items[position]!, match });
-      });
+      }
       return hits;
     };
     const literal = hitsOf(false);

@@ -1,9 +1,11 @@
 import anyAscii from "any-ascii";
 
 const NOT_ASCII = /[^ -~]/;
+const ONLY_WORDS = /^[a-zA-Z0-9]+(?: [a-zA-Z0-9]+)*$/;
 
 /** A name as lowercase ASCII words separated by single spaces, for matching however it is typed. */
 export function foldName(name: string): string {
+  if (ONLY_WORDS.test(name)) return name.toLowerCase();
   const ascii = NOT_ASCII.test(name)
     ? anyAscii(name.normalize("NFKD").replace(/[\u0300-\u036f]/g, ""))
     : name;

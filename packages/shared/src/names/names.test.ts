@@ -2,28 +2,16 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createNameFinder } from "./finder";
 import { markMatches } from "./marks";
-import { isSearchable } from "./query";
+import { matchName } from "./match";
+import { isSearchable, parseQuery } from "./query";
+import { createSieve } from "./sieve";
+import { spellOut } from "./spelling";
+import { TYPED_NAMES } from "./typed-names";
 
-const CASES = [
-  ["bjork", "Björk"],
-  ["tiesto", "Tiësto"],
-  ["mo", "MØ"],
-  ["trentemoller", "Trentemøller"],
-  ["laszewo", "Łaszewo"],
-  ["!!!", "!!!"],
-  ["-M-", "-M-"],
-  ["U2", "U2"],
-  ["mia", "M.I.A."],
-  ["acdc", "AC/DC"],
-  ["asap rocky", "A$AP Rocky"],
-  ["simon and garfunkel", "Simon & Garfunkel"],
-  ["the the", "The The"],
-  ["garfunkle simon", "Simon & Garfunkel"],
-] as const;
-const NAMES = [...new Set(CASES.map(([, name]) => name)), "Slowdive", "Lower Dens", "Low"];
+const NAMES = [...new Set(TYPED_NAMES.map(([, name]) => name)), "Slowdive", "Lower Dens", "Low"];
 const find = createNameFinder(NAMES, (name) => ({ name }));
 
-test.each(CASES)("in memory, %s finds %s first", (typed, name) => {
+test.each(TYPED_NAMES)("in memory, %s finds %s first", (typed, name) => {
   expect(find(typed)[0]).toBe(name);
 });
 
@@ -47,6 +35,17 @@ test.each([
     isMatch ? `[${text}]` : text,
   );
   expect(parts.join("")).toBe(marked);
+});
+
+test("the sieve lets through every name that matches", () => {
+  const text = fc.stringMatching(/^[a-e]{2,6}( [a-f1]{1,5})?$/);
+  const property = fc.property(fc.array(text), text, fc.boolean(), (names, typed, withTypos) => {
+    const query = parseQuery(typed)!;
+    const list = names.map((name) => spellOut({ name }));
+    const matching = [...list.keys()].filter((at) => matchName(query, list[at]!, withTypos));
+    expect(createSieve(list)(query, withTypos)).toEqual(expect.arrayContaining(matching));
+  });
+  fc.assert(property, { seed: 6, numRuns: 1000 });
 });
 
 test("any name finds itself, and marking never changes its text", () => {

@@ -9,7 +9,8 @@ export interface Spelling {
   respell: (name: string) => string;
 }
 
-const PLAIN = /^[a-z0-9 .-]*$/i;
+/** Latin letters and mild punctuation, which no respelling changes. */
+const PLAIN = /^[\w ,.\u00c0-\u024f-]*$/;
 
 /** "d'Alès" is also found by "ales", and a Chinese name from any of its characters. */
 const withHiddenWords = (name: string): string =>
@@ -66,9 +67,12 @@ export interface Spelled {
 
 export function spellOut(named: Named): Spelled {
   const { name, aliases = [], handle, places = [] } = named;
+  const names = spellingsOf(name);
+  for (const alias of aliases) names.push(...spellingsOf(alias));
+  if (handle) names.push(...spellingsOf(handle));
   return {
     named,
-    names: [name, ...aliases, ...(handle ? [handle] : [])].flatMap(spellingsOf),
+    names,
     places: places.flatMap(spellingsOf),
   };
 }

@@ -49,9 +49,13 @@ export class Candidates {
   }
 
   private admit(kind: SearchKind, { id, standing, entry }: KeyRow): Candidate {
-    const named: Entry = JSON.parse(entry);
-    const isPast = Boolean(named.endsAt && named.endsAt <= this.now);
-    const item = Object.assign(named, readStanding(standing), { kind, id, isPast, closeness: 0 });
+    const { name, aliases, handle, places, year, seriesId, endsAt }: Entry = JSON.parse(entry);
+    const { isSample, popularity } = readStanding(standing);
+    const isPast = Boolean(endsAt && endsAt <= this.now);
+    // biome-ignore format: one shape for every kind keeps the ranking fast
+    const item = {
+      kind, id, name, aliases, handle, places, year, seriesId, isSample, isPast, popularity, closeness: 0,
+    };
     const candidate = { item, spelled: spellOut(item) };
     this.seen.set(kind + id, item);
     this.all.push(candidate);

@@ -8,7 +8,7 @@ export interface Branch {
   typos: number;
 }
 
-const MANY_KEYS = 255;
+const MANY_KEYS = 65_535;
 
 const ROOT = 0;
 const NONE = -1;
@@ -27,11 +27,11 @@ function grown<Column extends Uint8Array | Uint16Array | Int32Array>(from: Colum
 
 /**
  * Which keys exist, and nothing about their owners. A node is a position in parallel typed arrays,
- * nine bytes in all, and its children lie side by side.
+ * ten bytes in all, and its children lie side by side.
  */
 export class KeyTrie {
   private letters = new Uint8Array(FIRST_CAPACITY);
-  private sizes = new Uint8Array(FIRST_CAPACITY);
+  private sizes = new Uint16Array(FIRST_CAPACITY);
   private ranks = new Uint16Array(FIRST_CAPACITY);
   private childCounts = new Uint8Array(FIRST_CAPACITY);
   private firstChildren = new Int32Array(FIRST_CAPACITY);
@@ -135,7 +135,7 @@ export class KeyTrie {
     if (this.used > this.letters.length) {
       const capacity = 2 * this.used;
       this.letters = grown(this.letters, new Uint8Array(capacity));
-      this.sizes = grown(this.sizes, new Uint8Array(capacity));
+      this.sizes = grown(this.sizes, new Uint16Array(capacity));
       this.ranks = grown(this.ranks, new Uint16Array(capacity));
       this.childCounts = grown(this.childCounts, new Uint8Array(capacity));
       this.firstChildren = grown(this.firstChildren, new Int32Array(capacity));

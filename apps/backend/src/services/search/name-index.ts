@@ -78,13 +78,20 @@ export async function indexNames(
   }
 }
 
-/** Popularity moves and festivals end with no change to a name. */
-export async function refreshStandings({ db, now }: Indexing): Promise<void> {
+/**
+ * Popularity moves and festivals end with no change to a name. Each `turn` takes the next slice of
+ * the catalog, so that no one call is long or holds many locks.
+ */
+export async function refreshStandings({ db, now }: Indexing, turn: number): Promise<void> {
   for (const kind of SEARCH_KINDS.filter((other) => other !== "people")) {
+    const table = sql.raw(SOURCES[kind].table);
+    const [last] = await rowsOf<{ id: string | null }>(db, sql`select max(id) as id from ${table}`);
+    const slices = Math.floor(Number(last!.id) / NAMES_PER_STATEMENT) + 1;
+    const firstId = (turn % slices) * NAMES_PER_STATEMENT;
     await db.execute(sql`
       with fresh as materialized (
         select id::text collate "C" as id, ${standingSql(kind, now)} as standing
-        from ${sql.raw(SOURCES[kind].table)} source
+        from ${table} source where id >= ${firstId} and id < ${firstId + NAMES_PER_STATEMENT}
       )
       update search_keys set standing = fresh.standing from fresh
       where kind = ${kind} and search_keys.id = fresh.id and search_keys.standing <> fresh.standing`);

@@ -4,37 +4,46 @@ import { writersSince } from "./guide";
 import type { Branch } from "./key-trie";
 import type { Lookup } from "./lookups";
 import { opaque } from "./opaque";
+import { shownSql } from "./rows";
 import type { Searcher } from "./searcher";
-import { CLOSENESS_OF_FOUND, TIES } from "./ties";
+import { CLOSENESS_OF_WANTED, TIES } from "./ties";
 
 export interface KeyRow {
   id: string;
   standing: number;
   entry: string;
   closeness: number;
+  shown: object | null;
 }
 
 /** A prefix with up to this many keys is read whole. */
 const FEW_KEYS = 24;
 const ROWS_PER_REACH = 4;
+/** Reading this many keys in order costs about as much as looking one owner up. */
+const KEYS_PER_LOOKUP = 12;
 
-// Every statement takes the viewer, then the guide's snapshot, then these.
-const SPARSE = opaque(3, "text[]");
-const DENSE = opaque(4, "text[]");
-const EVERY_PREFIX = opaque(5, "text[]");
-const WORDS = opaque(3, "text::tsquery");
+// Every statement takes the viewer, the time and the guide's snapshot, then these.
+const SPARSE = opaque(4, "text[]");
+const TYPED = opaque(5, "text");
+const DENSE = opaque(6, "text[]");
+const EVERY_PREFIX = opaque(7, "text[]");
+const CROWD_SIZE = opaque(8, "int");
+const WORDS = opaque(4, "text::tsquery");
 
-/** A row with no id, if the guide is out of date. Naming $1 lets any statement take the viewer. */
+/** A row with no id, if the guide is out of date. It names $1 and $2 so that they have a type. */
 const STALE_MARK = `
-  select null::text collate "C" as id, null::int as standing, $1::uuid::text as entry, 0 as closeness
-  where exists (${writersSince(2)})`;
+  select null::text collate "C" as id, null::int as standing,
+    $1::uuid::text || $2::timestamptz as entry, 0 as closeness, null::json as shown
+  where exists (${writersSince(3)})`;
+
+const COLUMNS = "id, standing, entry, depth, key";
 
 // chr(1114111) sorts after every character.
 const UNDER_PREFIX = "key >= prefix and key < prefix || chr(1114111)";
 
 const eachPrefix = (prefixes: string, kind: SearchKind, rest: string): string => `
   select keys.* from unnest(${prefixes}) prefix, lateral (
-    select id, standing, entry from search_keys where kind = '${kind}' and ${rest}
+    select ${COLUMNS} from search_keys where kind = '${kind}' and ${rest}
   ) keys`;
 
 const allUnder = (kind: SearchKind): string =>
@@ -48,32 +57,66 @@ function bestUnder(kind: SearchKind, reach: number, stem: number): string {
     union all ${eachPrefix(DENSE, kind, `${inStem} ${best}`)}`;
 }
 
-/** The viewer's own among a crowd, which is found from their side. */
-const mineWhere = (kind: SearchKind, reach: number, matches: string, when = "true"): string => `(
-  select id, standing, entry, closeness from (${TIES[kind]}) ties, lateral (
-    select id, depth, standing, entry from search_keys
+/** The viewer's own among a crowd: each of their ties that `isWorthALook` is looked up. */
+const mineWhere = (kind: SearchKind, reach: number, matches: string, isWorthALook: string) => `(
+  select keys.*, closeness
+  from (select *, count(*) over () as total from (${TIES[kind]}) ties) ties, lateral (
+    select ${COLUMNS} from search_keys
     where id = owner::text and (kind = '${kind}' and ${matches}) is true
     order by depth limit 1
   ) keys
-  where ${when}
+  where ${isWorthALook}
   order by closeness < 0 desc, depth, closeness desc, standing, id limit ${ROWS_PER_REACH * reach})`;
 
+/** Someone with many ties is better served by reading the crowd's ids first. */
+const mayBeInCrowd = (kind: SearchKind): string => `
+  total * ${KEYS_PER_LOOKUP} < ${CROWD_SIZE} or owner::text collate "C" in (
+    select id from unnest(${EVERY_PREFIX}) prefix, lateral (
+      select id from search_keys where kind = '${kind}' and ${UNDER_PREFIX} order by key offset 0
+    ) crowd
+  )`;
+
 const weighed = (keys: string, closeness: string): string =>
-  `select found.*, ${closeness} as closeness from (${keys}) found`;
+  `select wanted.*, ${closeness} as closeness from (${keys}) wanted`;
+
+/**
+ * Guesses which names the ranking will put in the section, and brings their rows along, which mostly
+ * saves a second statement. A wrong guess changes no result.
+ */
+const withLikelyRows = (kind: SearchKind, keys: string, tier: string): string => `
+  select id, standing, entry, closeness,
+    case when row_number() over (order by tier, closeness desc, standing, key, id) <= ${SECTION_SIZE}
+      then ${shownSql(kind)} end
+  from (
+    select distinct on (id) *, ${tier} as tier from (${keys}) keys
+    order by id, closeness = 0, depth, key
+  ) wanted`;
+
+const LIKELY_TIER = `case when ${TYPED} is null or (depth = 0 and key = ${TYPED}) then 0 else depth + 1 end`;
+
+function crowdKeys(kind: SearchKind, reach: number, stem: number): string {
+  const mine = mineWhere(kind, reach, `key ^@ any(${EVERY_PREFIX}::text[])`, mayBeInCrowd(kind));
+  const others = `${allUnder(kind)} union all ${bestUnder(kind, reach, stem)}`;
+  return `${mine} union all ${weighed(others, "0")}`;
+}
+
+function keysByWords(kind: SearchKind, reach: number): string {
+  const most = ROWS_PER_REACH * reach;
+  return `
+    with matched as materialized (
+      select ${COLUMNS} from search_keys where depth = 0 and words @@ ${WORDS}
+      order by standing limit ${most}
+    )
+    ${mineWhere(kind, reach, `words @@ ${WORDS}`, `(select count(*) from matched) = ${most}`)}
+    union all ${weighed("table matched", CLOSENESS_OF_WANTED[kind])}`;
+}
 
 const SHAPES = {
-  one: (kind) => weighed(allUnder(kind), "0"),
-  few: (kind) => weighed(allUnder(kind), CLOSENESS_OF_FOUND[kind]),
-  crowd: (kind, reach, stem) => `
-    ${mineWhere(kind, reach, `key ^@ any(${EVERY_PREFIX}::text[])`)}
-    union all ${weighed(`${allUnder(kind)} union all ${bestUnder(kind, reach, stem)}`, "0")}`,
-  words: (kind, reach) => `(
-    with matched as materialized (
-      select id, standing, entry from search_keys where depth = 0 and words @@ ${WORDS}
-      order by standing limit ${ROWS_PER_REACH * reach}
-    )
-    ${mineWhere(kind, reach, `words @@ ${WORDS}`, `(select count(*) from matched) = ${ROWS_PER_REACH * reach}`)}
-    union all ${weighed("table matched", CLOSENESS_OF_FOUND[kind])})`,
+  one: (kind) => `select id, standing, entry, 0, ${shownSql(kind)} from (${allUnder(kind)}) wanted`,
+  few: (kind) =>
+    withLikelyRows(kind, weighed(allUnder(kind), CLOSENESS_OF_WANTED[kind]), LIKELY_TIER),
+  crowd: (kind, reach, stem) => withLikelyRows(kind, crowdKeys(kind, reach, stem), LIKELY_TIER),
+  words: (kind, reach) => withLikelyRows(kind, keysByWords(kind, reach), "0"),
 } satisfies Record<string, (kind: SearchKind, reach: number, stem: number) => string>;
 
 const statements = new Map<string, string>();
@@ -103,13 +146,20 @@ function planUnder(branches: Branch[], kind: SearchKind, reach: number): [string
   const isDense = ({ size, prefix }: Branch): boolean => size > FEW_KEYS && [...prefix].length > 1;
   const dense = prefixesOf(read.filter(isDense));
   const sparse = prefixesOf(read.filter((branch) => !isDense(branch)));
-  if (sparse.length === branches.length) {
-    const isOne = sparse.length === 1 && read[0]!.size === 1 && read[0]!.typos === 0;
-    return [statementFor(isOne ? "one" : "few", kind, 0), sparse];
-  }
+  const size = branches.reduce((sum, branch) => sum + branch.size, 0);
+  const typed = branches[0]!.typos === 0 ? branches[0]!.prefix : null;
+  if (size === 1 && typed) return [statementFor("one", kind, 0), sparse];
+  if (sparse.length === branches.length) return [statementFor("few", kind, 0), sparse, typed];
   const shortest = Math.min(...dense.map((prefix) => [...prefix].length));
   const stem = STEM_LENGTHS.findLast((length) => length <= shortest);
-  return [statementFor("crowd", kind, reach, stem), sparse, dense, prefixesOf(branches)];
+  return [
+    statementFor("crowd", kind, reach, stem),
+    sparse,
+    typed,
+    dense,
+    prefixesOf(branches),
+    size,
+  ];
 }
 
 export interface KeysRead {
@@ -120,7 +170,7 @@ export interface KeysRead {
 
 /** One statement. `reach` is written into its text, so use few values. */
 export async function readKeys(
-  { database, viewerId }: Searcher,
+  { database, viewerId, now, shown }: Searcher,
   snapshot: string,
   { kind, lookup, reach }: { kind: SearchKind; lookup: Lookup; reach: number },
 ): Promise<KeysRead> {
@@ -128,11 +178,12 @@ export async function readKeys(
     "words" in lookup
       ? [statementFor("words", kind, reach), lookup.words]
       : planUnder(lookup.branches, kind, reach);
-  const rows = await database.query<KeyRow>(statement, [viewerId, snapshot, ...params]);
+  const rows = await database.query<KeyRow>(statement, [viewerId, now, snapshot, ...params]);
   const found = rows.filter(({ id }) => id !== null);
+  for (const row of found) if (row.shown) shown[kind].set(row.id, row.shown);
   return { rows: found, isStale: found.length < rows.length };
 }
 
 /** For a search that had nowhere to read. */
-export const isGuideStale = async ({ database, viewerId }: Searcher, snapshot: string) =>
-  (await database.query(STALE_MARK, [viewerId, snapshot])).length > 0;
+export const isGuideStale = async ({ database, viewerId, now }: Searcher, snapshot: string) =>
+  (await database.query(STALE_MARK, [viewerId, now, snapshot])).length > 0;

@@ -1,40 +1,37 @@
-import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
+import type {
+  FoundArtist,
+  FoundFestival,
+  FoundPerson,
+  SearchKind,
+} from "@festival/shared/contract/search";
+import { CLOSENESS } from "@festival/shared/names/rank";
 import { opaque } from "./opaque";
 import type { Searcher } from "./searcher";
-import { HIDDEN_FROM_ME, ME, MY_FRIENDS, showsPlansToMe } from "./viewer-sql";
+import { closenessToFestival } from "./ties";
+import { HIDDEN_FROM_ME, ME, MY_FRIENDS, NOW, showsPlansToMe } from "./viewer-sql";
 
 /** Festivals can overlap, so the next set may not be at the one that starts first. */
 const SHOWS_CONSIDERED = 3;
 
-const NOW = opaque(3, "timestamptz");
 const isComing = (festival: string): string =>
   `(${festival}.ends_at > ${NOW}) is not false and not ${festival}.cancelled`;
 const isoOf = (instant: string): string =>
   `to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Each id in the order given, as `found`. `offset 0` keeps every lookup on its index. */
-const eachOf = (table: string, idType: string): string => `
-  unnest(${opaque(2, `${idType}[]`)}) wanted,
-  lateral (select * from ${table} where id = wanted offset 0) found`;
+/** The row whose id is `wanted.id`, as `found`. `offset 0` keeps the lookup on its index. */
+const theOne = (table: string, idType: string): string =>
+  `(select * from ${table} where id = wanted.id::${idType} offset 0) found`;
 
 const FESTIVALS = `
-  with going as materialized (
-    select festival_id from ${MY_FRIENDS} friends, lateral (
-      select festival_id from attendance
-      where user_id = friend_id and status = 'going'
-        and (festival_id = any(${opaque(2, "bigint[]")}::bigint[])) is true
-      offset 0
-    ) theirs
-  )
-  select id, series_id as "seriesId", name, aliases, start_date as "startDate",
+  select id::text, series_id::text as "seriesId", name, aliases, start_date as "startDate",
     end_date as "endDate", dates_confirmed as "datesConfirmed", usual_month as "usualMonth",
-    starts_at as "startsAt", ends_at as "endsAt", timezone, day_start_hour as "dayStartHour",
+    ${isoOf("starts_at")} as "startsAt", ${isoOf("ends_at")} as "endsAt",
+    timezone, day_start_hour as "dayStartHour",
     venue_name as "venueName", city, country, genres, state, cancelled, is_sample as "isSample",
     null as featuring,
-    case when ${isComing("found")} and exists (select from attendance where festival_id = found.id)
-      then (select count(*)::int from going where festival_id = found.id) else 0
+    case when ${isComing("found")} then ${closenessToFestival("found.id")} % ${CLOSENESS.mine} else 0
     end as "friendsGoing"
-  from ${eachOf("festivals", "bigint")}`;
+  from ${theOne("festivals", "bigint")}`;
 
 // A festival that is under way counts only while the artist still has a set to play there.
 const NEXT_SHOW = `
@@ -61,12 +58,12 @@ const NEXT_SHOW = `
   order by coalesce(slot.starts_at, festival.starts_at), place limit 1`;
 
 const ARTISTS = `
-  select id, name, mbid, genres, aliases, is_sample as "isSample",
+  select id::text, name, mbid, genres, aliases, is_sample as "isSample",
     coalesce(
       (select following from artist_follows where user_id = ${ME} and artist_id = found.id), false
     ) as following,
     coming::text[] as "festivalIds", (${NEXT_SHOW}) as next
-  from ${eachOf("artists", "bigint")}, lateral (
+  from ${theOne("artists", "bigint")}, lateral (
     select array(
       select festival.id from bookings, lateral (
         select * from festivals where id = festival_id offset 0
@@ -100,7 +97,7 @@ const PEOPLE = `
         and theirs.status = 'going' and mine.status = 'going'
       order by starts_at limit 1
     ) end as "alsoAt"
-  from ${eachOf("users", "uuid")}
+  from ${theOne("users", "uuid")}
   left join lateral (
     select id, requester_id, status from friendships
     where least(requester_id, addressee_id) = least(found.id, ${ME})
@@ -109,27 +106,40 @@ const PEOPLE = `
   ) friendship on true
   where found.id not in ${HIDDEN_FROM_ME}`;
 
-async function readRows<Row extends { id: string }>(
-  { database, viewerId, now }: Searcher,
-  statement: string,
-  ids: readonly string[],
-): Promise<Row[]> {
-  if (ids.length === 0) return [];
-  const rows = await database.query<Row>(statement, [viewerId, ids, now]);
-  return [...rows].sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+const SELECTS = { festivals: FESTIVALS, artists: ARTISTS, people: PEOPLE };
+
+/** What the row of `wanted.id` shows, as JSON. Null for someone hidden from the viewer. */
+export const shownSql = (kind: SearchKind): string =>
+  `(select to_json(shown) from (${SELECTS[kind]}) shown)`;
+
+interface Shown {
+  id: string;
+  shown: object | null;
 }
 
-export const readFestivalRows = (searcher: Searcher, ids: readonly string[]) =>
-  readRows<FoundFestival>(searcher, FESTIVALS, ids);
+function rowReader<Row>(kind: SearchKind) {
+  const statement = `-- rows ${kind}
+    select id, ${shownSql(kind)} as shown from unnest(${opaque(3, "text[]")}) wanted(id)`;
+  return async (searcher: Searcher, ids: readonly string[]): Promise<Row[]> => {
+    const { database, viewerId, now } = searcher;
+    const rows = searcher.shown[kind];
+    const unread = ids.filter((id) => !rows.has(id));
+    if (unread.length > 0) {
+      const read = await database.query<Shown>(statement, [viewerId, now, unread]);
+      for (const { id, shown } of read) rows.set(id, shown);
+    }
+    return ids.flatMap((id) => (rows.get(id) as Row | null) ?? []);
+  };
+}
 
-export const readPersonRows = (searcher: Searcher, ids: readonly string[]) =>
-  readRows<FoundPerson>(searcher, PEOPLE, ids);
+export const readFestivalRows = rowReader<FoundFestival>("festivals");
+
+export const readPersonRows = rowReader<FoundPerson>("people");
 
 /** `festivalIds` are the coming festivals that they play, soonest first. */
 export type BookedArtist = Omit<FoundArtist, "festivalCount"> & { festivalIds: string[] };
 
-export const readBookedArtists = (searcher: Searcher, ids: readonly string[]) =>
-  readRows<BookedArtist>(searcher, ARTISTS, ids);
+export const readBookedArtists = rowReader<BookedArtist>("artists");
 
 export const asArtistRow = ({ festivalIds, ...artist }: BookedArtist): FoundArtist => ({
   ...artist,

@@ -1,3 +1,4 @@
+import type { SearchKind } from "@festival/shared/contract/search";
 import { toIso } from "@festival/shared/time/zone";
 import type { Database } from "../../db/database";
 import type { Services } from "../../services";
@@ -9,6 +10,8 @@ export interface Searcher {
   guide: Guide;
   viewerId: string;
   now: string;
+  /** The rows that this one request has read so far, by id. */
+  shown: Record<SearchKind, Map<string, object | null>>;
 }
 
 export const searcherFor = (services: Services, viewerId: string): Searcher => ({
@@ -16,4 +19,5 @@ export const searcherFor = (services: Services, viewerId: string): Searcher => (
   guide: guideOf(services),
   viewerId,
   now: toIso(services.clock.now()),
+  shown: { festivals: new Map(), artists: new Map(), people: new Map() },
 });

@@ -37,19 +37,34 @@ export const TIES: Record<SearchKind, string> = {
     group by owner`,
 };
 
-/** The same for one key's row, named `found`: quicker when there are few. */
-export const CLOSENESS_OF_FOUND: Record<SearchKind, string> = {
-  festivals: `coalesce((select jsonb_object_agg(owner, closeness) from (${TIES.festivals}) ties)
-    ->> found.id, '0')::int`,
-  artists: `(found.id::bigint in (select owner from (${TIES.artists}) ties))::int * ${CLOSENESS.mine}`,
+/** Up to this many plans at a festival, reading them all is quicker than asking each friend. */
+const FEW_PLANS = 300;
+
+/** The viewer's closeness to one festival: their own tie, and one for each friend who is going. */
+export const closenessToFestival = (id: string): string => `(
+  select coalesce(
+    case when count(*) < ${FEW_PLANS} then sum(
+      case when user_id = ${ME} then ${CLOSENESS.mine} else (user_id in ${MY_FRIENDS})::int end
+    ) filter (where status = 'going')
+    else (select closeness from (${TIES.festivals}) ties where owner = ${id}) end, 0
+  )::int
+  from (select user_id, status from attendance where festival_id = ${id} limit ${FEW_PLANS}) plans
+)`;
+
+/** The same for one key's row, named `wanted`: quicker when there are few. */
+export const CLOSENESS_OF_WANTED: Record<SearchKind, string> = {
+  festivals: closenessToFestival("wanted.id::bigint"),
+  artists: `coalesce((
+    select closeness from (${TIES.artists}) ties where owner = wanted.id::bigint
+  ), 0)`,
   people: `
     case
-      when found.id::uuid = ${ME} then 0
-      when found.id::uuid in ${MY_FRIENDS} then ${CLOSENESS.mine}
-      when found.id::uuid in ${HIDDEN_FROM_ME} then -1
+      when wanted.id::uuid = ${ME} then 0
+      when wanted.id::uuid in ${MY_FRIENDS} then ${CLOSENESS.mine}
+      when wanted.id::uuid in ${HIDDEN_FROM_ME} then -1
       else (
         select count(*)::int from friend_links
-        where user_id = found.id::uuid and (friend_id in ${MY_FRIENDS}) is true
+        where user_id = wanted.id::uuid and (friend_id in ${MY_FRIENDS}) is true
       )
     end`,
 };

@@ -4,11 +4,12 @@ import { PgDialect } from "drizzle-orm/pg-core";
 import { friendIdsOf, hiddenFrom, seesPlans } from "../friends/visibility";
 import { opaque } from "./opaque";
 
-// The visibility rules as plain text, for prepared statements whose first parameter is the viewer.
+// The visibility rules as plain text, for prepared statements that take the viewer, then the time.
 
 const textOf = (rule: SQL): string => new PgDialect().sqlToQuery(rule).sql;
 
 export const ME = opaque(1, "uuid");
+export const NOW = opaque(2, "timestamptz");
 export const MY_FRIENDS = textOf(friendIdsOf(sql.raw(ME)));
 export const HIDDEN_FROM_ME = textOf(hiddenFrom(sql.raw(ME)));
 export const showsPlansToMe = (person: string): string =>

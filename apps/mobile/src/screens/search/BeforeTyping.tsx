@@ -2,6 +2,7 @@ import { listSearchIdeas, type SearchKind } from "@festival/shared/contract/sear
 import History from "lucide-react-native/icons/clock";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
+import { memo } from "react";
 import { useRead } from "../../api/use-read";
 import { Button } from "../../ui/Button";
 import { Chip, ChipRow } from "../../ui/Chip";
@@ -22,7 +23,11 @@ interface BeforeTypingProps {
   onSearch(text: string): void;
 }
 
-export function BeforeTyping({ kind, recent, onSearch }: BeforeTypingProps) {
+export const BeforeTyping = memo(function BeforeTyping({
+  kind,
+  recent,
+  onSearch,
+}: BeforeTypingProps) {
   const { data, isPending } = useRead(listSearchIdeas);
   const ideas = {
     ...NOTHING_FOUND,
@@ -88,4 +93,4 @@ export function BeforeTyping({ kind, recent, onSearch }: BeforeTypingProps) {
       onOpen={recent.add}
     />
   );
-}
+});

@@ -43,7 +43,11 @@ export function ResultList({
   const { text } = answer;
   const catalog = useStoredCatalog(answer.artists.some(({ next }) => next !== null));
   const list = useRef<FlatList<ReactElement>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, kind]);
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    // Scrolling forces a layout, which is too dear to do for nothing on each keystroke.
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, kind]);
 
   const shared = { text, onOpen };
   const rowsByKind = {
@@ -77,13 +81,22 @@ export function ResultList({
     <FlatList
       ref={list}
       testID="search-results"
-      data={kind ? rowsByKind[kind] : order.flatMap(section)}
+      data={kind ? rowsByKind[kind] : []}
       keyExtractor={(row) => String(row.key)}
       renderItem={({ item }) => item}
       initialNumToRender={18}
-      ListHeaderComponent={header}
+      // Sections are short, and measuring each of their rows as a cell would slow typing.
+      ListHeaderComponent={
+        <>
+          {header}
+          {!kind && order.flatMap(section)}
+        </>
+      }
       ListFooterComponent={footer}
       onEndReached={onEndReached}
+      onScroll={({ nativeEvent }) => {
+        isScrolled.current = nativeEvent.contentOffset.y > 0;
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       automaticallyAdjustKeyboardInsets

@@ -27,11 +27,8 @@ const opening = (href: Href, words: string, onOpen: (words: string) => void) => 
   router.push(href);
 };
 
-export const FestivalResult = memo(function FestivalResult({
-  found,
-  text,
-  onOpen,
-}: RowProps<FoundFestival>) {
+/** Dates and place, then why it is listed if its name does not say, and friends going. */
+export function FestivalSubtitle({ found, text }: { found: FoundFestival; text: string }) {
   const { name, city, venueName, aliases, featuring, friendsGoing } = found;
   const matched = labelThatMatched(text, name, [
     city,
@@ -41,20 +38,28 @@ export const FestivalResult = memo(function FestivalResult({
   const reason = matched === city ? undefined : (matched ?? (featuring && `With ${featuring}`));
   const friends = friendsGoing > 0 && `${countText(friendsGoing, "friend")} going`;
   return (
+    <>
+      {datesText(found, { nowMs: useApi().now() })}
+      {" · "}
+      <Marked label={placeText(found)} text={matched === city ? text : ""} />
+      {reason || friends ? "\n" : ""}
+      {reason ? <Marked label={reason} text={text} /> : null}
+      {friends ? `${reason ? " · " : ""}${friends}` : ""}
+    </>
+  );
+}
+
+export const FestivalResult = memo(function FestivalResult({
+  found,
+  text,
+  onOpen,
+}: RowProps<FoundFestival>) {
+  return (
     <FestivalRow
       festival={found}
-      title={<Marked label={name} text={text} />}
-      subtitle={
-        <>
-          {datesText(found, { nowMs: useApi().now() })}
-          {" · "}
-          <Marked label={placeText(found)} text={matched === city ? text : ""} />
-          {reason || friends ? "\n" : ""}
-          {reason ? <Marked label={reason} text={text} /> : null}
-          {friends ? `${reason ? " · " : ""}${friends}` : ""}
-        </>
-      }
-      onPress={opening(`/festival/${found.id}`, name, onOpen)}
+      title={<Marked label={found.name} text={text} />}
+      subtitle={<FestivalSubtitle found={found} text={text} />}
+      onPress={opening(`/festival/${found.id}`, found.name, onOpen)}
     />
   );
 });

@@ -3,6 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import SearchX from "lucide-react-native/icons/search-x";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { space } from "../../ui/metrics";
@@ -39,8 +40,9 @@ export const Results = memo(function Results({
   function footer() {
     if (!answer) return null;
     if (search.isMoreFailed) {
+      const action = { label: "Try again", onPress: search.loadMore };
       return (
-        <Button variant="text" label="More didn't load. Try again" onPress={search.loadMore} />
+        <Banner icon={CloudOff} message="More didn't load." action={action} style={styles.note} />
       );
     }
     if (search.hasMore) return <SkeletonRows count={2} />;
@@ -48,6 +50,7 @@ export const Results = memo(function Results({
       const label = "Missing a festival? Suggest it";
       return canSuggest ? <Button variant="text" label={label} onPress={onSuggest} /> : null;
     }
+    if (fallback === "slow") return <SkeletonRows />;
     if (fallback) {
       return (
         <EmptyState

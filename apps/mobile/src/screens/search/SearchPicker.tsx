@@ -14,6 +14,8 @@ import { SampleTag } from "../catalog/FestivalTags";
 import { genresText } from "../catalog/festival-text";
 import { FallbackNote } from "./FallbackNote";
 import { Marked } from "./Marked";
+import { FestivalSubtitle } from "./ResultRows";
+import { useAfterPaint } from "./use-after-paint";
 import { useSearch } from "./use-search";
 
 interface SearchPickerProps<Kind extends "festivals" | "artists"> {
@@ -41,18 +43,21 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
   children,
 }: SearchPickerProps<Kind>) {
   const [typed, setTyped] = useState("");
-  const search = useSearch(typed, kind);
+  const search = useSearch(useAfterPaint(typed), kind);
   const { answer } = search;
+  const text = answer?.text ?? "";
   const results = ((answer?.[kind] ?? []) as Found<Kind>[]).filter((each) => only?.(each) ?? true);
 
   function row(found: Found<Kind>) {
     const shared = {
-      title: <Marked label={found.name} text={answer?.text ?? ""} />,
+      title: <Marked label={found.name} text={text} />,
       onPress: onPick && (() => onPick(found)),
       trailing: trailing?.(found),
     };
     if (kind === "festivals") {
-      return <FestivalRow key={found.id} festival={found as FoundFestival} {...shared} />;
+      const festival = found as FoundFestival;
+      const subtitle = <FestivalSubtitle found={festival} text={text} />;
+      return <FestivalRow key={found.id} festival={festival} subtitle={subtitle} {...shared} />;
     }
     return (
       <ListRow

@@ -1,6 +1,8 @@
 import { SEARCH_KINDS, type SearchKind } from "@festival/shared/contract/search";
 import { LIMITS } from "@festival/shared/limits";
-import { useCallback, useState } from "react";
+import { isSearchable } from "@festival/shared/names/query";
+import { router, useLocalSearchParams } from "expo-router";
+import { memo, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
@@ -10,7 +12,8 @@ import { BeforeTyping } from "./BeforeTyping";
 import { KIND_LABELS } from "./ResultList";
 import { Results } from "./Results";
 import { SuggestFestivalSheet } from "./SuggestFestivalSheet";
-import { useRecentSearches } from "./use-recent-searches";
+import { useAfterPaint } from "./use-after-paint";
+import { type RecentSearches, useRecentSearches } from "./use-recent-searches";
 import { useSearch } from "./use-search";
 
 const TABS = [
@@ -18,54 +21,85 @@ const TABS = [
   ...SEARCH_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind] })),
 ] as const;
 
+const PLACEHOLDERS: Record<SearchKind, string> = {
+  festivals: "Festival, city or venue",
+  artists: "Artist or band",
+  people: "Name or @handle",
+};
+
+const showKind = (type: SearchKind | undefined): void => router.setParams({ type });
+
+/** A keystroke redraws only the field. The rest follows once the letter is on screen. */
 export function SearchScreen() {
   const [typed, setTyped] = useState("");
-  const [kind, setKind] = useState<SearchKind>();
-  const [isSuggesting, setSuggesting] = useState(false);
-  const search = useSearch(typed, kind);
+  const { type } = useLocalSearchParams();
+  const kind = SEARCH_KINDS.find((each) => each === type);
   const recent = useRecentSearches();
-  const suggest = useCallback(() => setSuggesting(true), []);
 
   const header = (
     <View style={styles.header}>
       <SearchField
         label="Search"
-        placeholder="Festivals, artists and people"
+        placeholder={kind ? PLACEHOLDERS[kind] : "Festivals, artists and people"}
         value={typed}
         maxLength={LIMITS.searchLength}
         onChangeText={setTyped}
-        onSubmitEditing={() => search.isActive && recent.add(typed.trim())}
+        onSubmitEditing={() => isSearchable(typed) && recent.add(typed.trim())}
       />
-      <Segmented
-        role="tab"
-        label="What to search"
-        options={TABS}
-        value={kind ?? "all"}
-        onChange={(tab) => setKind(tab === "all" ? undefined : tab)}
-      />
+      <KindTabs kind={kind} />
     </View>
   );
   return (
     <Screen header={header}>
+      <SearchBody text={useAfterPaint(typed)} kind={kind} recent={recent} onText={setTyped} />
+    </Screen>
+  );
+}
+
+const KindTabs = memo(function KindTabs({ kind }: { kind: SearchKind | undefined }) {
+  return (
+    <Segmented
+      role="tab"
+      label="What to search"
+      options={TABS}
+      value={kind ?? "all"}
+      onChange={(tab) => showKind(tab === "all" ? undefined : tab)}
+    />
+  );
+});
+
+interface SearchBodyProps {
+  text: string;
+  kind: SearchKind | undefined;
+  recent: RecentSearches;
+  onText(text: string): void;
+}
+
+const SearchBody = memo(function SearchBody({ text, kind, recent, onText }: SearchBodyProps) {
+  const search = useSearch(text, kind);
+  const [isSuggesting, setSuggesting] = useState(false);
+  const suggest = useCallback(() => setSuggesting(true), []);
+  return (
+    <>
       {search.isActive ? (
         <Results
           search={search}
           kind={kind}
-          onKind={setKind}
+          onKind={showKind}
           onOpen={recent.add}
           onSuggest={suggest}
         />
       ) : (
-        <BeforeTyping kind={kind} recent={recent} onSearch={setTyped} />
+        <BeforeTyping kind={kind} recent={recent} onSearch={onText} />
       )}
       <SuggestFestivalSheet
         open={isSuggesting}
-        name={typed.trim()}
+        name={text.trim()}
         onClose={() => setSuggesting(false)}
       />
-    </Screen>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

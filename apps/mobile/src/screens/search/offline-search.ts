@@ -5,8 +5,6 @@ import { CLOSENESS, meantHit, type Rankable } from "@festival/shared/names/rank"
 import { hasEnded } from "@festival/shared/rules/festival-time";
 import { comingShows, type StoredCatalog } from "./stored-catalog";
 
-const MOST_ARTISTS = 100;
-
 export interface OfflineSources {
   catalog: StoredCatalog;
   /** Artists seen elsewhere in the app. */
@@ -48,7 +46,9 @@ function itemsOf({ catalog, cachedArtists, ...viewer }: OfflineSources): Item[] 
 }
 
 /** Searches downloaded festivals and cached artists, giving the rows that the server would. */
-export function createOfflineSearch(sources: OfflineSources): (text: string) => OfflineResults {
+export function createOfflineSearch(
+  sources: OfflineSources,
+): (text: string, mostArtists: number) => OfflineResults {
   const { catalog, now } = sources;
   const rank = createNameRanker(itemsOf(sources));
   const festivalsOf = (artist: Artist): Festival[] => [
@@ -62,7 +62,7 @@ export function createOfflineSearch(sources: OfflineSources): (text: string) => 
     festivalCount: festivalsOf(artist).length,
   });
 
-  return (text) => {
+  return (text, mostArtists) => {
     const { best, moreEditions } = rank(text);
     const artistHits = best.filter(({ item }) => item.artist);
     const meant = meantHit(artistHits)?.item.artist;
@@ -77,7 +77,7 @@ export function createOfflineSearch(sources: OfflineSources): (text: string) => 
     return {
       leadingFestivals: [...leading].map(describeFestival),
       festivals: [...new Set([...leading, ...named(moreEditions)])].map(describeFestival),
-      artists: artistHits.slice(0, MOST_ARTISTS).map(({ item }) => describeArtist(item.artist!)),
+      artists: artistHits.slice(0, mostArtists).map(({ item }) => describeArtist(item.artist!)),
     };
   };
 }

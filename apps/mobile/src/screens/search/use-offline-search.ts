@@ -8,13 +8,15 @@ import {
   search,
 } from "@festival/shared/contract/search";
 import { type InfiniteData, type QueryClient, useQueryClient } from "@tanstack/react-query";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { readKey } from "../../api/read-key";
 import { useApi } from "../../api/use-api";
 import { useOfflineStore } from "../../offline/react/use-offline-store";
 import { createOfflineSearch } from "./offline-search";
 import { type Answer, NOTHING_FOUND } from "./search-answer";
 import { useStoredCatalog } from "./use-stored-catalog";
+
+const MOST_ARTISTS = 100;
 
 function artistsInReads(reads: QueryClient): Artist[] {
   const dataOf = <Data>(endpoint: Parameters<typeof readKey>[0]): Data[] =>
@@ -31,7 +33,7 @@ function artistsInReads(reads: QueryClient): Artist[] {
 
 /** The answer from what is on the device. Null while that is being read, or until `enabled`. */
 export function useOfflineSearch(
-  typed: string,
+  text: string,
   kind: SearchKind | undefined,
   enabled: boolean,
 ): Answer | null {
@@ -55,10 +57,9 @@ export function useOfflineSearch(
     });
   }, [enabled, catalog, plans, downloads, reads, now]);
 
-  const text = useDeferredValue(typed);
   return useMemo(() => {
     if (!find || !text) return null;
-    const { festivals, leadingFestivals, artists } = find(text);
+    const { festivals, leadingFestivals, artists } = find(text, kind ? MOST_ARTISTS : SECTION_SIZE);
     const ofKind = { festivals, artists, people: [] };
     return kind
       ? { ...NOTHING_FOUND, text, [kind]: ofKind[kind] }
@@ -66,7 +67,7 @@ export function useOfflineSearch(
           ...NOTHING_FOUND,
           text,
           festivals: leadingFestivals.slice(0, SECTION_SIZE),
-          artists: artists.slice(0, SECTION_SIZE),
+          artists,
         };
   }, [find, text, kind]);
 }

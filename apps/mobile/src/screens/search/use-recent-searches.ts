@@ -1,6 +1,6 @@
 import { foldName } from "@festival/shared/names/fold";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { z } from "zod";
 import { userKey } from "../../lib/storage";
 import { useAccount } from "../../session/use-account";
@@ -49,10 +49,13 @@ export function useRecentSearches(): RecentSearches {
     },
     [save],
   );
-  return {
-    texts,
-    add,
-    remove: (text) => save(texts.filter((other) => other !== text)),
-    clear: () => save([]),
-  };
+  return useMemo(
+    () => ({
+      texts,
+      add,
+      remove: (text) => save(texts.filter((other) => other !== text)),
+      clear: () => save([]),
+    }),
+    [texts, add, save],
+  );
 }

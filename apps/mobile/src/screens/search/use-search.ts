@@ -108,7 +108,7 @@ export function useSearch(typed: string, kind?: SearchKind): Search {
   const answer = isActive ? (fallback ? stored : served) : null;
   const failure = fallback === "failed" ? error : null;
   const isMoreFailed = read.isFetchNextPageError;
-  // The same object until something in it changes, so that a keystroke redraws only the field.
+  // The same object until something in it changes, so that the rows are not redrawn.
   return useMemo(
     () => ({
       isActive,
