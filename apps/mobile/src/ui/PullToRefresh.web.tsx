@@ -9,6 +9,8 @@ const RESISTANCE = 2;
 export function PullToRefresh({ refreshing, onRefresh, children }: RefreshControlProps) {
   const { colors } = useTheme();
   const startY = useRef<number>(null);
+  // The finger can lift before its last move has rendered.
+  const isFarEnough = useRef(false);
   const [pulled, setPulled] = useState(0);
 
   function begin({ currentTarget, target, touches }: TouchEvent) {
@@ -21,11 +23,13 @@ export function PullToRefresh({ refreshing, onRefresh, children }: RefreshContro
   function move({ touches }: TouchEvent) {
     if (startY.current === null) return;
     const distance = (touches[0]!.clientY - startY.current) / RESISTANCE;
+    isFarEnough.current = distance >= TRIGGER_HEIGHT;
     setPulled(Math.max(0, Math.min(distance, TRIGGER_HEIGHT)));
   }
 
   function end() {
-    if (pulled === TRIGGER_HEIGHT && !refreshing) onRefresh?.();
+    if (isFarEnough.current && !refreshing) onRefresh?.();
+    isFarEnough.current = false;
     setPulled(0);
   }
 

@@ -5,7 +5,7 @@ import { genreLabel } from "@festival/shared/genres";
 import { formatDateRange, monthName } from "@festival/shared/time/format";
 
 export type FestivalDates = Pick<Festival, "startDate" | "endDate" | "usualMonth"> &
-  Partial<Pick<Festival, "datesConfirmed">>;
+  Partial<Pick<Festival, "datesConfirmed" | "state">>;
 export type FestivalPlace = Pick<Festival, "city" | "country">;
 
 interface DatesOptions {
@@ -24,7 +24,9 @@ export function datesText(festival: FestivalDates, { long, nowMs }: DatesOptions
   const year = endDate.slice(0, 4);
   const addsYear = !long && nowMs !== undefined && Number(year) !== new Date(nowMs).getFullYear();
   const range = formatDateRange(startDate, endDate, { long }) + (addsYear ? ` ${year}` : "");
-  return datesConfirmed === false ? `${range} (${long ? "unconfirmed" : "TBC"})` : range;
+  // Set times settle the dates, whether or not an editor has said so.
+  const isUnsure = datesConfirmed === false && festival.state !== "timetable";
+  return isUnsure ? `${range} (${long ? "unconfirmed" : "TBC"})` : range;
 }
 
 const CARD_COUNTRY_NAMES: Record<string, string> = { GB: "UK", US: "USA" };

@@ -18,12 +18,12 @@ import type { Outline } from "../timeline/block-colors";
 import { type Block, type Column, type ColumnSets, layOutGrid } from "../timeline/grid-layout";
 import { SetBlock } from "../timeline/SetBlock";
 import { TimeGrid } from "../timeline/TimeGrid";
-import { useGridScale } from "../timeline/use-grid-scale";
+import { useGridRoom, useGridScale } from "../timeline/use-grid-scale";
 import { sharedSetIds } from "./shared-sets";
 
 const POINTS_PER_MINUTE = 2;
-/** Three people fit on the smallest phone. */
-const LANE_WIDTH = 96;
+const PEOPLE_IN_VIEW = 3;
+const WIDEST_LANE = 124;
 const TOGETHER = { icon: Users, label: "Together" };
 
 interface PeopleGridProps {
@@ -42,7 +42,8 @@ interface PeopleGridProps {
 export function PeopleGrid(props: PeopleGridProps) {
   const { festival, lineup, people, columns, mySets, nowMs, onOpenSet } = props;
   const { pick } = usePlanActions();
-  const scale = useGridScale(POINTS_PER_MINUTE, LANE_WIDTH);
+  const laneWidth = Math.min(WIDEST_LANE, useGridRoom().roomWidth / PEOPLE_IN_VIEW);
+  const scale = useGridScale(POINTS_PER_MINUTE, laneWidth);
   const layout = layOutGrid(columns, festival.timezone, { ...scale, stacks: true });
   const [focus] = useState({ atMs: props.isToday ? nowMs : undefined });
   const shared = sharedSetIds(columns);

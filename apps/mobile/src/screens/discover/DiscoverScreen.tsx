@@ -38,6 +38,7 @@ export function DiscoverScreen() {
     [lat, lng],
   );
   const filterCount = activeFilters(view, nowMs).length;
+  const isHome = isReady && filterCount === 0 && !view.sort;
   const shared = { view, home, onChange: setView, onClose: () => setSheet(undefined) };
   const filtersButton = (
     <Chip
@@ -63,13 +64,9 @@ export function DiscoverScreen() {
         onSort={() => setSheet("sort")}
         header={
           <>
+            {isHome && <MyFestivals nowMs={nowMs} />}
             {!isReachable && <OfflineShelf loadedAtMs={list.dataUpdatedAt} nowMs={nowMs} />}
-            {isReady && filterCount === 0 && !view.sort && (
-              <>
-                <MyFestivals nowMs={nowMs} />
-                <Shelves key={String(genres)} onChange={setView} />
-              </>
-            )}
+            {isHome && <Shelves key={String(genres)} onChange={setView} />}
           </>
         }
       />
