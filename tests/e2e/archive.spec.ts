@@ -51,6 +51,16 @@ test("acceptance check 10: the recap shows 3 sets and their minutes, and can be 
   }
   await expect(page.getByText("Cried a bit")).toBeVisible();
   await capture(page, "recap-set");
+  for (const [fromX, toX, name] of [
+    [200, 330, "Kiln"],
+    [330, 200, "Oda Mint"],
+  ]) {
+    await page.mouse.move(fromX, 200);
+    await page.mouse.down();
+    await page.mouse.move(toX, 205, { steps: 4 });
+    await page.mouse.up();
+    await expect(page.getByRole("heading", { name })).toBeVisible();
+  }
 
   await button("Share image").click();
   await expect(page.getByRole("dialog")).toContainText("left out");

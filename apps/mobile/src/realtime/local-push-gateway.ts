@@ -12,7 +12,7 @@ import { type KeyValueStorage, userKey } from "../lib/storage";
 import { storedValue } from "../lib/stored-value";
 import { coalescing } from "../offline/in-turn";
 import type { Settings } from "../settings/settings";
-import { noticeText } from "./notice-text";
+import { noticeText, setChangesByFestival } from "./notice-text";
 import type { PushGateway } from "./push-gateway";
 import type { Socket } from "./socket";
 
@@ -59,7 +59,7 @@ export function createLocalPushGateway(options: GatewayOptions): PushGateway {
       ...noticeText(notice, userId),
     });
     // A set that has moved is never folded away, since missing that costs the set.
-    const urgent = notices.filter(({ kind }) => kind === "sets.changed").map(pushOf);
+    const urgent = setChangesByFestival(notices).map(pushOf);
     const rest = notices.filter(({ kind }) => kind !== "sets.changed").map(pushOf);
     if (rest.length <= MOST_AT_ONCE) return [...rest, ...urgent];
     const latest = rest.at(-1)!;

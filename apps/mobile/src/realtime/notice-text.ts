@@ -25,16 +25,32 @@ function changeText({ billing, change, startsAt, stageName }: SetChange, clock: 
   return `${billing} is now ${day} ${formatTime(startsAt, clock.timezone)}, ${stageName}`;
 }
 
+type SetsChanged = Extract<Notice, { kind: "sets.changed" }>;
+
+/** Of notices given oldest first, one for each festival with the last word on each set. */
+export function setChangesByFestival(notices: readonly Notice[]): SetsChanged[] {
+  const merged = new Map<string, SetsChanged>();
+  for (const notice of notices) {
+    if (notice.kind !== "sets.changed") continue;
+    const all = [...(merged.get(notice.festival.id)?.changes ?? []), ...notice.changes];
+    const changes = [...new Map(all.map((each) => [each.setId, each])).values()];
+    merged.set(notice.festival.id, { ...notice, changes });
+  }
+  return [...merged.values()];
+}
+
 /** The same words in a notification and in the list of notices. */
 export function noticeText(notice: Notice, myId: string): NoticeText {
   if (notice.kind === "sets.changed") {
     const { festival, changes } = notice;
     const named = changes.slice(0, MOST_CHANGES_NAMED).map((each) => changeText(each, festival));
     const more = changes.length - named.length;
+    const href = scheduleHref(festival.id);
+    if (changes.length === 1) return { title: named[0]!, body: festival.name, href };
     return {
-      title: `${changes.length === 1 ? "One" : changes.length} of your sets changed at ${festival.name}`,
+      title: `${changes.length} of your sets changed at ${festival.name}`,
       body: [...named, ...(more > 0 ? [`and ${more} more`] : [])].join("\n"),
-      href: scheduleHref(festival.id),
+      href,
     };
   }
   if (notice.kind === "recap.ready") {

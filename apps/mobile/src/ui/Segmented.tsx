@@ -62,7 +62,12 @@ export function Segmented<Value extends string | number>({
 const INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: radius.control, paddingHorizontal: INSET },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: radius.control,
+    paddingHorizontal: INSET,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TARGET_SIZE, paddingVertical: INSET },
   segment: {
     flexGrow: 1,

@@ -6,6 +6,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { ArchiveChange } from "../../offline/plans/actions";
 import { useStoredFriends } from "../../offline/react/use-archive";
+import { useFestivalFriends } from "../../offline/react/use-downloads";
 import { usePlanActions } from "../../offline/react/use-plans";
 import { Button } from "../../ui/Button";
 import { Chip, ChipRow } from "../../ui/Chip";
@@ -84,6 +85,7 @@ export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
         />
       )}
       <Companions
+        festivalId={festival.id}
         chosen={change.companions ?? commonCompanions}
         onChange={(companions) => edit({ companions })}
       />
@@ -91,8 +93,18 @@ export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
   );
 }
 
-function Companions({ chosen, onChange }: { chosen: string[]; onChange(ids: string[]): void }) {
-  const friends = useStoredFriends();
+interface CompanionsProps {
+  festivalId: string;
+  chosen: string[];
+  onChange(ids: string[]): void;
+}
+
+/** Friends who were at the festival come first. */
+function Companions({ festivalId, chosen, onChange }: CompanionsProps) {
+  const there = new Set(useFestivalFriends(festivalId).all.map(({ person }) => person.id));
+  const friends = [...useStoredFriends()].sort(
+    (a, b) => Number(there.has(b.id)) - Number(there.has(a.id)),
+  );
   const [typed, setTyped] = useState("");
   const sought = foldName(typed);
   const offered = friends

@@ -43,6 +43,15 @@ export const datesAndPlaceText = (
   options?: DatesOptions,
 ): string => `${datesText(festival, options)} · ${placeText(festival)}`;
 
+/** "9–11 Jul · Leipzig · Sample", for a line with no room for the country or a tag. */
+export const datesAndCityText = (
+  festival: FestivalDates & Pick<Festival, "city" | "isSample">,
+  nowMs: number,
+): string =>
+  [datesText(festival, { nowMs }), festival.city, festival.isSample && "Sample"]
+    .filter(Boolean)
+    .join(" · ");
+
 /** "Techno · House" */
 export const genresText = (genres: readonly string[], most = 3): string =>
   genres.slice(0, most).map(genreLabel).join(" · ");

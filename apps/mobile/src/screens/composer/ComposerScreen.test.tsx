@@ -65,7 +65,11 @@ it("shrinks a picked HEIC to JPEG, and keeps it where the system cannot purge it
   expect(resize).toHaveBeenCalledWith({ width: 1200 });
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
 
+  const drafted = new Directory(Paths.document, "photos", ANA.id, "draft");
+  expect(drafted.list()).toHaveLength(1);
+
   await press("Post");
+  expect(drafted.list()).toEqual([]);
   shrunk.delete();
   const waiting = new Directory(Paths.document, "photos", ANA.id, "waiting").list();
   expect(waiting.map((file) => file.textSync())).toEqual(["jpeg bytes"]);

@@ -41,6 +41,7 @@ function Finder({ onDone }: { onDone(): void }) {
       <View style={styles.inset}>
         <SearchField
           label="Name, @handle or profile link"
+          autoFocus
           value={typed}
           invalid={request.isError}
           onChangeText={(text) => {

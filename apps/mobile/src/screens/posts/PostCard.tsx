@@ -1,22 +1,17 @@
 import type { Post } from "@festival/shared/contract/posts";
 import { router } from "expo-router";
-import Heart from "lucide-react-native/icons/heart";
-import MessageSquare from "lucide-react-native/icons/message-square";
 import Tent from "lucide-react-native/icons/tent";
 import Trash from "lucide-react-native/icons/trash";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
-import { tick } from "../../device/haptics";
-import { tallyOf } from "../../offline/outbox/unsent";
-import { useOutbox, useUnsent } from "../../offline/outbox/use-outbox";
+import { useOutbox } from "../../offline/outbox/use-outbox";
 import { useAccount } from "../../session/use-account";
 import type { SheetAction } from "../../ui/ActionSheet";
 import { Card } from "../../ui/Card";
 import { confirm } from "../../ui/confirm";
-import { type Glyph, Icon } from "../../ui/Icon";
-import { space, TARGET_SIZE } from "../../ui/metrics";
+import { space } from "../../ui/metrics";
 import { Span, Text } from "../../ui/Text";
-import { Touchable, type TouchableProps } from "../../ui/Touchable";
+import { Touchable } from "../../ui/Touchable";
 import { BYLINE_AVATAR_SIZE, Byline } from "../people/Byline";
 import { cardStyles } from "../people/card-styles";
 import { PersonAvatar } from "../people/PersonAvatar";
@@ -25,6 +20,7 @@ import { firstName } from "../people/people-text";
 import { orToast } from "./or-toast";
 import { PhotoGrid } from "./PhotoGrid";
 import { PostPlace } from "./PostPlace";
+import { PostResponses } from "./PostResponses";
 import { postTimeText } from "./post-time";
 
 const LINES_IN_FEED = 8;
@@ -39,9 +35,9 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
   const { id, author, festival } = post;
   const outbox = useOutbox();
   const isMine = useAccount().id === author.id;
-  const { reacted, reactionCount, replyCount } = useUnsent((unsent) => tallyOf(post, unsent));
   const open = () => router.push(`/post/${id}`);
-  const writeReply = () => router.push(`/post/${id}?write=1`);
+  // With no replies to read, the tap can only mean writing one.
+  const openReplies = (count: number) => (count > 0 ? open() : router.push(`/post/${id}?write=1`));
 
   async function remove() {
     const isSure = await confirm({
@@ -88,61 +84,14 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
         </Touchable>
       )}
       <PhotoGrid photos={post.photos} />
-      <View style={styles.responses}>
-        <Tally
-          icon={Heart}
-          label="Like"
-          count={reactionCount}
-          selected={reacted}
-          onPress={() => {
-            tick();
-            orToast(outbox.react(id, !reacted));
-          }}
-        />
-        <Tally
-          icon={MessageSquare}
-          label="Reply"
-          count={replyCount}
-          onPress={onOwnScreen?.onReply ?? (replyCount > 0 ? open : writeReply)}
-        />
-      </View>
+      <PostResponses post={post} onReply={onOwnScreen?.onReply ?? openReplies} />
     </Card>
   );
 }
 
 const PostTime = ({ post }: { post: Post }): string => postTimeText(post, useNow());
 
-interface TallyProps extends Pick<TouchableProps, "selected" | "onPress"> {
-  icon: Glyph;
-  label: string;
-  count: number;
-}
-
-function Tally({ icon, label, count, ...control }: TallyProps) {
-  const tone = control.selected ? "accent" : "quiet";
-  return (
-    <Touchable
-      aria-label={count > 0 ? `${label}, ${count}` : label}
-      {...control}
-      style={styles.tally}
-    >
-      <Icon icon={icon} size={18} tone={tone} filled={control.selected} />
-      <Text variant="caption" tone={tone}>
-        {count > 0 ? count : label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
   text: { minHeight: space.xl, justifyContent: "center", marginTop: -2 },
-  responses: { flexDirection: "row", gap: space.lg, marginTop: -space.sm },
-  tally: {
-    minWidth: TARGET_SIZE,
-    minHeight: TARGET_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-  },
 });

@@ -15,7 +15,7 @@ import { space } from "../../ui/metrics";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
-import { datesAndPlaceText, STATUS_LABELS } from "../catalog/festival-text";
+import { datesAndCityText, STATUS_LABELS } from "../catalog/festival-text";
 
 interface UpcomingProps {
   plans: NonNullable<Profile["upcoming"]>;
@@ -55,14 +55,13 @@ export function Upcoming({ plans, compareWith }: UpcomingProps) {
   });
 }
 
-/** A button leaves no room for the Sample tag, so there the second line says it. */
+/** Beside a button there is room for neither the country nor a tag. */
 function Row({ festival, trailing }: { festival: FestivalBrief; trailing: ReactNode }) {
-  const about = datesAndPlaceText(festival, { nowMs: useApi().now() });
-  const isCrowded = festival.isSample && Boolean(trailing);
+  const subtitle = datesAndCityText(festival, useApi().now());
   return (
     <FestivalRow
       festival={festival}
-      {...(isCrowded && { subtitle: `${about} · Sample`, detail: null })}
+      {...(trailing && !festival.cancelled ? { subtitle, detail: null } : null)}
       trailing={trailing}
       style={styles.row}
     />

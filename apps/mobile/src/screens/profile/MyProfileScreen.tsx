@@ -98,7 +98,12 @@ export function MyProfileScreen({ back }: { back?: boolean }) {
         entries={history}
         empty="Festivals that you go to are kept here. Add the ones from before."
         action={
-          <Button variant="text" label="Add past festival" onPress={() => setSheet("past")} />
+          <Button
+            variant="text"
+            label="Add past festival"
+            style={styles.besideHeading}
+            onPress={() => setSheet("past")}
+          />
         }
         onRemove={remove}
       />
@@ -110,5 +115,6 @@ export function MyProfileScreen({ back }: { back?: boolean }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: space.sm },
+  besideHeading: { maxWidth: "55%" },
   button: { flex: 1 },
 });

@@ -15,7 +15,7 @@ const LETTER_WIDTH_EM = 0.68;
 function headlineSize(headline: string, windowWidth: number): number {
   const letters = Math.max(
     headline.length / 2.5,
-    ...headline.split(" ").map((word) => word.length),
+    ...headline.split(/\s/).map((word) => word.length),
   );
   const fitting = (Math.min(windowWidth, COLUMN_WIDTH) - SIDE_MARGINS) / letters / LETTER_WIDTH_EM;
   return Math.round(Math.min(Math.max(fitting, 22), 64));
@@ -90,18 +90,16 @@ const HEADLINERS = 3;
 
 function Bill({ names, ink }: { names: string[]; ink: string }) {
   return (
-    <View style={styles.bill}>
-      {names.map((name, position) => (
-        <Text
-          key={name}
-          color={ink}
-          maxFontSizeMultiplier={1.4}
-          style={position < HEADLINERS ? styles.headliner : styles.support}
-        >
-          {name}
+    <>
+      <Text color={ink} maxFontSizeMultiplier={1.4} style={styles.headliners}>
+        {names.slice(0, HEADLINERS).join("\n")}
+      </Text>
+      {names.length > HEADLINERS && (
+        <Text variant="rowTitle" color={ink}>
+          {names.slice(HEADLINERS).join(" · ")}
         </Text>
-      ))}
-    </View>
+      )}
+    </>
   );
 }
 
@@ -133,15 +131,7 @@ const styles = StyleSheet.create({
   kicker: { textTransform: "uppercase", letterSpacing: 1.5 },
   headline: { fontWeight: "800", letterSpacing: -1 },
   note: { fontSize: 17, lineHeight: 24, fontStyle: "italic", marginTop: space.sm },
-  bill: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: 2 },
-  headliner: {
-    width: "100%",
-    fontSize: 26,
-    lineHeight: 31,
-    fontWeight: "800",
-    letterSpacing: -0.5,
-  },
-  support: { maxWidth: "100%", fontSize: 17, lineHeight: 23, fontWeight: "600" },
+  headliners: { fontSize: 26, lineHeight: 31, fontWeight: "800", letterSpacing: -0.5 },
   chart: { gap: space.sm, marginTop: space.md },
   measure: { gap: 2 },
   length: { height: 10, borderRadius: 5 },

@@ -6,6 +6,7 @@ import { radius, space } from "../../ui/metrics";
 import { useTheme } from "../../ui/use-theme";
 import { StoryCard } from "./StoryCard";
 import type { Story } from "./story";
+import { useSwipe } from "./use-swipe";
 
 interface StoryPagerProps {
   story: Story;
@@ -13,19 +14,22 @@ interface StoryPagerProps {
   onMove(position: number): void;
 }
 
-/** A tap on either side of the card turns it, as do the arrows. */
+/** A swipe or a tap on either side of the card turns it, as do the arrows. */
 export function StoryPager({ story, position, onMove }: StoryPagerProps) {
   const { colors } = useTheme();
   const { pages } = story;
-  const back = { disabled: position === 0, onPress: () => onMove(position - 1) };
-  const next = { disabled: position === pages.length - 1, onPress: () => onMove(position + 1) };
+  const turn = (step: number) => onMove(Math.min(Math.max(position + step, 0), pages.length - 1));
+  const swipe = useSwipe(turn);
+  const side = (step: number) => ({ onPress: () => swipe.wasSwiped() || turn(step) });
+  const back = { disabled: position === 0, onPress: () => turn(-1) };
+  const next = { disabled: position === pages.length - 1, onPress: () => turn(1) };
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View aria-live="polite" style={styles.frame}>
+      <View aria-live="polite" {...swipe.handlers} style={styles.frame}>
         <StoryCard story={story} page={pages[position]!} />
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.row]}>
-          <Pressable {...back} tabIndex={-1} style={styles.backSide} />
-          <Pressable {...next} tabIndex={-1} style={styles.nextSide} />
+          <Pressable {...side(-1)} tabIndex={-1} style={styles.backSide} />
+          <Pressable {...side(1)} tabIndex={-1} style={styles.nextSide} />
         </View>
       </View>
       <View style={[styles.row, styles.controls]}>

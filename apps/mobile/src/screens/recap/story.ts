@@ -82,7 +82,7 @@ export function storyOf(
         key: "time",
         hue: HUES.teal,
         kicker: "Hours of music",
-        headline: time,
+        headline: time.replace(" h ", " h\n"),
         detail: `${countText(figures.totalMinutes, "minute")} on ${countText(tallies.length, "stage")}`,
       },
       {

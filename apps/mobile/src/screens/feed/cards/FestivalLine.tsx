@@ -2,7 +2,7 @@ import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useApi } from "../../../api/use-api";
 import { tick } from "../../../device/haptics";
 import { useAttendance, usePlanActions } from "../../../offline/react/use-plans";
@@ -12,7 +12,9 @@ import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { showToast } from "../../../ui/toast";
 import { FestivalTile } from "../../catalog/FestivalTile";
-import { datesText } from "../../catalog/festival-text";
+import { datesAndCityText } from "../../catalog/festival-text";
+
+const LEAST_WIDTH = 160;
 
 /** The festival that a card is about. Its `action` drops below it when there is no room beside. */
 export function FestivalLine({
@@ -23,17 +25,20 @@ export function FestivalLine({
   action?: ReactNode;
 }) {
   const nowMs = useApi().now();
+  const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.line}>
-      <Touchable style={styles.festival} onPress={() => router.push(`/festival/${festival.id}`)}>
+      <Touchable
+        style={[styles.festival, { flexBasis }]}
+        onPress={() => router.push(`/festival/${festival.id}`)}
+      >
         <FestivalTile festival={festival} />
         <View style={styles.words}>
           <Text variant="rowTitle" numberOfLines={2}>
             {festival.name}
           </Text>
-          <Text variant="caption" tone="quiet" numberOfLines={2}>
-            {datesText(festival, { nowMs })} · {festival.city}
-            {festival.isSample && " · Sample"}
+          <Text variant="caption" tone="quiet">
+            {datesAndCityText(festival, nowMs)}
           </Text>
         </View>
       </Touchable>
@@ -83,7 +88,6 @@ const styles = StyleSheet.create({
   festival: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,

@@ -52,10 +52,12 @@ function Pinned({ festival, nowMs }: { festival: Festival; nowMs: number }) {
   );
   if (!lineup || !plans || plans.now.length + plans.next.length === 0) return null;
 
-  const hiddenCount = [plans.now, plans.next].flatMap((rows) => rows.slice(ROWS_AT_FIRST)).length;
+  const extraCount = [plans.now, plans.next].flatMap((rows) => rows.slice(ROWS_AT_FIRST)).length;
+  // One more row takes no more room than the button that would show it.
+  const canFold = extraCount > 1;
   const rowsOf = (gatherings: Gathering[], isLive: boolean) =>
     gatherings
-      .slice(0, isExpanded ? undefined : ROWS_AT_FIRST)
+      .slice(0, canFold && !isExpanded ? ROWS_AT_FIRST : undefined)
       .map((gathering) => (
         <SetRow
           key={gathering.set.id}
@@ -79,10 +81,10 @@ function Pinned({ festival, nowMs }: { festival: Festival; nowMs: number }) {
       </Text>
       {rowsOf(plans.now, true)}
       {rowsOf(plans.next, false)}
-      {hiddenCount > 0 && (
+      {canFold && (
         <Button
           variant="text"
-          label={isExpanded ? "Show fewer" : `Show ${hiddenCount} more`}
+          label={isExpanded ? "Show fewer" : `Show ${extraCount} more`}
           aria-expanded={isExpanded}
           style={styles.more}
           onPress={() => setExpanded(!isExpanded)}
@@ -117,7 +119,7 @@ function SetRow({ set, people, stage, festival, isLive }: SetRowProps) {
       <View style={[styles.stripe, { backgroundColor: fill }]} />
       <View style={styles.fill}>
         <View style={styles.heading}>
-          <Text bold numberOfLines={1} style={styles.shrinking}>
+          <Text bold numberOfLines={2} style={styles.shrinking}>
             {set.billing}
           </Text>
           {isMine && <Icon icon={Check} size={14} tone="accent" label="You picked it too" />}
