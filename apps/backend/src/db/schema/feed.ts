@@ -48,7 +48,7 @@ export const activity = pgTable(
       .on(row.festivalId, row.position, row.actorId, row.status, row.awayFrom, row.awayUntil)
       .where(sql`${row.kind} = 'going'`),
     index("activity_going_by_friend")
-      .on(row.festivalId, row.actorId, row.position, row.status)
+      .on(row.actorId, row.festivalId, row.position, row.status)
       .where(sql`${row.kind} = 'going'`),
     // Finds friends among the latest rows without reading the table.
     index().on(row.position, row.actorId),

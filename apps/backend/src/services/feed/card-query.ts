@@ -6,6 +6,7 @@ import type { Services } from "../../services";
 import { feedSourcesOf } from "../friends/visibility";
 import { byKind } from "./cards/all";
 import type { Reading } from "./cards/card-type";
+import { FRIENDS_PLANS } from "./cards/going";
 import { concerns, festivalsConcerning, newsCard } from "./cards/news";
 import { myPicks } from "./cards/schedule";
 
@@ -120,6 +121,7 @@ export function cardQuery<Row>(
           (select coalesce(${params.head}, last_value) as head from feed_positions) newest,
           least(head, ${params.before} - 1) top),
       people as materialized (${trueCards(activityRows(params), sql`${wantsPeople} and ${isTrue}`, limit)}),
+      friends_plans as materialized (${FRIENDS_PLANS}),
       my_picks as materialized (${myPicks(viewer)}),
       news as (${trueCards(newsRows(params), newsCard.isTrue(reading), limit)})
       select ${select(reading, sql`row_number() over (order by card.position desc) < ${limit}`)}

@@ -12,22 +12,25 @@ const FRIENDS_ROWS = sql`activity goer
 const stoodAt = (head: SQL, row: SQL): SQL =>
   sql`(${row}.away_from <= ${head} and coalesce(${row}.away_until > ${head}, true)) is not true`;
 
-/** Looking up one friend at a festival costs about as much as scanning this many of its rows. */
-const ROWS_SCANNED_A_FRIEND = sql.raw("5");
+/** Looking up one friend costs about as much as scanning this many of a festival's rows. */
+const ROWS_SCANNED_A_FRIEND = sql.raw("4");
 
 const IS_CROWDED = sql`exists (
   select from activity where kind = 'going' and festival_id = card.festival_id
   order by position offset (select friend_count * ${ROWS_SCANNED_A_FRIEND} from bounds))`;
 
-/** The same rows. At a crowded festival they are found friend by friend, so its size is no matter. */
+/** Every friend's Going rows. Read once a page, and only if it has a crowded festival. */
+export const FRIENDS_PLANS = sql`select plan.* from sources, lateral (
+  select position, actor_id, festival_id, status from activity
+  where kind = 'going' and actor_id = sources.id offset 0) plan`;
+
+/** The rows of `FRIENDS_ROWS`, at a cost that does not grow with the festival's crowd. */
 const ALL_FRIENDS_ROWS = sql`(select ${IS_CROWDED} as is_crowded offset 0) crowd, lateral (
   select * from (select position, actor_id, status from ${FRIENDS_ROWS} order by position offset 0) goer
   where not is_crowded
   union all
-  select goer.* from sources, lateral (
-    select position, actor_id, status from activity
-    where kind = 'going' and festival_id = card.festival_id and actor_id = sources.id offset 0) goer
-  where is_crowded) goer`;
+  select position, actor_id, status from friends_plans
+  where is_crowded and festival_id = card.festival_id) goer`;
 
 const idsWith = (status: string): SQL => sql`coalesce(
   array_agg(actor_id order by position desc) filter (where status = ${sql.raw(`'${status}'`)}), '{}')`;

@@ -1,0 +1,2 @@
+DROP INDEX "activity_going_by_friend";--> statement-breakpoint
+CREATE INDEX "activity_going_by_friend" ON "activity" USING btree ("actor_id","festival_id","position","status") WHERE "activity"."kind" = 'going';
