@@ -59,8 +59,14 @@ export function Banner({
       >
         {message}
       </Text>
-      {action && <Button variant="text" label={action.label} onPress={() => action.onPress()} />}
-      {onDismiss && <IconButton icon={X} label="Dismiss" size={16} onPress={onDismiss} />}
+      {(action || onDismiss) && (
+        <View style={styles.buttons}>
+          {action && (
+            <Button variant="text" label={action.label} onPress={() => action.onPress()} />
+          )}
+          {onDismiss && <IconButton icon={X} label="Dismiss" size={16} onPress={onDismiss} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
   },
   strip: { justifyContent: "center" },
   boxed: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0, borderRadius: radius.control },
+  buttons: { flexDirection: "row", alignItems: "center", gap: space.sm },
   dismissible: { paddingRight: 0 },
   stripMessage: { flexShrink: 1, paddingVertical: 7 },
   boxedMessage: { flex: 1, paddingVertical: space.md },

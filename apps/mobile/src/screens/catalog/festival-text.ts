@@ -56,8 +56,15 @@ export const datesAndCityText = (
 export const genresText = (genres: readonly string[], most = 3): string =>
   genres.slice(0, most).map(genreLabel).join(" · ");
 
+// Made once: building a formatter or collator for each call is slow on Hermes.
+const NUMBERS = new Intl.NumberFormat("en");
+const NAMES = new Intl.Collator();
+
+export const byName = (a: { name: string }, b: { name: string }): number =>
+  NAMES.compare(a.name, b.name);
+
 /** "2,043" */
-export const numberText = (count: number): string => count.toLocaleString("en");
+export const numberText = (count: number): string => NUMBERS.format(count);
 
 /** "1 festival", "2,043 festivals" */
 export const countText = (count: number, noun: string): string =>

@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from "react";
 import type { Lineup } from "../../offline/downloads/lineup";
 import { ListRow } from "../../ui/ListRow";
 import { Sheet } from "../../ui/Sheet";
+import { byName } from "../catalog/festival-text";
 import { SearchPicker } from "../search/SearchPicker";
 import { ArtistSheet } from "./ArtistSheet";
 import { BookingSheet } from "./BookingSheet";
@@ -30,7 +31,7 @@ export function BookingList({ festival, lineup }: { festival: Festival; lineup: 
     () =>
       lineup.bookings
         .map((booking) => ({ booking, artist: lineup.artistById.get(booking.artistId)! }))
-        .sort((a, b) => a.artist.name.localeCompare(b.artist.name)),
+        .sort((a, b) => byName(a.artist, b.artist)),
     [lineup],
   );
 

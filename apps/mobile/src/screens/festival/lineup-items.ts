@@ -1,7 +1,7 @@
 import type { Artist, FestivalSet, Stage } from "@festival/shared/contract/catalog";
 import { type FestivalClock, festivalDayOf } from "@festival/shared/rules/festival-time";
 import type { Lineup } from "../../offline/downloads/lineup";
-import { countText } from "../catalog/festival-text";
+import { byName, countText } from "../catalog/festival-text";
 
 /** Stands in for the day of artists who have none yet. It sorts after every date. */
 export const NO_DAY = "none";
@@ -33,7 +33,7 @@ export function actsOf(lineup: Lineup, clock: FestivalClock): Act[] {
         ? { kind: "artist" as const, key: `artist ${artistId}`, day: day ?? NO_DAY, artist }
         : [];
     })
-    .sort((a, b) => a.artist.name.localeCompare(b.artist.name));
+    .sort((a, b) => byName(a.artist, b.artist));
   return [...sets, ...announced];
 }
 

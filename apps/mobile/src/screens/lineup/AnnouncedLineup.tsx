@@ -14,6 +14,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { space } from "../../ui/metrics";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { ArtistRow } from "../catalog/ArtistRow";
+import { byName } from "../catalog/festival-text";
 import { noLineupText } from "../catalog/no-lineup-text";
 
 function rowsByDay({ bookings, artistById }: Lineup): (Artist | string)[] {
@@ -22,7 +23,7 @@ function rowsByDay({ bookings, artistById }: Lineup): (Artist | string)[] {
     day ? formatDate(day, "EEEE d MMMM") : days.length > 1 ? "Day not announced" : "Artists",
     ...bookings
       .flatMap((booking) => (booking.day === day && artistById.get(booking.artistId)) || [])
-      .sort((a, b) => a.name.localeCompare(b.name)),
+      .sort(byName),
   ]);
 }
 
