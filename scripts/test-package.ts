@@ -16,6 +16,7 @@ import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
+import { filesUnder } from "./lib/files-under";
 import { ROOT_DIR } from "./lib/root";
 import { addressOf } from "./lib/server-process";
 
@@ -38,11 +39,6 @@ const run = async (cwd: string, program: string, ...args: string[]): Promise<str
   (await promisify(execFile)(program, args, { cwd, env })).stdout;
 
 const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(1)} MB`;
-
-const filesUnder = (folder: string): string[] =>
-  readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name));
 
 const SOURCES: Record<string, () => Promise<string>> = {
   async pack() {

@@ -1,7 +1,8 @@
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { join, relative, sep } from "node:path";
 import { MOBILE_DIR, runExpo } from "./expo";
+import { filesUnder } from "./files-under";
 
 const BASE_URL = "/app";
 const OUTPUT_DIR = join(MOBILE_DIR, "dist");
@@ -9,12 +10,6 @@ const STAGING_DIR = join(MOBILE_DIR, "node_modules/.cache/web-build");
 const WORKER = "service-worker.js";
 const SOURCE_DIRS = ["app", "assets", "public", "src", "../../packages/shared/src"];
 const SOURCE_FILES = ["app.config.ts", "metro.config.js", "../../pnpm-lock.yaml"];
-
-const filesUnder = (dir: string): string[] =>
-  readdirSync(dir, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name))
-    .sort();
 
 function fingerprintSources(): string {
   const files = [

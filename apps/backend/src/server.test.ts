@@ -7,6 +7,8 @@ import { promisify } from "node:util";
 import { register } from "@festival/shared/contract/accounts";
 import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { spawnServer } from "../../../scripts/lib/server-process";
+import { runThroughServer } from "./cli/through-server";
+import { readConfig } from "./config";
 import { openEmbedded } from "./db/embedded";
 import { testClient } from "./testing/client";
 
@@ -49,6 +51,14 @@ describe.skipIf(process.env.TEST_DATABASE_URL)("the embedded database on disk", 
     ]);
     expect(granted.stdout).toBe("@oda is now an editor.\n");
     expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining("Nobody has") });
+
+    const copy = join(dataDir, "copy");
+    fs.cpSync(join(dataDir, "cli-key.json"), join(copy, "cli-key.json"));
+    const config = readConfig({ DATA_DIR: copy });
+    const { stdout, stderr } = process;
+    expect(
+      await runThroughServer(["--help"], { config, cwd: copy, stdout, stderr }),
+    ).toBeUndefined();
 
     const backup = join(dataDir, "backup.tar.gz");
     expect((await cli("backup", backup)).stdout).toContain(`Wrote ${backup}`);

@@ -2,7 +2,7 @@
 // It listens on a loopback port of its own, and the CLI proves itself with a file in DATA_DIR.
 import { createHash, randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { readFile, rm, writeFile } from "node:fs/promises";
+import { readFile, realpath, rm, writeFile } from "node:fs/promises";
 import { createServer, type IncomingMessage, request, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createInterface } from "node:readline";
@@ -69,15 +69,21 @@ export async function acceptCommands(services: Services): Promise<() => Promise<
   });
   await once(server.listen(0, HOST), "listening");
   const { port } = server.address() as AddressInfo;
-  await writeFile(keyFile(services.config), JSON.stringify({ port, key }), { mode: 0o600 });
+  const folder = await realpath(services.config.dataDir);
+  await writeFile(keyFile(services.config), JSON.stringify({ port, key, folder }), { mode: 0o600 });
   return async () => {
     await rm(keyFile(services.config), { force: true });
     await once(server.close(), "close");
   };
 }
 
-async function connect(config: Config, invocation: Invocation): Promise<IncomingMessage> {
-  const { port, key } = JSON.parse(await readFile(keyFile(config), "utf8"));
+async function connect(
+  config: Config,
+  invocation: Invocation,
+): Promise<IncomingMessage | undefined> {
+  const { port, key, folder } = JSON.parse(await readFile(keyFile(config), "utf8"));
+  // A copy of a running server's folder has its key too, and commands on it must not reach that server.
+  if (folder !== (await realpath(config.dataDir))) return undefined;
   const headers = { authorization: key };
   const outgoing = request({ host: HOST, port, method: "POST", headers, agent: false });
   const [response] = await once(outgoing.end(JSON.stringify(invocation)), "response");
