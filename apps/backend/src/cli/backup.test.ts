@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -124,6 +125,20 @@ describe.skipIf(process.env.TEST_DATABASE_URL)("backup and restore", () => {
     expect(await inServer("backup", "no/such/folder")).toEqual(refusal("No backup was written"));
     expect(fs.readFileSync(inCwd("earlier"), "utf8")).toBe("earlier");
     expect(fs.readdirSync(cwd).filter((name) => name.includes("partial"))).toEqual([]);
+  });
+
+  it("fails cleanly when the disk fills in the middle of an entry", async () => {
+    const contents = await checkBackupFile(inCwd("good.tar.gz"));
+    const write = vi.spyOn(fs.WriteStream.prototype, "_write");
+    write.mockImplementation((_chunk, _encoding, done) =>
+      setTimeout(done, 50, new Error("ENOSPC")),
+    );
+    onTestFinished(() => write.mockRestore());
+    const writing = writeBackupFile(inCwd("full"), contents, async (file) => {
+      for (;;) await file.media(OLD_PHOTO, randomBytes(1e6));
+    });
+    await expect(writing).rejects.toThrow("ENOSPC");
+    expect(fs.readdirSync(cwd).filter((name) => name.startsWith("full"))).toEqual([]);
   });
 
   it("makes no backup of a folder that has no database", async () => {

@@ -57,7 +57,9 @@ export async function writeBackupFile(
   );
   const add = (name: string, content: string | Buffer): Promise<void> =>
     new Promise((resolve, reject) => {
-      pack.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()));
+      pack
+        .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+        .on("error", reject);
     });
   async function addAll(): Promise<void> {
     let pieces = 0;
