@@ -19,6 +19,8 @@ export function violatedConstraint(error: unknown): string | undefined {
 
 export const isMissingReference = (error: unknown): boolean => driverError(error).code === "23503";
 
+export const isDiskFull = (error: unknown): boolean => driverError(error).code === "53100";
+
 // SQLSTATE classes for connections, deadlocks, resources and shutdown; then the socket's own codes.
 const TRANSIENT_CODE =
   /^(08...|40...|53...|57P0.|CONNECT(ION)?_\w+|QUEUE_TIMEOUT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { type ErrorBody, STATUS_BY_ERROR_CODE } from "@festival/shared/contract/errors";
 import type { Context } from "hono";
 import type { Logger } from "pino";
-import { isMissingReference, isTransient, withoutQuery } from "../db/errors";
+import { isDiskFull, isMissingReference, isTransient, withoutQuery } from "../db/errors";
 import { notFound, Refusal } from "../errors";
 
 /** Spread out, so that phones turned away together do not all return together. */
@@ -18,6 +18,7 @@ function asRefusal(error: unknown): Refusal | undefined {
 }
 
 export function sendError(error: unknown, http: Context, log: Logger): Response {
+  if (isDiskFull(error)) log.error("the database's disk is full");
   const refusal = asRefusal(error);
   if (!refusal) {
     const requestId = randomUUID();
