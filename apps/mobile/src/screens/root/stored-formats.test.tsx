@@ -32,10 +32,10 @@ it("opens whole on what format 1 stored on a phone", async () => {
   await AsyncStorage.multiSet(Object.entries(device.keyValues));
   for (const entry of Object.entries(device.keychain)) await SecureStore.setItemAsync(...entry);
   for (const entry of Object.entries(device.files)) await fileStore.write(...entry);
-  const waiting = new Directory(Paths.document, "photos", device.userId, "waiting");
-  waiting.create({ intermediates: true });
-  for (const [name, bytes] of Object.entries(device.waitingPhotos)) {
-    new File(waiting, name).write(bytes);
+  for (const [kind, name] of Object.entries(device.photos)) {
+    const folder = new Directory(Paths.document, "photos", device.userId, kind);
+    folder.create({ intermediates: true });
+    new File(folder, name).write("jpeg bytes");
   }
 
   const calls = await renderApp("/", { "GET /notices": { items: [], nextCursor: null } });
@@ -52,8 +52,10 @@ it("opens whole on what format 1 stored on a phone", async () => {
   );
   await open("/search");
   expect(await screen.findByText("oda mint")).toBeOnTheScreen();
+  await open("/post/7c1d0e52-3b7a-4f60-8d15-000000000004");
   await open("/compose");
   expect(await screen.findByDisplayValue("Half a thought")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
 
   const values = Object.entries({ ...device.keyValues, ...device.keychain })
     .map(([key, text]) => [key, JSON.parse(text).value])
