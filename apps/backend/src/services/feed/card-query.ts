@@ -52,7 +52,8 @@ function activityRows({ viewer, kinds, ownKinds, festivalId, after, limit }: Par
   const isWanted = sql`kind = any(${kinds}::text[])
     and (actor_id <> ${viewer} or kind = any(${ownKinds}::text[]))
     and (${festivalId} is null or festival_id = ${festivalId})`;
-  const isOlder = sql`actor_id = source.id and position > ${after} and position <= ${bound("recent")}`;
+  // With `+ 0` the planner cannot take this for a narrow range, and scan it again for each friend.
+  const isOlder = sql`actor_id = source.id and position + 0 > ${after} and position <= ${bound("recent")}`;
   return sql`
     (select latest.* from (
        select position as place from activity
