@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
+import { setImmediate } from "node:timers/promises";
 import { afterAll, afterEach, beforeAll, expect } from "vitest";
 import { getHealth } from "../../../packages/shared/src/contract/accounts";
 import { type DATABASES, newSite, type Site } from "../../faults/support/site";
@@ -26,15 +27,20 @@ export function cappedServer(kind: (typeof DATABASES)[number], heapMb: number) {
     async sendEndless({ method, path }, headers: Record<string, string>, start: string) {
       const filler = Buffer.alloc(MB / 16, "x");
       const body = Readable.from(
-        (function* () {
+        (async function* () {
           yield start;
-          while (true) yield filler;
+          // The pause lets the answer be read before a write meets the closed connection.
+          while (true) yield await setImmediate(filler);
         })(),
       );
       const outgoing = request(capped.site.url + path, {
         method,
         agent: false,
-        headers: { authorization: `Bearer ${capped.editor.token}`, ...headers },
+        headers: {
+          connection: "keep-alive",
+          authorization: `Bearer ${capped.editor.token}`,
+          ...headers,
+        },
       });
       body.pipe(outgoing);
       try {
