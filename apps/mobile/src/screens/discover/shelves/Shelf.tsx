@@ -2,7 +2,7 @@ import type { Festival } from "@festival/shared/contract/catalog";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useApi } from "../../../api/use-api";
+import { useNow } from "../../../api/use-now";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
 import { space, TARGET_SIZE } from "../../../ui/metrics";
@@ -33,7 +33,7 @@ interface ShelfProps {
 
 /** A row of festivals that scrolls sideways. With none, it is not there. */
 export function Shelf({ title, items, onSeeAll }: ShelfProps) {
-  const nowMs = useApi().now();
+  const nowMs = useNow();
   const width = CARD_WIDTH * Math.min(1.25, Math.max(1, useWindowDimensions().fontScale));
   if (items.length === 0) return null;
   return (

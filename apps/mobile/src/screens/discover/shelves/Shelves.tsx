@@ -1,5 +1,6 @@
 import { listFestivals, listRecommendations } from "@festival/shared/contract/discover";
 import Star from "lucide-react-native/icons/star";
+import { memo } from "react";
 import { useRead } from "../../../api/use-read";
 import { useAccount } from "../../../session/use-account";
 import { Icon } from "../../../ui/Icon";
@@ -14,7 +15,7 @@ const SHELF_LENGTH = 10;
 const FRIENDS_VIEW = { friendsGoing: true, sort: "friends" } as const;
 
 /** What is picked out for this person, above the whole list. */
-export function Shelves({ onChange }: { onChange(view: DiscoverView): void }) {
+export const Shelves = memo(({ onChange }: { onChange(view: DiscoverView): void }) => {
   const { genres } = useAccount();
   const recommended = useRead(listRecommendations, {}, { keep: "always" }).data?.items;
   const withFriends = useRead(listFestivals, { query: { ...FRIENDS_VIEW, limit: SHELF_LENGTH } });
@@ -61,4 +62,4 @@ export function Shelves({ onChange }: { onChange(view: DiscoverView): void }) {
       )}
     </>
   );
-}
+});
