@@ -4,6 +4,7 @@ import { startJobs } from "./jobs/scheduler";
 import { listen } from "./listener";
 import { closeServices } from "./open-services";
 import type { Services } from "./services";
+import { guideOf } from "./services/search/guide";
 
 /** Serves until SIGINT or SIGTERM, then finishes open work and closes. Returns the address. */
 export async function runServer(services: Services, routes?: Route[]): Promise<string> {
@@ -11,6 +12,7 @@ export async function runServer(services: Services, routes?: Route[]): Promise<s
   const stopCommands =
     services.database.kind === "embedded" ? await acceptCommands(services) : undefined;
   const stopJobs = startJobs(services);
+  guideOf(services).load();
 
   let isStopping = false;
   const stop = async (): Promise<void> => {

@@ -1,13 +1,15 @@
 import { listSearchIdeas, type SearchKind, search } from "@festival/shared/contract/search";
 import { TYPED_NAMES } from "@festival/shared/names/typed-names";
 import { eq } from "drizzle-orm";
-import { beforeAll, describe, expect, test, vi } from "vitest";
+import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { users } from "../db/schema/accounts";
 import { artists } from "../db/schema/catalog";
 import { artistFollows, attendance } from "../db/schema/plans";
+import { searchWriters } from "../db/schema/search";
 import { blocks, friendships } from "../db/schema/social";
 import { transact } from "../services";
 import { spend } from "../services/rate-limits";
+import { guideOf } from "../services/search/guide";
 import { indexNames } from "../services/search/name-index";
 import type { TestUser } from "../testing/backend";
 import { addArtist, addFestival, befriend } from "../testing/fixtures";
@@ -124,6 +126,33 @@ describe("matching", () => {
     expect(await artistNames("frehsly")).toEqual(["Freshly Minted"]);
     expect(await artistNames("freshly")).toEqual(["Freshly Minted"]);
     expect(await artistNames("oldname")).toEqual([]);
+  });
+
+  test("names are found after the log of their writers has been compacted", async () => {
+    await addArtists(["Umber Tide"]);
+    await addArtists(["Umber Vale"]);
+    await backend.runJobs();
+    expect(await backend.services.db.$count(searchWriters)).toBe(1);
+    expect(await artistNames("umber")).toEqual(["Umber Tide", "Umber Vale"]);
+  });
+
+  test("transaction ids from another cluster, as in a restored backup, hide no name", async () => {
+    const { database } = backend.services;
+    await database.query(`insert into search_writers
+      select (pg_current_xact_id()::text::bigint + n)::text::xid8 from generate_series(1, 20) n`);
+    expect(await artistNames("yarrow")).toEqual([]);
+    await addArtists(["Yarrow Choir"]);
+    expect(await artistNames("yarrow")).toEqual(["Yarrow Choir"]);
+  });
+
+  test("a catch-up that fails is tried again, without reading every key", async () => {
+    await addArtists(["Vesper Lane"]);
+    const statements = vi.spyOn(backend.services.database, "query");
+    onTestFinished(() => statements.mockRestore());
+    statements.mockRejectedValueOnce(new Error("busy"));
+    await expect(guideOf(backend.services).catchUp()).rejects.toThrow("busy");
+    expect(await artistNames("vesper")).toEqual(["Vesper Lane"]);
+    expect(statements.mock.calls.filter(([text]) => text.includes("string_agg"))).toEqual([]);
   });
 });
 

@@ -29,12 +29,9 @@ export const searchRoutes: Route[] = [
       : searchAll(searcher, query);
   }),
 
-  serve(listSearchIdeas, ({ viewer }, services) => {
-    const searcher = searcherFor(services, viewer.userId);
-    // The screen has just opened, so a search is about to need the guide.
-    void searcher.guide.known();
-    return searchIdeas(searcher);
-  }),
+  serve(listSearchIdeas, ({ viewer }, services) =>
+    searchIdeas(searcherFor(services, viewer.userId)),
+  ),
 
   serve(suggestFestival, async ({ body, viewer: { userId } }, services) => {
     await spend(services, "festivalSuggestions", userId);

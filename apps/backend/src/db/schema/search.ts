@@ -52,7 +52,7 @@ export const searchKeys = pgTable(
   ],
 );
 
-/** One row for each transaction that added keys, so that any server can tell what it has not read. */
+/** One row for each recent transaction that added keys, so that any server can tell what it has not read. */
 export const searchWriters = pgTable("search_writers", {
   writer: transactionId().primaryKey().default(THIS_TRANSACTION),
 });

@@ -7,6 +7,7 @@ import { keysOf, lexemesOf } from "./keys";
 import { standingSql } from "./standing";
 
 const NAMES_PER_STATEMENT = 5000;
+const NOTE_WRITER = sql`insert into search_writers default values on conflict do nothing`;
 
 /** What a key's row says of its owner. */
 export interface Entry extends Named {
@@ -69,13 +70,25 @@ export async function indexNames(
     });
     await unindexNames({ db }, kind, batch);
     await db.execute(sql`
-      with noted as (insert into search_writers default values on conflict do nothing)
+      with noted as (${NOTE_WRITER})
       insert into search_keys (kind, id, key, depth, standing, words, entry)
       select ${kind}, id, key, depth, standing, array_to_tsvector(words), entry
       from json_to_recordset(${JSON.stringify(rows)}::text::json) as owner(
         id text, standing int, words text[], entry text, keys text[], depths smallint[]
       ), unnest(keys, depths) as keyed(key, depth)`);
   }
+}
+
+/**
+ * Puts this transaction in place of all earlier writers. A guide that has missed one of them has
+ * missed this one too, so it still learns that it is out of date.
+ */
+export async function compactWriters({ db }: Pick<Work, "db">): Promise<void> {
+  // A restored backup can hold a row that an open transaction has taken for its own.
+  await db.execute(
+    sql`delete from search_writers where pg_visible_in_snapshot(writer, pg_current_snapshot())`,
+  );
+  await db.execute(NOTE_WRITER);
 }
 
 /**
