@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { colorOfTone, type Tone } from "./Text";
 import { useTheme } from "./use-theme";
@@ -16,7 +17,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Drawing,
   size = 20,
   tone = "plain",
@@ -35,4 +36,4 @@ export function Icon({
       <Drawing size={size} color={stroke} fill={filled ? stroke : "none"} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import { memo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { messageOf } from "../../api/errors";
 import { Banner } from "../../ui/Banner";
@@ -6,9 +7,17 @@ import type { Search } from "./use-search";
 
 const ONLY_STORED = "Only downloaded festivals and cached artists are searched.";
 
+interface FallbackNoteProps extends Pick<Search, "fallback" | "error" | "retry"> {
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Says why the results come from the device, when they do. */
-export function FallbackNote({ search, style }: { search: Search; style?: StyleProp<ViewStyle> }) {
-  const { fallback, error, retry } = search;
+export const FallbackNote = memo(function FallbackNote({
+  fallback,
+  error,
+  retry,
+  style,
+}: FallbackNoteProps) {
   if (!fallback) return null;
   const reason = {
     offline: "You're offline.",
@@ -23,4 +32,4 @@ export function FallbackNote({ search, style }: { search: Search; style?: StyleP
       style={style}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { markMatches } from "@festival/shared/names/marks";
-import { memo } from "react";
+import { createContext, memo, use } from "react";
 import { Span } from "../../ui/Text";
 
 /** Inside a `Text`: the label, with the letters that the search matched picked out. */
@@ -16,3 +16,10 @@ export const Marked = memo(function Marked({ label, text }: { label: string; tex
     );
   });
 });
+
+/** What a list's rows answer. Kept out of their props, so that a keystroke redraws only the marks. */
+export const SearchedText = createContext("");
+
+export const Matched = ({ label }: { label: string }) => (
+  <Marked label={label} text={use(SearchedText)} />
+);

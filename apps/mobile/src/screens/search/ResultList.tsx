@@ -1,10 +1,12 @@
 import { SEARCH_KINDS, type SearchKind } from "@festival/shared/contract/search";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { FlatList, Platform, StyleSheet } from "react-native";
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { FlatList, Platform, ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
 import { space, TARGET_SIZE } from "../../ui/metrics";
 import { SectionHeading } from "../../ui/SectionHeading";
+import { SearchedText } from "./Marked";
 import { ArtistResult, FestivalResult, PersonResult } from "./ResultRows";
+import { useSlots } from "./row-slots";
 import type { Answer } from "./search-answer";
 import { useStoredCatalog } from "./use-stored-catalog";
 
@@ -30,6 +32,22 @@ export function GroupHeading({ title, action }: { title: string; action?: ReactN
   return <SectionHeading quiet title={title} trailing={action} style={styles.heading} />;
 }
 
+const KindHeading = memo(function KindHeading({
+  kind,
+  title,
+  onSeeAll,
+}: { kind: SearchKind; title: string } & Pick<ResultListProps, "onSeeAll">) {
+  const seeAll = onSeeAll && (
+    <Button
+      variant="text"
+      label="See all"
+      aria-label={`See all ${kind}`}
+      onPress={() => onSeeAll(kind)}
+    />
+  );
+  return <GroupHeading title={title} action={seeAll} />;
+});
+
 export function ResultList({
   answer,
   kind,
@@ -43,65 +61,74 @@ export function ResultList({
   const { text } = answer;
   const catalog = useStoredCatalog(answer.artists.some(({ next }) => next !== null));
   const list = useRef<FlatList<ReactElement>>(null);
+  const sections = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
   useEffect(() => {
     // Scrolling forces a layout, which is too dear to do for nothing on each keystroke.
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (!isScrolled.current) return;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    sections.current?.scrollTo({ y: 0, animated: false });
   }, [text, kind]);
 
-  const shared = { text, onOpen };
   const rowsByKind = {
-    festivals: answer.festivals.map((found) => (
-      <FestivalResult key={`festival ${found.id}`} found={found} {...shared} />
+    festivals: useSlots(answer.festivals).map(({ key, found }) => (
+      <FestivalResult key={`festival ${key}`} found={found} onOpen={onOpen} />
     )),
-    artists: answer.artists.map((found) => (
-      <ArtistResult key={`artist ${found.id}`} found={found} catalog={catalog} {...shared} />
+    artists: useSlots(answer.artists).map(({ key, found }) => (
+      <ArtistResult key={`artist ${key}`} found={found} catalog={catalog} onOpen={onOpen} />
     )),
-    people: answer.people.map((found) => <PersonResult key={found.id} found={found} {...shared} />),
+    // A row that passed to another person would show the last one's photo until theirs had loaded.
+    people: answer.people.map((found) => (
+      <PersonResult key={found.id} found={found} onOpen={onOpen} />
+    )),
   };
 
   function section(each: SearchKind): ReactElement[] {
     if (rowsByKind[each].length === 0) return [];
-    const seeAll = onSeeAll && (
-      <Button
-        variant="text"
-        label="See all"
-        aria-label={`See all ${each}`}
-        onPress={() => onSeeAll(each)}
-      />
-    );
     const title = titles?.[each] ?? KIND_LABELS[each];
-    return [<GroupHeading key={each} title={title} action={seeAll} />, ...rowsByKind[each]];
+    const heading = <KindHeading key={each} kind={each} title={title} onSeeAll={onSeeAll} />;
+    return [heading, ...rowsByKind[each]];
   }
 
+  const scrolling: ScrollViewProps = {
+    testID: "search-results",
+    role: "region",
+    "aria-label": text ? `Results for ${text}` : "Suggestions",
+    onScroll({ nativeEvent }) {
+      isScrolled.current = nativeEvent.contentOffset.y > 0;
+    },
+    keyboardShouldPersistTaps: "handled",
+    keyboardDismissMode: Platform.OS === "web" ? "none" : "on-drag",
+    automaticallyAdjustKeyboardInsets: true,
+    contentContainerStyle: styles.content,
+  };
   // An artist who is searched for by name comes before the festivals that only feature them.
   const isArtistFirst = answer.festivals[0]?.featuring;
   const order = isArtistFirst ? (["artists", "festivals", "people"] as const) : SEARCH_KINDS;
   return (
-    <FlatList
-      ref={list}
-      testID="search-results"
-      data={kind ? rowsByKind[kind] : []}
-      keyExtractor={(row) => String(row.key)}
-      renderItem={({ item }) => item}
-      initialNumToRender={18}
-      // Sections are short, and measuring each of their rows as a cell would slow typing.
-      ListHeaderComponent={
-        <>
+    <SearchedText value={text}>
+      {kind ? (
+        <FlatList
+          ref={list}
+          data={rowsByKind[kind]}
+          keyExtractor={(row) => String(row.key)}
+          renderItem={({ item }) => item}
+          initialNumToRender={12}
+          windowSize={3}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          onEndReached={onEndReached}
+          {...scrolling}
+        />
+      ) : (
+        // Sections are short, and a list's measuring and second render would slow typing.
+        <ScrollView ref={sections} scrollEventThrottle={16} {...scrolling}>
           {header}
-          {!kind && order.flatMap(section)}
-        </>
-      }
-      ListFooterComponent={footer}
-      onEndReached={onEndReached}
-      onScroll={({ nativeEvent }) => {
-        isScrolled.current = nativeEvent.contentOffset.y > 0;
-      }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={styles.content}
-    />
+          {order.flatMap(section)}
+          {footer}
+        </ScrollView>
+      )}
+    </SearchedText>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { FoundArtist, FoundFestival, FoundPerson } from "@festival/shared/contract/search";
 import { type Href, router } from "expo-router";
-import { memo } from "react";
+import { memo, use } from "react";
 import { useApi } from "../../api/use-api";
 import { Avatar } from "../../ui/Avatar";
 import { ListRow } from "../../ui/ListRow";
@@ -9,15 +9,13 @@ import { FollowButton } from "../catalog/FollowButton";
 import { countText, datesText, placeText } from "../catalog/festival-text";
 import { FriendButton } from "../people/FriendButton";
 import { PersonRow } from "../people/PersonRow";
-import { Marked } from "./Marked";
+import { Marked, Matched, SearchedText } from "./Marked";
 import { artistText, dotted, labelThatMatched, personText } from "./row-text";
 import { SetChips } from "./SetChips";
 import type { StoredCatalog } from "./stored-catalog";
 
 interface RowProps<Found> {
   found: Found;
-  /** What was searched for. */
-  text: string;
   /** Given the words that would find this row again. */
   onOpen(words: string): void;
 }
@@ -28,7 +26,8 @@ const opening = (href: Href, words: string, onOpen: (words: string) => void) => 
 };
 
 /** Dates and place, then why it is listed if its name does not say, and friends going. */
-export function FestivalSubtitle({ found, text }: { found: FoundFestival; text: string }) {
+export function FestivalSubtitle({ found }: { found: FoundFestival }) {
+  const text = use(SearchedText);
   const { name, city, venueName, aliases, featuring, friendsGoing } = found;
   const matched = labelThatMatched(text, name, [
     city,
@@ -51,36 +50,39 @@ export function FestivalSubtitle({ found, text }: { found: FoundFestival; text: 
 
 export const FestivalResult = memo(function FestivalResult({
   found,
-  text,
   onOpen,
 }: RowProps<FoundFestival>) {
   return (
     <FestivalRow
       festival={found}
-      title={<Marked label={found.name} text={text} />}
-      subtitle={<FestivalSubtitle found={found} text={text} />}
+      title={<Matched label={found.name} />}
+      subtitle={<FestivalSubtitle found={found} />}
       onPress={opening(`/festival/${found.id}`, found.name, onOpen)}
     />
   );
 });
 
+function MatchedAlias({ found: { name, aliases } }: { found: FoundArtist }) {
+  const text = use(SearchedText);
+  const alias = labelThatMatched(text, name, aliases);
+  return alias ? <Marked label={`Also known as ${alias}\n`} text={text} /> : null;
+}
+
 export const ArtistResult = memo(function ArtistResult({
   found,
-  text,
   onOpen,
   catalog,
 }: RowProps<FoundArtist> & { catalog: StoredCatalog | undefined }) {
   const { id, name, mbid, genres, aliases, isSample } = found;
-  const alias = labelThatMatched(text, name, aliases);
   const about = dotted(isSample && "Sample", artistText(found)) || "No dates announced";
   return (
     <>
       <ListRow
         leading={<Avatar name={name} />}
-        title={<Marked label={name} text={text} />}
+        title={<Matched label={name} />}
         subtitle={
           <>
-            {alias ? <Marked label={`Also known as ${alias}\n`} text={text} /> : null}
+            {aliases.length > 0 && <MatchedAlias found={found} />}
             {about}
           </>
         }
@@ -92,12 +94,9 @@ export const ArtistResult = memo(function ArtistResult({
   );
 });
 
-export const PersonResult = memo(function PersonResult({
-  found,
-  text,
-  onOpen,
-}: RowProps<FoundPerson>) {
+export const PersonResult = memo(function PersonResult({ found, onOpen }: RowProps<FoundPerson>) {
   const { id, displayName, handle, relationship, friendshipId, isSample } = found;
+  const text = use(SearchedText);
   const isByHandle = text.startsWith("@") || labelThatMatched(text, displayName, [handle]);
   const about = dotted(isSample && "Sample", personText(found));
   return (

@@ -78,7 +78,12 @@ export const Results = memo(function Results({
 
   const header = (
     <>
-      <FallbackNote search={search} style={styles.note} />
+      <FallbackNote
+        fallback={fallback}
+        error={search.error}
+        retry={search.retry}
+        style={styles.note}
+      />
       {idea && <FilterIdeaCard {...idea} onOpen={() => onOpen(text)} />}
     </>
   );

@@ -13,7 +13,7 @@ import { FestivalRow } from "../catalog/FestivalRow";
 import { SampleTag } from "../catalog/FestivalTags";
 import { genresText } from "../catalog/festival-text";
 import { FallbackNote } from "./FallbackNote";
-import { Marked } from "./Marked";
+import { Matched, SearchedText } from "./Marked";
 import { FestivalSubtitle } from "./ResultRows";
 import { useAfterPaint } from "./use-after-paint";
 import { useSearch } from "./use-search";
@@ -45,18 +45,17 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
   const [typed, setTyped] = useState("");
   const search = useSearch(useAfterPaint(typed), kind);
   const { answer } = search;
-  const text = answer?.text ?? "";
   const results = ((answer?.[kind] ?? []) as Found<Kind>[]).filter((each) => only?.(each) ?? true);
 
   function row(found: Found<Kind>) {
     const shared = {
-      title: <Marked label={found.name} text={text} />,
+      title: <Matched label={found.name} />,
       onPress: onPick && (() => onPick(found)),
       trailing: trailing?.(found),
     };
     if (kind === "festivals") {
       const festival = found as FoundFestival;
-      const subtitle = <FestivalSubtitle found={festival} text={text} />;
+      const subtitle = <FestivalSubtitle found={festival} />;
       return <FestivalRow key={found.id} festival={festival} subtitle={subtitle} {...shared} />;
     }
     return (
@@ -80,11 +79,13 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
           autoFocus={autoFocus}
           maxLength={LIMITS.searchLength}
         />
-        {search.isActive && <FallbackNote search={search} />}
+        {search.isActive && (
+          <FallbackNote fallback={search.fallback} error={search.error} retry={search.retry} />
+        )}
       </View>
       {!search.isActive && children}
       {search.isActive && !answer && <SkeletonRows count={4} />}
-      {results.map(row)}
+      <SearchedText value={answer?.text ?? ""}>{results.map(row)}</SearchedText>
       {answer && results.length === 0 && !search.hasMore && (
         <Text role="status" tone="quiet" centered style={styles.nothing}>
           No {kind} match “{answer.text}”.

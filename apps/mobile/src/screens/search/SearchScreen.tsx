@@ -51,7 +51,7 @@ export function SearchScreen() {
   );
   return (
     <Screen header={header}>
-      <SearchBody text={useAfterPaint(typed)} kind={kind} recent={recent} onText={setTyped} />
+      <TrailingBody text={typed} kind={kind} recent={recent} onText={setTyped} />
     </Screen>
   );
 }
@@ -75,10 +75,16 @@ interface SearchBodyProps {
   onText(text: string): void;
 }
 
+/** Apart from the screen, so that catching up with the field does not redraw it. */
+function TrailingBody({ text, ...rest }: SearchBodyProps) {
+  return <SearchBody text={useAfterPaint(text)} {...rest} />;
+}
+
 const SearchBody = memo(function SearchBody({ text, kind, recent, onText }: SearchBodyProps) {
   const search = useSearch(text, kind);
   const [isSuggesting, setSuggesting] = useState(false);
   const suggest = useCallback(() => setSuggesting(true), []);
+  const stopSuggesting = useCallback(() => setSuggesting(false), []);
   return (
     <>
       {search.isActive ? (
@@ -94,8 +100,8 @@ const SearchBody = memo(function SearchBody({ text, kind, recent, onText }: Sear
       )}
       <SuggestFestivalSheet
         open={isSuggesting}
-        name={text.trim()}
-        onClose={() => setSuggesting(false)}
+        name={isSuggesting ? text.trim() : ""}
+        onClose={stopSuggesting}
       />
     </>
   );

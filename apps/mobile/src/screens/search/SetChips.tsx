@@ -17,18 +17,19 @@ const INDENT = space.lg + 44 + space.md;
 
 /** The artist's coming sets at downloaded festivals, each one tap from my schedule. */
 export function SetChips({ artist, catalog }: { artist: FoundArtist; catalog: StoredCatalog }) {
-  const chips = comingShows(catalog, artist.id, useApi().now()).flatMap((show) => {
+  const shows = comingShows(catalog, artist.id, useApi().now()).filter(({ set }) => set);
+  const chips = shows.slice(0, MOST_SETS).map((show, place) => {
     const { festival, set } = show;
-    if (!set) return [];
     const when = dotted(
       festival.id !== artist.next?.festival.id && festival.name,
       showTimeText(show),
     );
     return (
       <SetChip
-        key={set.id}
+        // The row passes to another artist, chips and all.
+        key={place}
         festivalId={festival.id}
-        setId={set.id}
+        setId={set!.id}
         name={artist.name}
         when={when}
       />
@@ -37,7 +38,7 @@ export function SetChips({ artist, catalog }: { artist: FoundArtist; catalog: St
   if (chips.length === 0) return null;
   return (
     <ChipRow wrap style={styles.chips}>
-      {chips.slice(0, MOST_SETS)}
+      {chips}
     </ChipRow>
   );
 }

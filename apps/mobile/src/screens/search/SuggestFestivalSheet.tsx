@@ -1,5 +1,5 @@
 import { festivalSuggestionForm, suggestFestival } from "@festival/shared/contract/search";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { useApi } from "../../api/use-api";
 import { useApiForm } from "../../api/use-api-form";
 import { Banner } from "../../ui/Banner";
@@ -16,7 +16,11 @@ interface SuggestFestivalSheetProps {
 }
 
 /** Closing it keeps what was typed, until the suggestion is sent. */
-export function SuggestFestivalSheet({ open, name, onClose }: SuggestFestivalSheetProps) {
+export const SuggestFestivalSheet = memo(function SuggestFestivalSheet({
+  open,
+  name,
+  onClose,
+}: SuggestFestivalSheetProps) {
   const api = useApi();
   const { form, control, submit, isSubmitting, failure } = useApiForm(festivalSuggestionForm, {
     defaultValues: { name: "", place: "", details: "" },
@@ -50,4 +54,4 @@ export function SuggestFestivalSheet({ open, name, onClose }: SuggestFestivalShe
       <FormField control={control} name="details" label="Dates or website (optional)" multiline />
     </Sheet>
   );
-}
+});

@@ -11,10 +11,12 @@ export function useFilterIdea(answer: Answer | null): ReturnType<typeof complete
   const text = answer?.text ?? "";
   const today = toIso(useApi().now()).slice(0, 10);
   const idea = useMemo(() => readFilters(text, today), [text, today]);
-  const cities = useRead(
-    listFestivalCities,
-    { query: { q: idea.leftover.slice(0, 50), country: idea.view.country } },
-    { enabled: idea.labels.length > 0 && idea.leftover.length > 2, keep: "never" },
-  );
-  return completeFilters(idea, [...(cities.data?.items ?? []), ...(answer?.festivals ?? [])]);
+  const mayNameCity = idea.labels.length > 0 && idea.leftover.length > 2;
+  // Even a read that is off gets a cache entry for each input, so it has the same one on every key.
+  const query = mayNameCity
+    ? { q: idea.leftover.slice(0, 50), country: idea.view.country }
+    : { q: "" };
+  const cities = useRead(listFestivalCities, { query }, { enabled: mayNameCity, keep: "never" });
+  const named = (mayNameCity && cities.data?.items) || [];
+  return completeFilters(idea, [...named, ...(answer?.festivals ?? [])]);
 }

@@ -2,7 +2,7 @@ import { type SearchKind, search } from "@festival/shared/contract/search";
 import { LIMITS } from "@festival/shared/limits";
 import { isSearchable } from "@festival/shared/names/query";
 import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { isUnreachable } from "../../api/errors";
 import { keepOptions } from "../../api/read-cache";
 import { pagedReadKey } from "../../api/read-key";
@@ -108,6 +108,7 @@ export function useSearch(typed: string, kind?: SearchKind): Search {
   const answer = isActive ? (fallback ? stored : served) : null;
   const failure = fallback === "failed" ? error : null;
   const isMoreFailed = read.isFetchNextPageError;
+  const retry = useCallback(() => void refetch(), [refetch]);
   // The same object until something in it changes, so that the rows are not redrawn.
   return useMemo(
     () => ({
@@ -118,8 +119,8 @@ export function useSearch(typed: string, kind?: SearchKind): Search {
       hasMore,
       isMoreFailed,
       loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
-      retry: () => void refetch(),
+      retry,
     }),
-    [isActive, answer, fallback, failure, hasMore, isMoreFailed, fetchNextPage, refetch],
+    [isActive, answer, fallback, failure, hasMore, isMoreFailed, fetchNextPage, retry],
   );
 }
