@@ -7,6 +7,7 @@ import { useApi } from "./use-api";
 export function useNow(intervalMs = MINUTE_MS): number {
   const { now, clockOffsetMs } = useApi();
   const [nowMs, setNowMs] = useState(now);
+  const [firstOffsetMs] = useState(clockOffsetMs.get);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -18,7 +19,9 @@ export function useNow(intervalMs = MINUTE_MS): number {
       setNowMs(now());
       schedule();
     }
-    schedule();
+    // The clock may have been corrected between the first render and this effect.
+    if (clockOffsetMs.get() === firstOffsetMs) schedule();
+    else tick();
     const stopFollowingClock = clockOffsetMs.subscribe(tick);
     const foreground = AppState.addEventListener("change", (state) => state === "active" && tick());
     return () => {
@@ -26,7 +29,7 @@ export function useNow(intervalMs = MINUTE_MS): number {
       stopFollowingClock();
       foreground.remove();
     };
-  }, [now, clockOffsetMs, intervalMs]);
+  }, [now, clockOffsetMs, firstOffsetMs, intervalMs]);
 
   return nowMs;
 }
