@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Config } from "./config";
 import type { Database, Db } from "./db/database";
+import { withoutQuery } from "./db/errors";
 import type { EventBus } from "./realtime/event-bus";
 import type { BusMessage } from "./realtime/messages";
 import type { MediaStore } from "./services/media/media-store";
@@ -30,19 +31,33 @@ export interface Work {
   nowMs: number;
   /** Sent once the transaction has committed. */
   publish(message: BusMessage): void;
+  /** For tidying that a rollback could not undo. It runs once committed, and a failure is only logged. */
+  afterCommit(task: (services: Services) => Promise<void>): void;
 }
 
 export async function transact<Result>(
-  { db, clock, bus }: Services,
+  services: Services,
   task: (work: Work) => Promise<Result>,
 ): Promise<Result> {
+  const { db, clock, bus, log } = services;
   const messages: BusMessage[] = [];
+  const tidyings: Parameters<Work["afterCommit"]>[0][] = [];
   const result = await db.transaction((tx) => {
     const nowMs = clock.now();
-    const publish = (message: BusMessage): void => void messages.push(message);
-    return task({ db: tx, nowMs, now: new Date(nowMs).toISOString(), publish });
+    return task({
+      db: tx,
+      nowMs,
+      now: new Date(nowMs).toISOString(),
+      publish: (message) => void messages.push(message),
+      afterCommit: (tidy) => void tidyings.push(tidy),
+    });
   });
   for (const message of messages) bus.publish(message);
+  for (const tidy of tidyings) {
+    await tidy(services).catch((error) =>
+      log.error({ stack: (withoutQuery(error) as Error).stack }, "not tidied after a commit"),
+    );
+  }
   return result;
 }
 

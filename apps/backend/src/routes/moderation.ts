@@ -24,6 +24,6 @@ export const moderationRoutes: Route[] = [
   }),
   serve(listReports, ({ viewer, query }, { db }) => openReports(db, viewer.userId, query)),
   serve(closeReport, ({ params, body }, services) =>
-    transact(services, (work) => settleReport(work, services.media, params.id, body.outcome)),
+    transact(services, (work) => settleReport(work, params.id, body.outcome)),
   ),
 ];

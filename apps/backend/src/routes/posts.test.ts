@@ -23,6 +23,8 @@ import { eq } from "drizzle-orm";
 import sharp from "sharp";
 import { describe, expect, test, vi } from "vitest";
 import { users } from "../db/schema/accounts";
+import { transact } from "../services";
+import { deleteOwnPost } from "../services/posts/posts";
 import { addFestival, befriend } from "../testing/fixtures";
 import {
   actionsOn,
@@ -177,6 +179,35 @@ describe("posts", () => {
     expect(await send()).toMatchObject({ deleted: true, text: "", photos: [] });
     expect(await cardsOf(sam)).toEqual([]);
     expect((await sam.send(getPhoto, photoParams(first.photoUrls[0]))).status).toBe(404);
+  });
+
+  test("a deletion that does not commit leaves the post its photos", async () => {
+    const ana = await backend.signUp();
+    const photoUrls = [await uploadPicture(ana)];
+    const { id } = await post(ana, "Kept", { photoUrls });
+    const deletion = transact(backend.services, async (work) => {
+      await deleteOwnPost(work, ana.id, id);
+      throw new Error("No commit");
+    });
+    await expect(deletion).rejects.toThrow("No commit");
+    expect(await ana.call(getPost, about({ id }))).toMatchObject({ photoUrls });
+    expect(filesOf(photoUrls[0])).toHaveLength(2);
+  });
+
+  test("a post is deleted though its files cannot be, and the sweep takes them", async () => {
+    const { ana, sam } = await friends();
+    const url = await uploadPicture(ana);
+    const doomed = await post(ana, "Gone", { photoUrls: [url] });
+    vi.spyOn(backend.services.media, "remove").mockRejectedValueOnce(new Error("Read-only"));
+    const logged = vi.spyOn(backend.services.log, "error").mockImplementationOnce(() => {});
+    await ana.call(deletePost, about(doomed));
+    expect(logged).toHaveBeenCalledOnce();
+    vi.restoreAllMocks();
+    expect((await sam.send(getPhoto, photoParams(url))).status).toBe(404);
+
+    backend.clock.advance(8 * DAY_MS);
+    await backend.runJobs();
+    expect(filesOf(url)).toEqual([]);
   });
 
   test("deleting a post keeps a photo that another post shows", async () => {

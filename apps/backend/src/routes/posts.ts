@@ -20,7 +20,7 @@ export const postRoutes: Route[] = [
   }),
   serve(getPost, ({ viewer, params }, { db }) => readPost(db, viewer.userId, params.id)),
   serve(deletePost, ({ viewer, params }, services) =>
-    transact(services, (work) => deleteOwnPost(work, services.media, viewer.userId, params.id)),
+    transact(services, (work) => deleteOwnPost(work, viewer.userId, params.id)),
   ),
   serve(setReaction, ({ viewer, params, body }, services) =>
     transact(services, (work) => react(work, viewer.userId, params.id, body)),

@@ -122,7 +122,10 @@ const UNUSED = sql`not exists (select from post_photos where photo_id = photos.i
   and not exists (select from users
     where users.id = photos.owner_id and avatar_url = ${photoUrlSql(sql`photos.id`)})`;
 
-/** Removes the photos that fit `among` and that no post or profile shows. Call it last. */
+/**
+ * Removes the photos that fit `among` and that no post or profile shows. A rollback cannot bring
+ * files back, so it needs a transaction to itself.
+ */
 export async function dropUnusedPhotos({ db }: Work, media: MediaStore, among: SQL): Promise<void> {
   const held = await db
     .select({ id: photos.id })
@@ -137,4 +140,12 @@ export async function dropUnusedPhotos({ db }: Work, media: MediaStore, among: S
     .where(and(inArray(photos.id, ids), UNUSED))
     .returning({ id: photos.id });
   for (const name of filesOf(dropped)) await media.remove(name);
+}
+
+/** Removes those of these photos that are unused once `work` has committed, or the sweep will. */
+export function releasePhotos(work: Work, ids: string[]): void {
+  if (ids.length === 0) return;
+  work.afterCommit((services) =>
+    transact(services, (own) => dropUnusedPhotos(own, services.media, inArray(photos.id, ids))),
+  );
 }

@@ -8,7 +8,6 @@ import { reports } from "../../db/schema/posts";
 import { notFound, Refusal } from "../../errors";
 import type { Work } from "../../services";
 import { personJson, seesName, seesPost } from "../friends/visibility";
-import type { MediaStore } from "../media/media-store";
 import { photoUrlSql } from "../media/photo-url";
 import { type PageQuery, pageByOffset } from "../paging";
 import { erasePost } from "../posts/posts";
@@ -71,7 +70,6 @@ export const openReports = (db: Db, editorId: string, query: PageQuery): Promise
 /** Removing something also closes everyone else's reports of it. */
 export async function settleReport(
   work: Work,
-  media: MediaStore,
   id: string,
   outcome: "dismissed" | "removed",
 ): Promise<void> {
@@ -85,7 +83,7 @@ export async function settleReport(
       : eq(reports.id, id);
   await work.db.update(reports).set({ outcome }).where(settled);
   if (outcome === "dismissed") return;
-  if (subject === "post") await erasePost(work, media, subjectId);
+  if (subject === "post") await erasePost(work, subjectId);
   else if (subject === "reply") await eraseReply(work, subjectId);
   else await work.db.update(users).set({ avatarUrl: null }).where(eq(users.id, subjectId));
 }

@@ -1,14 +1,13 @@
 import type { ParsedInputOf } from "@festival/shared/contract/endpoint";
 import type { createPost, Post } from "@festival/shared/contract/posts";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { rowsOf } from "../../db/database";
 import { festivals, stages } from "../../db/schema/catalog";
 import { activity, notices } from "../../db/schema/feed";
-import { photos, postPhotos, posts, reactions, replies } from "../../db/schema/posts";
+import { postPhotos, posts, reactions, replies } from "../../db/schema/posts";
 import { invalidField, notFound, Refusal } from "../../errors";
 import type { Work } from "../../services";
-import type { MediaStore } from "../media/media-store";
-import { dropUnusedPhotos, requireOwnPhotos } from "../media/photos";
+import { releasePhotos, requireOwnPhotos } from "../media/photos";
 import { completePost, type PostJson, postJson } from "./post-view";
 
 type NewPost = ParsedInputOf<typeof createPost>["body"];
@@ -83,7 +82,7 @@ export async function publishPost(
   return { ...completePost(mine.post), deleted: mine.deleted };
 }
 
-export async function erasePost(work: Work, media: MediaStore, id: string): Promise<void> {
+export async function erasePost(work: Work, id: string): Promise<void> {
   const { db } = work;
   const [post] = await db
     .update(posts)
@@ -97,16 +96,11 @@ export async function erasePost(work: Work, media: MediaStore, id: string): Prom
   const shown = await db.delete(postPhotos).where(eq(postPhotos.postId, id)).returning();
   announcePost(work, post);
   const photoIds = shown.map((row) => row.photoId);
-  await dropUnusedPhotos(work, media, inArray(photos.id, photoIds));
+  releasePhotos(work, photoIds);
 }
 
-export async function deleteOwnPost(
-  work: Work,
-  media: MediaStore,
-  authorId: string,
-  id: string,
-): Promise<void> {
+export async function deleteOwnPost(work: Work, authorId: string, id: string): Promise<void> {
   const owned = await work.db.$count(posts, and(eq(posts.id, id), eq(posts.authorId, authorId)));
   if (owned === 0) throw notFound("Post");
-  await erasePost(work, media, id);
+  await erasePost(work, id);
 }
