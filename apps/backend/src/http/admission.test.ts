@@ -1,6 +1,9 @@
+import { Hono } from "hono";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { eventPacer } from "../realtime/pacer";
+import { healthRoutes } from "../routes/health";
 import { admissionOf } from "./admission";
+import { mountRoute } from "./mount-route";
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -29,6 +32,16 @@ it("turns requests away before a phone would give up, when work is stuck", async
   await expect(admission.run(never)).rejects.toMatchObject(BUSY);
   await vi.advanceTimersByTimeAsync(5000);
   expect(await waiting).toMatchObject(BUSY);
+});
+
+it("answers a health check while every place is taken", async () => {
+  const services = { config: { maxOpenRequests: 1 }, database: { query: async () => [] } };
+  const app = new Hono();
+  mountRoute(app, healthRoutes[0], services);
+  admissionOf(services).run(never);
+  const answer = app.request("/health");
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect((await answer).status).toBe(200);
 });
 
 it("keeps serving while uploads crawl, and bounds their memory", async () => {

@@ -1,3 +1,4 @@
+import { getHealth } from "@festival/shared/contract/accounts";
 import type { Endpoint } from "@festival/shared/contract/endpoint";
 import { LIMITS } from "@festival/shared/limits";
 import type { Context, Hono } from "hono";
@@ -72,7 +73,10 @@ export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Ser
   }
 
   app.on(endpoint.method, endpoint.path, async (http) => {
-    const answer = await admission.run(() => answerTo(http));
+    // A balancer that took a busy server for a dead one would hand its crowd to the others.
+    const answer = await (endpoint === getHealth
+      ? answerTo(http)
+      : admission.run(() => answerTo(http)));
     if (answer instanceof Response) return answer;
     return endpoint.response ? sendJson(http, answer, endpoint.status) : http.body(null, 204);
   });
