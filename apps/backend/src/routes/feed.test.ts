@@ -9,7 +9,7 @@ import { getBadges } from "@festival/shared/contract/notices";
 import { downloadFestival, putPastEdition } from "@festival/shared/contract/plans";
 import { deletePost } from "@festival/shared/contract/posts";
 import { beforeEach, describe, expect, test, vi } from "vitest";
-import { circleOn, kindsOf, slot } from "../testing/feed";
+import { addQuietFriends, circleOn, kindsOf, slot } from "../testing/feed";
 import { addFestival } from "../testing/fixtures";
 import { actionsOn, cardsOf } from "../testing/social";
 import { backendForSuite } from "../testing/suite";
@@ -46,10 +46,12 @@ describe("paging", () => {
     expect((await readOn(me, first)).map((card) => card.post.id)).toEqual(ids);
   });
 
-  test.each(["joins", "leaves", "returns", "leaves and returns"])(
-    "a Going card appears once when a friend %s between pages",
-    async (move) => {
+  const moves = ["joins", "leaves", "returns", "leaves and returns"];
+  test.each(moves.flatMap((move) => [0, 200].map((others) => [move, others])))(
+    "a Going card appears once when a friend %s between pages, with %i other friends",
+    async (move, others) => {
       const { me, friends } = await circleOn(backend, 2);
+      await addQuietFriends(backend, me, others);
       const [early, late] = friends;
       const festival = await addFestival(backend);
       await attend(early, festival, "going");
@@ -100,6 +102,30 @@ describe("plans", () => {
     expect(cards).toMatchObject([{ goingCount: 1, interestedCount: 1 }]);
     for (let count = 0; count < 12; count++)
       await attend(await backend.signUp(), festival, "going");
+    expect(await cardsOf(me)).toEqual(cards);
+  });
+
+  test("a Going card is the same with over 200 friends, and moves for no one else", async () => {
+    const { me, friends } = await circleOn(backend, 5);
+    const [early, late, muted, former, undecided] = friends;
+    const festival = await addFestival(backend);
+    await attend(early, festival, "going");
+    await post(early, "Before");
+    await attend(late, festival, "interested");
+    await post(early, "After");
+    for (const other of [muted, former, undecided, await backend.signUp()]) {
+      await attend(other, festival, "going");
+    }
+    await me.call(setMuted, { params: { id: muted.id }, body: { muted: true } });
+    await former.call(endFriendship, { params: { id: former.friendshipId } });
+    await attend(undecided, festival, null);
+    const cards = await cardsOf(me);
+    expect(cards).toMatchObject([
+      { kind: "post" },
+      { going: [{ id: early.id }], interested: [{ id: late.id }] },
+      { kind: "post" },
+    ]);
+    await addQuietFriends(backend, me, 200);
     expect(await cardsOf(me)).toEqual(cards);
   });
 
