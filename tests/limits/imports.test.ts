@@ -6,7 +6,7 @@ import { downloadFestival } from "../../packages/shared/src/contract/plans";
 import { LIMITS } from "../../packages/shared/src/limits";
 import { FESTIVAL_CSV, linesOf, timetableCsv } from "../faults/support/inputs";
 import { cappedServer, heapCap } from "./support/capped-server";
-import { REFUSED_IMPORTS } from "./support/hostile-files";
+import { FULLEST_IMPORTS, REFUSED_IMPORTS } from "./support/hostile-files";
 import { MB, measure } from "./support/measure";
 
 const HEAP_MB = 512;
@@ -58,6 +58,12 @@ describe("an upload", () => {
     const body = { kind: "artists", dryRun: true, file };
     const { counts } = await server.within(600, () => server.editor.call(importFile, { body }));
     expect(counts.rows).toBe(rows.length);
+  });
+
+  it.each(Object.entries(FULLEST_IMPORTS))("of %s is read", async (_, [kind, make, rows]) => {
+    const body = { kind, dryRun: true, file: new File([make()], "upload") };
+    const { counts } = await server.within(800, () => server.editor.call(importFile, { body }));
+    expect(counts.rows).toBe(rows);
   });
 
   it.each(Object.entries(REFUSED_IMPORTS))("refused: %s", async (_, [kind, make, message]) => {

@@ -91,3 +91,22 @@ export const REFUSED_IMPORTS: Record<string, [string, () => string | Uint8Array,
   ],
   "20,001 sets": ["timetable", () => timetableCsv(LIMITS.setsPerFestival + 1), /20,000 sets/],
 };
+
+const wideRows = (): string[][] =>
+  Array.from({ length: 100_000 }, (_, n) => [n ? `Band ${n}` : "name", ...Array(99).fill("x")]);
+
+/** Just within a limit. By name: the kind of import, the file, and its count of rows. */
+export const FULLEST_IMPORTS: Record<string, [string, () => string, number]> = {
+  "a table of 10 million cells": [
+    "artists",
+    () => wideRows().join("\n").replaceAll(",x", ",xy"),
+    99_999,
+  ],
+  "JSON of 10 million cells": ["artists", () => JSON.stringify(wideRows()), 99_999],
+  "a calendar of 2 million lines": [
+    "festivals",
+    () =>
+      `BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Quai\nDTSTART;VALUE=DATE:20990701\nGEO:48.85;2.35\n${"X-NOTE:10\n".repeat(1_999_990)}END:VEVENT\nEND:VCALENDAR`,
+    1,
+  ],
+};
