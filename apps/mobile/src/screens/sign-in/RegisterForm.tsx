@@ -1,16 +1,15 @@
 import { register } from "@festival/shared/contract/accounts";
 import { useApi } from "../../api/use-api";
 import { useApiForm } from "../../api/use-api-form";
-import { Banner } from "../../ui/Banner";
-import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
 import { EmailField } from "./EmailField";
-import { leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import { leadsTo } from "./field-kinds";
 import type { SignInFormProps } from "./form-props";
+import { PasswordAndSubmit } from "./PasswordAndSubmit";
 
 export function RegisterForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
   const api = useApi();
-  const { form, control, submit, isSubmitting, failure } = useApiForm(register.body, {
+  const { form, control, ...sending } = useApiForm(register.body, {
     defaultValues: { displayName: "", handle: "", email, password: "" },
     onSubmit: async (body) => onSignedIn(await api.call(register, { body }), { isNew: true }),
   });
@@ -39,16 +38,7 @@ export function RegisterForm({ email, onEmailChange, onSignedIn }: SignInFormPro
         onChange={onEmailChange}
         onNext={() => form.setFocus("password")}
       />
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        {...NEW_PASSWORD_FIELD}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
-      <Button label="Create account" busy={isSubmitting} onPress={submit} />
+      <PasswordAndSubmit control={control} {...sending} isNew action="Create account" />
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { resetPassword } from "@festival/shared/contract/accounts";
 import { useApi } from "../../api/use-api";
 import { useApiForm } from "../../api/use-api-form";
-import { Banner } from "../../ui/Banner";
-import { Button } from "../../ui/Button";
 import { FormField } from "../../ui/FormField";
 import { Text } from "../../ui/Text";
 import { EmailField } from "./EmailField";
-import { leadsTo, NEW_PASSWORD_FIELD } from "./field-kinds";
+import { leadsTo } from "./field-kinds";
 import type { SignInFormProps } from "./form-props";
+import { PasswordAndSubmit } from "./PasswordAndSubmit";
 
 export function ResetPasswordForm({ email, onEmailChange, onSignedIn }: SignInFormProps) {
   const api = useApi();
-  const { form, control, submit, isSubmitting, failure } = useApiForm(resetPassword.body, {
+  const { form, control, ...sending } = useApiForm(resetPassword.body, {
     defaultValues: { email, code: "", password: "" },
     onSubmit: async (body) => onSignedIn(await api.call(resetPassword, { body })),
   });
@@ -31,16 +30,13 @@ export function ResetPasswordForm({ email, onEmailChange, onSignedIn }: SignInFo
         autoCorrect={false}
         {...leadsTo(() => form.setFocus("password"))}
       />
-      <FormField
+      <PasswordAndSubmit
         control={control}
-        name="password"
+        {...sending}
+        isNew
         label="New password"
-        {...NEW_PASSWORD_FIELD}
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        action="Set password and sign in"
       />
-      {failure ? <Banner tone="danger" message={failure} /> : null}
-      <Button label="Set password and sign in" busy={isSubmitting} onPress={submit} />
     </>
   );
 }
