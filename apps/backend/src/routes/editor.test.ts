@@ -6,6 +6,8 @@ import { slotOf } from "@festival/shared/rules/set-slot";
 import { eq } from "drizzle-orm";
 import { beforeAll, describe, expect, it } from "vitest";
 import { users } from "../db/schema/accounts";
+import { festivals } from "../db/schema/catalog";
+import { STARTER_SOURCE } from "../services/catalog/sources";
 import type { TestUser } from "../testing/backend";
 import { addArtist, addFestival } from "../testing/fixtures";
 import { backendForSuite } from "../testing/suite";
@@ -111,6 +113,20 @@ describe("festivals", () => {
     await editor.call(contract.editFestival, edit({ venueName: "The Docks" }));
     expect(await refusal(contract.editFestival, edit({ name: "Renamed" }))).toBe("409 basedOn");
     expect((await read(id)).festival).toMatchObject({ name: "Testival", venueName: "The Docks" });
+  });
+
+  it("stops calling a starter festival unverified once its dates are confirmed", async () => {
+    const { id } = await addFestival(backend);
+    const unverified = { source: STARTER_SOURCE, datesConfirmed: false };
+    await backend.services.db.update(festivals).set(unverified).where(eq(festivals.id, id));
+    async function sourceAfter(change) {
+      const { festival: basedOn } = await read(id);
+      const body = { values: { ...TYPED, ...change }, basedOn };
+      await editor.call(contract.editFestival, { params: { id }, body });
+      return (await read(id)).festival.source;
+    }
+    expect(await sourceAfter({ datesConfirmed: false })).toBe(STARTER_SOURCE);
+    expect(await sourceAfter({ datesConfirmed: true })).toBe("editor");
   });
 });
 

@@ -5,6 +5,7 @@ import { festivals } from "../../db/schema/catalog";
 import { notFound } from "../../errors";
 import type { CatalogChange } from "../catalog/change";
 import { addFestivals, updateFestivals } from "../catalog/festivals";
+import { EDITOR_SOURCE, STARTER_SOURCE } from "../catalog/sources";
 import { findCity, zoneAt } from "../places/cities";
 import { alreadyThere, badValue, festivalToEdit, refuseIfStale } from "./guards";
 
@@ -42,7 +43,7 @@ export async function addFestivalByHand(
   if (seriesId && !edition) throw notFound("Series");
   const inherited = { isSample: edition?.isSample, popularity: edition?.popularity };
   const [id] = await addFestivals(change, [
-    { ...located(values), ...inherited, seriesId, source: "editor" },
+    { ...located(values), ...inherited, seriesId, source: EDITOR_SOURCE },
   ]);
   return id!;
 }
@@ -53,6 +54,11 @@ export async function saveFestival(
   values: FestivalValues,
   basedOn: Festival,
 ): Promise<void> {
-  refuseIfStale("festival", await festivalToEdit(change.work.db, id), basedOn, values);
-  await updateFestivals(change, [{ id, ...located(values) }]);
+  const { db, now } = change.work;
+  const stored = await festivalToEdit(db, id);
+  refuseIfStale("festival", stored, basedOn, values);
+  // Other sources stay, since a file without ids finds its festivals again by its source.
+  const isVerified = stored.source === STARTER_SOURCE && values.startDate && values.datesConfirmed;
+  const credit = isVerified ? { source: EDITOR_SOURCE, sourcedAt: now } : {};
+  await updateFestivals(change, [{ id, ...located(values), ...credit }]);
 }

@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { STARTER_DIR } from "../../paths";
 import type { Services } from "../../services";
+import { STARTER_SOURCE } from "../catalog/sources";
 import { fileAt } from "../import/readers/import-file";
 import { runImport } from "../import/run-import";
 
@@ -9,7 +10,7 @@ export async function loadStarterDirectory(services: Services): Promise<void> {
     await runImport(services, {
       kind,
       file: await fileAt(join(STARTER_DIR, `${kind}.csv`)),
-      source: "Starter directory (model-compiled, unverified)",
+      source: STARTER_SOURCE,
       datesConfirmed: false,
       rankByOrder: true,
     });
