@@ -174,6 +174,10 @@ describe.skipIf(process.env.TEST_DATABASE_URL)("backup and restore", () => {
       return contents;
     });
     expect(await withEnv(env, "restore", "bad", "--replace")).toEqual(refusal("damaged"));
+    for (const media of [["../../secret"], [OLD_PHOTO]]) {
+      await writeBackupFile(inCwd("bad"), contents, async () => ({ sequences: {}, media }));
+      expect(await withEnv(env, "restore", "bad", "--replace")).toEqual(refusal("damaged"));
+    }
     expect(await withEnv(env, "restore", "missing")).toEqual(refusal("There is no file"));
     expectUntouched();
   });

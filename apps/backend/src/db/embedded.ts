@@ -6,6 +6,7 @@ import { MIGRATIONS_DIR } from "../paths";
 import { timestampToIso } from "./columns";
 import { type Database, type Db, TYPE_OIDS } from "./database";
 import { lockFolder } from "./folder-lock";
+import { refuseIfNewer } from "./migrations";
 
 export interface EmbeddedDatabase extends Database {
   /** A consistent archive of the whole database, which `from` can load. */
@@ -89,6 +90,10 @@ export async function openEmbedded({
     await client.exec("set time zone 'UTC'");
     const db = drizzle(client, { casing: "snake_case" });
     await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+    await refuseIfNewer(db as unknown as Db).catch(async (error) => {
+      await client.close();
+      throw error;
+    });
     return {
       kind: "embedded",
       db: db as unknown as Db,

@@ -4,6 +4,7 @@ import postgres from "postgres";
 import { MIGRATIONS_DIR } from "../paths";
 import { timestampToIso } from "./columns";
 import { type Database, type Db, TYPE_OIDS } from "./database";
+import { refuseIfNewer } from "./migrations";
 
 const DATE_ARRAY_OIDS = [1182, 1185];
 
@@ -23,7 +24,9 @@ async function migrateUnderLock(url: string): Promise<void> {
   try {
     // Servers that start together take turns. Closing the connection releases the lock.
     await client`select pg_advisory_lock(hashtext('migrations'))`;
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    const db = drizzle(client);
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+    await refuseIfNewer(db as unknown as Db);
   } finally {
     await client.end();
   }

@@ -1,9 +1,10 @@
 import { toIso } from "@festival/shared/time/zone";
+import { lastMigrationOf } from "../../db/migrations";
 import type { Services } from "../../services";
 import { storedDemoSignIns } from "../world/demo-sign-ins";
 import { writeBackupFile } from "./backup-file";
 import { photosIn } from "./folders";
-import { copyTables, lastMigrationOf } from "./tables";
+import { copyTables } from "./tables";
 
 /** Writes the embedded database, its photos and the signing secret as they stood at one moment. */
 export async function backUp(services: Services, path: string): Promise<void> {

@@ -57,6 +57,9 @@ export async function writeBackupFile(
   );
   const add = (name: string, content: string | Buffer): Promise<void> =>
     new Promise((resolve, reject) => {
+      if (Buffer.byteLength(content) > MOST_ENTRY_BYTES) {
+        throw new RangeError(`${name} is too large to restore`);
+      }
       pack
         .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
         .on("error", reject);
@@ -108,13 +111,19 @@ function bulkEntry(name: string): { media: string } | { table: string } {
 export async function checkBackupFile(path: string): Promise<Contents> {
   let manifest: Manifest | undefined;
   let end: unknown;
+  const photos = new Set<string>();
   try {
     for await (const { name, bytes } of entriesOf(path)) {
       if (!manifest) manifest = manifestOf(JSON.parse(String(bytes)));
       else if (name === "end.json") end = JSON.parse(String(bytes));
-      else bulkEntry(name);
+      else if ("media" in bulkEntry(name)) photos.add(name);
     }
-    return { ...manifest!, ...endSchema.parse(end) };
+    const contents = { ...manifest!, ...endSchema.parse(end) };
+    // A restore moves files by these names, so each must be one of the photos above, named once.
+    if (!contents.media.every((name) => photos.delete(`media/${name}`))) {
+      throw new Error("Unknown photo");
+    }
+    return contents;
   } catch (error) {
     if (error instanceof OperatorError || (error as NodeJS.ErrnoException).syscall) throw error;
     const { code } = error as NodeJS.ErrnoException;

@@ -1,8 +1,7 @@
 // Every table and sequence, found in PostgreSQL's own catalog, so a new one needs nothing here.
 import { sql } from "drizzle-orm";
-import { readMigrationFiles } from "drizzle-orm/migrator";
 import { type Db, rowsOf } from "../../db/database";
-import { MIGRATIONS_DIR } from "../../paths";
+import { knownMigrations } from "../../db/migrations";
 import { newerRelease, type Receiver } from "./backup-file";
 
 /** A megabyte of table. */
@@ -26,14 +25,6 @@ const listTables = (db: Db): Promise<Table[]> =>
         from pg_class where relnamespace = 'public'::regnamespace and relkind = 'r' order by 1`,
   );
 
-export async function lastMigrationOf(db: Db): Promise<number> {
-  const [last] = await rowsOf<{ stamp: string }>(
-    db,
-    sql`select max(created_at) as stamp from drizzle.__drizzle_migrations`,
-  );
-  return Number(last!.stamp);
-}
-
 /** Call it in a transaction. Returns where each sequence stands. */
 export async function copyTables(db: Db, take: Receiver["rows"]): Promise<Record<string, string>> {
   for (const { name, pages } of await listTables(db)) {
@@ -56,7 +47,7 @@ export async function copyTables(db: Db, take: Receiver["rows"]): Promise<Record
 
 /** The statements that build the schema as it stood at a migration, and those that came later. */
 export function migrationsAround(stamp: number): { upTo: string[]; after: string[] } {
-  const all = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
+  const all = knownMigrations();
   const count = all.findIndex((migration) => migration.folderMillis === stamp) + 1;
   if (count === 0) throw newerRelease();
   const statements = (some: typeof all): string[] => some.flatMap((migration) => migration.sql);
@@ -82,6 +73,7 @@ export async function loadTables(
 
   await fill((name, json) =>
     db.transaction(async (tx) => {
+      if (!tables.has(name)) throw new Error(`the backup has rows of an unknown table, ${name}`);
       const table = sql.identifier(name);
       const columns = sql.raw(tables.get(name)!.columns);
       // Rows come in no order, so foreign keys and other triggers are switched off.
