@@ -18,8 +18,8 @@ export interface Listener {
 const DRAIN_MS = 10_000;
 // A crowd regains signal together; the default queue of 511 would drop their connections.
 const BACKLOG = 4096;
-// Longer than the minute that most proxies keep an idle connection.
-const KEEP_ALIVE_MS = 65_000;
+// Most proxies reuse an idle connection for a minute. The margin is for when either side runs late.
+const KEEP_ALIVE_MS = 90_000;
 
 export async function listen(services: Services, routes?: Route[]): Promise<Listener> {
   const { host, port } = services.config;
@@ -27,10 +27,12 @@ export async function listen(services: Services, routes?: Route[]): Promise<List
     { keepAliveTimeout: KEEP_ALIVE_MS },
     getRequestListener(createApp(services, routes).fetch),
   );
+  const admission = admissionOf(services);
+  server.on("connection", () => admission.noteConnection());
   await once(server.listen({ host, port, backlog: BACKLOG }), "listening").catch((error) => {
     throw new OperatorError(`Cannot listen on ${host}:${port} (${error.code}). Set PORT or HOST.`);
   });
-  const closeSockets = attachSocketServer(server, services, () => admissionOf(services).isBehind);
+  const closeSockets = attachSocketServer(server, services, () => admission.isBehind);
 
   const reachableHost = { "0.0.0.0": "127.0.0.1", "::": "[::1]", "::1": "[::1]" }[host] ?? host;
   return {

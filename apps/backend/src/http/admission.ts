@@ -1,10 +1,12 @@
 import { perServer } from "../services";
 import { busy } from "./send-error";
 
-/** A phone gives up after 15 seconds, and must hear before then. */
-const LONGEST_WAIT_MS = 8000;
+/** A phone gives up after 15 seconds, and its call may first wait behind two of its own. */
+const LONGEST_WAIT_MS = 4000;
 /** A long line that has waited this long takes no more. */
-const FULL_AFTER_MS = 3000;
+const FULL_AFTER_MS = 2000;
+/** So that a stream of new connections cannot stop all work. */
+const MOST_TURNS_YIELDED = 16;
 const BEHIND_AFTER_MS = 200;
 const BEHIND_FOR_MS = 1000;
 const SMALL_BODY_BYTES = 16 * 1024;
@@ -21,6 +23,8 @@ class Admission {
   private atWork = 0;
   private bodyBytes = 0;
   private isTurnTaken = false;
+  private hasJustAccepted = false;
+  private turnsYielded = 0;
   private behindUntilMs = 0;
 
   constructor(private readonly mostAtWork: number) {}
@@ -28,6 +32,11 @@ class Admission {
   /** Whether requests have lately had to wait, so that work which can be put off should be. */
   get isBehind(): boolean {
     return performance.now() < this.behindUntilMs;
+  }
+
+  /** Call on each new connection, since more may be waiting behind it. */
+  noteConnection(): void {
+    this.hasJustAccepted = true;
   }
 
   async run<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -82,21 +91,25 @@ class Admission {
     this.startNext();
   }
 
-  // Node accepts one connection on each turn of its loop. Starting many requests in a turn would
-  // leave a returning crowd's connections unanswered until they timed out.
+  // Node accepts one connection on each turn of its loop, and those still with the kernel cannot be
+  // told 503. So a turn starts one request at most, and none while connections are coming in.
   private startNext(): void {
     const [first] = this.line;
     if (!first) return;
     if (this.longestWaitMs() > BEHIND_AFTER_MS)
       this.behindUntilMs = performance.now() + BEHIND_FOR_MS;
     if (this.isTurnTaken || this.atWork >= this.mostAtWork) return;
-    this.line.delete(first);
-    this.atWork += 1;
     this.isTurnTaken = true;
     setImmediate(() => {
       this.isTurnTaken = false;
       this.startNext();
     });
+    const shouldYield = this.hasJustAccepted && this.turnsYielded < MOST_TURNS_YIELDED;
+    this.hasJustAccepted = false;
+    this.turnsYielded = shouldYield ? this.turnsYielded + 1 : 0;
+    if (shouldYield) return;
+    this.line.delete(first);
+    this.atWork += 1;
     first.start();
   }
 }
