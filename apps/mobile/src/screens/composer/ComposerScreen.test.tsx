@@ -1,8 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Linking } from "react-native";
+import { Alert, Linking } from "react-native";
 import { ANA, renderApp, resetPhone } from "../../testing/render-app";
 
 jest.mock("expo-image-picker");
@@ -101,4 +102,29 @@ it("is text only when photo permission is denied", async () => {
   expect(screen.getByDisplayValue("Words alone")).toBeTruthy();
   await press("Settings");
   expect(openSettings).toHaveBeenCalled();
+});
+
+it("keeps a draft over a restart, and erases it at sign-out after saying so", async () => {
+  const asked = jest.spyOn(Alert, "alert").mockImplementation((_, __, [, yes]) => yes.onPress());
+  const drafted = new Directory(Paths.document, "photos", ANA.id, "draft");
+  const storedText = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  standInManipulator();
+  ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [HEIC] });
+  await renderApp("/compose");
+  await settle();
+  fireEvent.changeText(screen.getByLabelText("What's happening?"), "Half a thought");
+  await press("Camera");
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  screen.unmount();
+  await renderApp("/settings");
+  expect(await storedText()).toContain("Half a thought");
+  expect(drafted.list()).toHaveLength(1);
+
+  await press(/^Sign out/);
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(asked.mock.lastCall[1]).toContain("unfinished posts are erased");
+  expect(await storedText()).not.toContain("Half a thought");
+  expect(drafted.list()).toEqual([]);
 });

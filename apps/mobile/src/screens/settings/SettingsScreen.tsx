@@ -35,7 +35,7 @@ export function SettingsScreen() {
       message:
         unsent > 0
           ? "What hasn't reached the server will be erased. To keep it, sign out once you have signal."
-          : "Your downloads and alerts leave this phone. Your plans stay in your account.",
+          : "Downloads, alerts and unfinished posts are erased from this phone. Your plans stay in your account.",
       confirmLabel: "Sign out",
       destructive: true,
     });
