@@ -29,6 +29,8 @@ test("acceptance check 6: a second request says “Request already sent”", asy
   await page.getByLabel("Handle or profile link").fill("mei");
   await expect(button(page, "Add friend: Mei")).toBeVisible();
   await expect(button(page, "Send request")).toHaveCount(0);
+  await page.getByLabel("Handle or profile link").fill("@mei");
+  await page.keyboard.press("Enter");
   await addByTyping(page, "@nobody_here");
   await expect(page.getByText("Nobody has that handle")).toBeVisible();
   await addByTyping(page, " @Sam ");
@@ -41,6 +43,7 @@ test("acceptance check 6: a second request says “Request already sent”", asy
   await expectAccessible(page);
   await capture(page, "friends-add");
   await button(page, "Close").click();
+  expect(await backend.services.database.query("select from friendships")).toHaveLength(2);
 
   await expect(samsPage.getByRole("tab", { name: "Requests (1)" })).toBeVisible();
   await expect(button(samsPage, "Accept request: Ana")).toBeVisible();

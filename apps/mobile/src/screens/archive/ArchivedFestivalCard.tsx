@@ -99,7 +99,6 @@ function EntryRow({ entry, festival, onPress }: EntryRowProps) {
       }
       detail={
         <>
-          {" "}
           <View style={styles.tags}>
             {absence && <Tag label={absence} />}
             {onPress && sharedWithFriends && <Tag variant="accent" label="Shared" />}

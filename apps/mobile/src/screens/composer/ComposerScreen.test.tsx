@@ -118,6 +118,11 @@ it("keeps a draft over a restart, and erases it at sign-out after saying so", as
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
   screen.unmount();
+  await renderApp("/compose?edit=a-post-that-has-gone");
+  await settle();
+  expect(screen.getByDisplayValue("Half a thought")).toBeTruthy();
+
+  screen.unmount();
   await renderApp("/settings");
   expect(await storedText()).toContain("Half a thought");
   expect(drafted.list()).toHaveLength(1);

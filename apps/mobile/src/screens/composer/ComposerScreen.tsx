@@ -33,16 +33,9 @@ const leave = () => (router.canGoBack() ? router.back() : router.replace("/feed"
 
 export function ComposerScreen() {
   const { festival, edit } = useLocalSearchParams<{ festival?: string; edit?: string }>();
-  const { draft, stored } = useDraft(edit);
-  if (draft === undefined) return <Screen />;
-  return (
-    <Composer
-      draft={draft}
-      stored={stored}
-      festivalId={festival}
-      editId={draft ? edit : undefined}
-    />
-  );
+  const { opening, stored } = useDraft(edit);
+  if (!opening) return <Screen />;
+  return <Composer {...opening} stored={stored} festivalId={festival} />;
 }
 
 interface ComposerProps {

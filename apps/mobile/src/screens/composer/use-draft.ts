@@ -10,28 +10,32 @@ import { type StoredDraft, storedDraft } from "./stored-draft";
 export const hasContent = ({ text, photos = [] }: PostDraft): boolean =>
   text.trim() !== "" || photos.length > 0;
 
-/**
- * `draft` is what the composer opens with: a failed post to edit, an earlier draft, or null for
- * nothing. It is undefined while it is read.
- */
-export function useDraft(editId: string | undefined): {
-  draft: PostDraft | null | undefined;
-  stored: StoredDraft;
-} {
+/** What the composer opens with: a failed post to edit, an earlier draft, or null for nothing. */
+interface Opening {
+  draft: PostDraft | null;
+  /** Set only if that post is still there to edit. */
+  editId?: string;
+}
+
+/** `opening` is undefined while it is read. */
+export function useDraft(editId: string | undefined): { opening?: Opening; stored: StoredDraft } {
   const { id: userId } = useAccount();
   const outbox = useOutbox();
-  const [draft, setDraft] = useState<PostDraft | null>();
+  const [opening, setOpening] = useState<Opening>();
   const stored = useMemo(() => {
     const folder = openPhotoFolder(userId, "draft");
     return storedDraft({ userId, storage: AsyncStorage, folder, newId });
   }, [userId]);
 
   useEffect(() => {
-    (editId ? outbox.draftOf(editId) : stored.load()).then(
-      (found) => setDraft(found && hasContent(found) ? found : null),
-      () => setDraft(null),
-    );
+    async function read(): Promise<Opening> {
+      const failed = editId && (await outbox.draftOf(editId));
+      if (failed) return { draft: failed, editId };
+      const earlier = await stored.load();
+      return { draft: earlier && hasContent(earlier) ? earlier : null };
+    }
+    read().then(setOpening, () => setOpening({ draft: null }));
   }, [outbox, stored, editId]);
 
-  return { draft, stored };
+  return { opening, stored };
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { isNotFound, messageOf } from "../../api/errors";
 import { useApi } from "../../api/use-api";
 import { Button } from "../../ui/Button";
+import { ErrorState } from "../../ui/ErrorState";
 import { space } from "../../ui/metrics";
 import { SearchField } from "../../ui/SearchField";
 import { SectionHeading } from "../../ui/SectionHeading";
@@ -48,7 +49,8 @@ function Finder({ onDone }: { onDone(): void }) {
             setTyped(text);
             request.reset();
           }}
-          onSubmitEditing={send}
+          // The key says Search, and "@sam" may be the start of another handle.
+          onSubmitEditing={typed.trim().startsWith("@") ? undefined : send}
         />
         {request.error && (
           <Text variant="caption" tone="danger" role="alert">
@@ -86,9 +88,10 @@ function useRequestByReference(onSent: () => void) {
 }
 
 function Matches({ text, onOpen }: { text: string; onOpen(): void }) {
-  const { isActive, answer, fallback, hasMore, loadMore } = useSearch(text, "people");
+  const { isActive, answer, fallback, error, retry, hasMore, loadMore } = useSearch(text, "people");
   if (!isActive) return null;
-  if (!answer) return <SkeletonRows count={3} />;
+  if (fallback === "failed") return <ErrorState error={error} onRetry={retry} />;
+  if (!answer || fallback === "slow") return <SkeletonRows count={3} />;
   if (answer.people.length === 0) {
     return (
       <Text role="status" tone="quiet" centered style={styles.inset}>
