@@ -15,6 +15,17 @@ async function midway<Started>(site: Site, start: () => Started): Promise<{ star
   return { started };
 }
 
+it("Ctrl+C undoes an import that runs inside the embedded database's server", async () => {
+  const site = await siteForTest("embedded");
+  await site.serve();
+  const args = ["import", "artists", site.file("artists.csv", artistsCsv(ROWS))];
+  const { started } = await midway(site, () => site.launch(args));
+  expect(await started.kill("SIGINT")).toMatchObject({ stdout: "" });
+
+  const { code, stdout } = await site.cli(args);
+  expect([code, stdout]).toEqual([0, expect.stringContaining("8,000 added, 0 changed")]);
+});
+
 describe.each(DATABASES)("%s: kill -9 during an import changes nothing", (kind) => {
   it("by the CLI, which then imports the file whole", async () => {
     const site = await siteForTest(kind);
