@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
 import { describe, expect, it } from "vitest";
 import { openSocket } from "../../apps/backend/src/testing/social";
-import { updateMe } from "../../packages/shared/src/contract/accounts";
+import { logout, updateMe } from "../../packages/shared/src/contract/accounts";
 import { replaceContacts } from "../../packages/shared/src/contract/contacts";
 import { listFestivals } from "../../packages/shared/src/contract/discover";
 import { importFile } from "../../packages/shared/src/contract/imports";
@@ -29,6 +31,7 @@ describe.each(DATABASES)("%s", (kind) => {
 
   describe.each([
     ["a JSON body", updateMe, LIMITS.jsonBodyBytes, jsonOf, refusal(413, /1 MB/)],
+    ["a signed-out JSON body", logout, LIMITS.signedOutBodyBytes, jsonOf, refusal(413, /16 KB/)],
     ["contact hashes", replaceContacts, LIMITS.contactHashes, hashes, refusal(400, /10,000/)],
     [
       "search text",
@@ -51,6 +54,14 @@ describe.each(DATABASES)("%s", (kind) => {
     it("one over", async () => {
       expect(await send(endpoint, inputOf(limit + 1))).toMatchObject(refused);
     });
+  });
+
+  it.runIf(kind === "postgres")("an upload that stalls", { timeout: 45_000 }, async () => {
+    const authorization = `Bearer ${server.editor.token}`;
+    const headers = { ...FORM, authorization, "content-length": MB };
+    const outgoing = request(server.site.url + uploadPhoto.path, { method: "POST", headers });
+    outgoing.write(FORM_START);
+    expect(await once(outgoing, "error")).toMatchObject([{ code: "ECONNRESET" }]);
   });
 
   it("a megabyte of bad list items", async () => {

@@ -2,6 +2,7 @@ const MB = 1024 * 1024;
 
 export const LIMITS = {
   jsonBodyBytes: MB,
+  signedOutBodyBytes: 16 * 1024,
   photoBytes: 10 * MB,
   photoPixels: 100_000_000,
   photosPerPost: 4,

@@ -1,7 +1,7 @@
 import { perServer } from "../services";
 import { busy } from "./send-error";
 
-/** A phone gives up after 15 seconds, and its call may first wait behind two of its own. */
+/** A phone gives up after 15 seconds, which must also cover a weak signal and its own queue of calls. */
 const LONGEST_WAIT_MS = 4000;
 /** A long line that has waited this long takes no more. */
 const FULL_AFTER_MS = 2000;
@@ -48,19 +48,24 @@ class Admission {
     }
   }
 
-  /**
-   * For the part of a `run` that holds a body. One bar of signal can take minutes to send it, so it
-   * gives up its place meanwhile, and is bounded by its memory.
-   */
-  async withBody<Result>(bytes: number, task: () => Promise<Result>): Promise<Result> {
-    if (bytes > SMALL_BODY_BYTES && this.bodyBytes + bytes > MOST_BODY_BYTES) throw busy();
-    this.bodyBytes += bytes;
+  /** For a part of a `run` that only waits, and for long. It gives up its place meanwhile. */
+  async stepAside<Result>(task: () => Promise<Result>): Promise<Result> {
     this.leave();
     try {
       return await task();
     } finally {
-      this.bodyBytes -= bytes;
       this.atWork += 1;
+    }
+  }
+
+  /** One bar of signal can take minutes to send a body, so bodies are bounded by their memory. */
+  async withBody<Result>(bytes: number, task: () => Promise<Result>): Promise<Result> {
+    if (bytes > SMALL_BODY_BYTES && this.bodyBytes + bytes > MOST_BODY_BYTES) throw busy();
+    this.bodyBytes += bytes;
+    try {
+      return await this.stepAside(task);
+    } finally {
+      this.bodyBytes -= bytes;
     }
   }
 

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from "node:http";
 import { getHealth } from "@festival/shared/contract/accounts";
 import type { Endpoint } from "@festival/shared/contract/endpoint";
 import { LIMITS } from "@festival/shared/limits";
@@ -14,6 +15,8 @@ import type { Route } from "./route";
 import { sendJson } from "./send-json";
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+/** A body that stalls for this long is dropped, to free the memory that is set aside for it. */
+const BODY_SILENCE_MS = 30_000;
 
 async function admit(
   { access }: Endpoint,
@@ -31,12 +34,19 @@ async function admit(
   return viewer;
 }
 
-async function limitBody({ uploadLimitBytes }: Endpoint, http: Context): Promise<void> {
-  const limitBytes = uploadLimitBytes ?? LIMITS.jsonBodyBytes;
+const bodyLimitOf = ({ uploadLimitBytes, access }: Endpoint): number =>
+  uploadLimitBytes ?? (access === "anyone" ? LIMITS.signedOutBodyBytes : LIMITS.jsonBodyBytes);
+
+const sizeText = (bytes: number): string =>
+  bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
+
+async function limitBody(endpoint: Endpoint, http: Context): Promise<void> {
+  const { uploadLimitBytes } = endpoint;
+  const limitBytes = bodyLimitOf(endpoint);
   const maxSize = uploadLimitBytes ? limitBytes + FORM_OVERHEAD_BYTES : limitBytes;
   const field = uploadLimitBytes ? "file" : "body";
   const tooLarge = (): Refusal =>
-    new Refusal("too_large", `${field}: Larger than ${limitBytes / 2 ** 20} MB`, { field });
+    new Refusal("too_large", `${field}: Larger than ${sizeText(limitBytes)}`, { field });
 
   // Hono's middleware opens the body as a stream. Left unread, that stalls the connection, and the
   // caller's next request on it is lost. So it is used only when the length is not declared.
@@ -62,10 +72,16 @@ export function mountRoute(app: Hono, { endpoint, handle }: Route, services: Ser
     if (!endpoint.body) return handled(await readInput(endpoint, http));
 
     const read = async (): Promise<object> => {
-      await limitBody(endpoint, http);
-      return readInput(endpoint, http);
+      const { socket }: IncomingMessage = http.env.incoming;
+      socket.setTimeout(BODY_SILENCE_MS);
+      try {
+        await limitBody(endpoint, http);
+        return await readInput(endpoint, http);
+      } finally {
+        socket.setTimeout(0);
+      }
     };
-    const limitBytes = endpoint.uploadLimitBytes ?? LIMITS.jsonBodyBytes;
+    const limitBytes = bodyLimitOf(endpoint);
     const bytes = Math.min(Number(http.req.header("content-length") ?? limitBytes), limitBytes);
     return endpoint.uploadLimitBytes
       ? admission.withBody(bytes, async () => handled(await read()))

@@ -7,6 +7,7 @@ import { artists } from "../db/schema/catalog";
 import { artistFollows, attendance } from "../db/schema/plans";
 import { searchWriters } from "../db/schema/search";
 import { blocks, friendships } from "../db/schema/social";
+import { Refusal } from "../errors";
 import { transact } from "../services";
 import { spend } from "../services/rate-limits";
 import { guideOf } from "../services/search/guide";
@@ -153,6 +154,25 @@ describe("matching", () => {
     await expect(guideOf(backend.services).catchUp()).rejects.toThrow("busy");
     expect(await artistNames("vesper")).toEqual(["Vesper Lane"]);
     expect(statements.mock.calls.filter(([text]) => text.includes("string_agg"))).toEqual([]);
+  });
+
+  test("searches that wait for every key to be read hold up no other request", async () => {
+    await addArtists(["Wren Harbour"]);
+    const { database, config } = backend.services;
+    const statements = vi.spyOn(database, "query");
+    onTestFinished(() => statements.mockRestore());
+    let fail: (error: Error) => void;
+    statements.mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+    guideOf(backend.services).load();
+    const waits = vi.spyOn(guideOf(backend.services), "known");
+    const searches = Array.from({ length: config.maxOpenRequests }, () => find("wren", "artists"));
+    const ended = Promise.allSettled(searches);
+    await expect.poll(() => waits.mock.calls.length).toBe(searches.length);
+
+    expect((await me.send(listSearchIdeas)).status).toBe(200);
+    fail(new Refusal("unavailable", "busy"));
+    await ended;
+    expect(await artistNames("wren")).toEqual(["Wren Harbour"]);
   });
 });
 

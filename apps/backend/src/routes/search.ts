@@ -7,6 +7,7 @@ import {
 } from "@festival/shared/contract/search";
 import { isSearchable, parseQuery } from "@festival/shared/names/query";
 import { toIso } from "@festival/shared/time/zone";
+import { admissionOf } from "../http/admission";
 import { type Route, serve } from "../http/route";
 import { spend } from "../services/rate-limits";
 import {
@@ -24,6 +25,8 @@ export const searchRoutes: Route[] = [
     if (!query) return NO_RESULTS;
     if (!type || type === "people") await spend(services, "peopleSearch", viewer.userId);
     const searcher = searcherFor(services, viewer.userId);
+    const { guide } = searcher;
+    if (guide.isLoading) await admissionOf(services).stepAside(() => guide.known());
     return type
       ? searchKind(searcher, query, { kind: type, offset: Number(cursor ?? 0), limit })
       : searchAll(searcher, query);

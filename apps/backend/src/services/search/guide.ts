@@ -81,10 +81,11 @@ async function readAll(database: Database): Promise<KnownKeys> {
   return { tries: Object.fromEntries(tries), snapshot: start!.snapshot, room: ROOM };
 }
 
-async function readNews(database: Database, known: KnownKeys): Promise<KnownKeys> {
+/** Undefined when there are too many to add one by one. */
+async function readNews(database: Database, known: KnownKeys): Promise<KnownKeys | undefined> {
   const [news] = await database.query<News>(NEWS, [known.snapshot, known.room]);
   const keys = news!.keys ?? [];
-  if (keys.length === known.room) return readAll(database);
+  if (keys.length === known.room) return undefined;
   for (const { kind, key, rank } of keys) known.tries[kind].add(key, rank, 1);
   return { tries: known.tries, snapshot: news!.snapshot, room: known.room - keys.length };
 }
@@ -94,14 +95,20 @@ export class Guide {
   private latest: Promise<KnownKeys> | undefined;
   /** A catch-up that has not begun, and so will see whatever has committed by now. */
   private queued: Promise<KnownKeys> | undefined;
+  private wholeReads = 0;
   private readonly database: Database;
 
   constructor(database: Database) {
     this.database = database;
   }
 
+  /** Whether `known` is seconds away. */
+  get isLoading(): boolean {
+    return this.wholeReads > 0;
+  }
+
   known(): Promise<KnownKeys> {
-    return this.latest ?? this.hold(readAll(this.database));
+    return this.latest ?? this.hold(this.readWhole());
   }
 
   catchUp(): Promise<KnownKeys> {
@@ -111,7 +118,7 @@ export class Guide {
       .finally(() => {
         this.queued = undefined;
       })
-      .then((known) => readNews(this.database, known));
+      .then(async (known) => (await readNews(this.database, known)) ?? this.readWhole());
     // A catch-up that fails, as under overload, is no reason to read every key again.
     this.hold(this.queued.catch(() => before));
     return this.queued;
@@ -119,7 +126,14 @@ export class Guide {
 
   /** Reads every key in the background. Searches wait for it, and try again if it fails. */
   load(): void {
-    this.hold(readAll(this.database));
+    this.hold(this.readWhole());
+  }
+
+  private readWhole(): Promise<KnownKeys> {
+    this.wholeReads += 1;
+    return readAll(this.database).finally(() => {
+      this.wholeReads -= 1;
+    });
   }
 
   private hold(reading: Promise<KnownKeys>): Promise<KnownKeys> {
