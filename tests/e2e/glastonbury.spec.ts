@@ -1,9 +1,10 @@
+import { hasRealData } from "../../apps/backend/src/testing/real-data";
 import { downloadFestival } from "../../packages/shared/src/contract/plans";
 import { capture, cutNetwork, expect, restoreNetwork, test } from "./fixtures";
-import { hasGlastonbury, importGlastonbury } from "./support/glastonbury";
+import { importGlastonbury } from "./support/glastonbury";
 import { blockOf, findSet } from "./support/timetable";
 
-test.skip(!hasGlastonbury, "../shared/data is absent");
+test.skip(!hasRealData, "It needs REAL_DATA_DIR");
 test.use({ now: "2025-06-27T18:40+01:00" });
 
 test("Glastonbury is planned with no signal, survives a reload, and reaches a second phone", async ({

@@ -1,9 +1,10 @@
 import { expect, onTestFinished, test } from "vitest";
 import { startTestBackend } from "../../apps/backend/src/testing/backend";
+import { hasRealData } from "../../apps/backend/src/testing/real-data";
 import { downloadFestival } from "../../packages/shared/src/contract/plans";
-import { hasGlastonbury, importGlastonbury } from "../e2e/support/glastonbury";
+import { importGlastonbury } from "../e2e/support/glastonbury";
 
-test.runIf(hasGlastonbury)("Glastonbury downloads in 150 KB, and refreshes in 2 KB", async () => {
+test.runIf(hasRealData)("Glastonbury downloads in 150 KB, and refreshes in 2 KB", async () => {
   const backend = await startTestBackend();
   onTestFinished(backend.close);
   const params = { id: await importGlastonbury(backend.services) };

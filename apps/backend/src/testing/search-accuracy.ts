@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
 import { foldName } from "@festival/shared/names/fold";
 import type { Services } from "../services";
 import { fileAt } from "../services/import/readers/import-file";
 import { runImport } from "../services/import/run-import";
+import { realFile } from "./real-data";
 
 export interface LabelledQuery {
   section: "artists" | "festivals";
@@ -56,9 +56,7 @@ export async function measureAccuracy(
   return byClass;
 }
 
-/** Real names and labelled queries, kept beside the repository because of their licences. */
-const DATA_DIR = fileURLToPath(new URL("../../../../../shared/data/", import.meta.url));
-export const QUERIES_FILE = `${DATA_DIR}search/queries.tsv`;
+export const QUERIES_FILE = realFile("search/queries.tsv");
 
 export async function importRealCatalog(services: Services): Promise<void> {
   const french = {
@@ -70,7 +68,7 @@ export async function importRealCatalog(services: Services): Promise<void> {
     },
     set: { country: "FR" },
   };
-  const fileOf = (name: string) => fileAt(`${DATA_DIR}catalog/${name}.csv`);
+  const fileOf = (name: string) => fileAt(realFile(`catalog/${name}.csv`));
   await runImport(services, {
     kind: "festivals",
     file: await fileOf("festivals-france"),

@@ -1,17 +1,16 @@
-// Checks on real files that are kept beside the repository, since their licences keep them out of it.
-import { existsSync, readFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
+import { readFileSync } from "node:fs";
 import { eq } from "drizzle-orm";
 import { beforeAll, describe, expect, it } from "vitest";
 import { artists, festivals } from "../../db/schema/catalog";
 import { importTools } from "../../testing/imports";
+import { hasRealData, realFile } from "../../testing/real-data";
 import { backendForSuite } from "../../testing/suite";
 import { fileAt } from "./readers/import-file";
 import { runImport } from "./run-import";
 
-const DATA = fileURLToPath(new URL("../../../../../../shared/data/", import.meta.url));
-const hasData = existsSync(DATA);
-const expected = hasData ? JSON.parse(readFileSync(`${DATA}timetables/expected.json`, "utf8")) : {};
+const expected = hasRealData
+  ? JSON.parse(readFileSync(realFile("timetables/expected.json"), "utf8"))
+  : {};
 
 const OPTIONS = {
   "edc-las-vegas-2021-friday.csv": {
@@ -21,11 +20,11 @@ const OPTIONS = {
   "schlichtenfest-2024.csv": { map: { day: "1", stage: "2", start: "3", end: "4", artist: "5" } },
 };
 
-describe.skipIf(!hasData)("real files", { timeout: 120_000 }, () => {
+describe.skipIf(!hasRealData)("real files", { timeout: 120_000 }, () => {
   const backend = backendForSuite({ now: "2027-01-10T12:00:00Z" });
   const { newFestival, setsOf } = importTools(backend);
   const run = async (kind, path, options = {}) =>
-    runImport(backend.services, { kind, file: await fileAt(DATA + path), ...options });
+    runImport(backend.services, { kind, file: await fileAt(realFile(path)), ...options });
   const emptyCopyOf = async (name) => {
     const [{ startDate, endDate, timezone }] = await backend.services.db
       .select()
