@@ -197,6 +197,19 @@ describe("ranking", () => {
     }
   });
 
+  test("an artist whom I follow is first in a crowd found by words in any order", async () => {
+    await addArtists(
+      numbered(45, (n) => `Velvet Copper Lantern ${n}`),
+      500,
+    );
+    const [mine] = await addArtists(["Velvet Copper Lantern Society"]);
+    const follow = { userId: me.id, artistId: mine!.id, following: true };
+    await backend.services.db
+      .insert(artistFollows)
+      .values({ ...follow, createdAt: NOW, updatedAt: NOW });
+    expect((await artistNames("lantern velvet copper"))[0]).toBe(mine!.name);
+  });
+
   test("festivals: mine, my friends', real, sample, and past ones last", async () => {
     const [friend] = await addPeople({ fern: "Fern" });
     await befriend(backend, me, friend!);

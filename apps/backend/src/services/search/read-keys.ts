@@ -68,55 +68,53 @@ const mineWhere = (kind: SearchKind, reach: number, matches: string, isWorthALoo
   where ${isWorthALook}
   order by closeness < 0 desc, depth, closeness desc, standing, id limit ${ROWS_PER_REACH * reach})`;
 
-/** Someone with many ties is better served by reading the crowd's ids first. */
+/**
+ * Someone with many ties is better served by reading the crowd's ids first. They pass through an
+ * array, or PostgreSQL would clear a hash table for the largest crowd on every call.
+ */
 const mayBeInCrowd = (kind: SearchKind): string => `
   total * ${KEYS_PER_LOOKUP} < ${CROWD_SIZE} or owner::text collate "C" in (
-    select id from unnest(${EVERY_PREFIX}) prefix, lateral (
-      select id from search_keys where kind = '${kind}' and ${UNDER_PREFIX} order by key offset 0
-    ) crowd
+    select unnest(array(
+      select id from unnest(${EVERY_PREFIX}) prefix, lateral (
+        select id from search_keys where kind = '${kind}' and ${UNDER_PREFIX} order by key offset 0
+      ) crowd
+    ))
   )`;
 
-const weighed = (keys: string, closeness: string): string =>
-  `select wanted.*, ${closeness} as closeness from (${keys}) wanted`;
+// Without `offset 0`, the closeness is worked out again wherever it is named.
+const weighed = (kind: SearchKind, keys: string): string =>
+  `select wanted.*, ${CLOSENESS_OF_WANTED[kind]} as closeness from (${keys}) wanted offset 0`;
 
 /**
  * Guesses which names the ranking will put in the section, and brings their rows along, which mostly
  * saves a second statement. A wrong guess changes no result.
  */
-const withLikelyRows = (kind: SearchKind, keys: string, tier: string): string => `
+const withLikelyRows = (kind: SearchKind, keys: string, ...firstBy: string[]): string => `
   select id, standing, entry, closeness,
-    case when row_number() over (order by tier, closeness desc, standing, key, id) <= ${SECTION_SIZE}
+    case when row_number() over (order by ${[...firstBy, "closeness"]} desc, standing, key, id) <= ${SECTION_SIZE}
       then ${shownSql(kind)} end
-  from (
-    select distinct on (id) *, ${tier} as tier from (${keys}) keys
-    order by id, closeness = 0, depth, key
-  ) wanted`;
+  from (${keys}) wanted`;
 
 const LIKELY_TIER = `case when ${TYPED} is null or (depth = 0 and key = ${TYPED}) then 0 else depth + 1 end`;
 
 function crowdKeys(kind: SearchKind, reach: number, stem: number): string {
   const mine = mineWhere(kind, reach, `key ^@ any(${EVERY_PREFIX}::text[])`, mayBeInCrowd(kind));
   const others = `${allUnder(kind)} union all ${bestUnder(kind, reach, stem)}`;
-  return `${mine} union all ${weighed(others, "0")}`;
+  return `select distinct on (id) * from (${mine} union all select *, 0 from (${others}) others) keys
+    order by id, closeness = 0, depth, key`;
 }
 
-function keysByWords(kind: SearchKind, reach: number): string {
-  const most = ROWS_PER_REACH * reach;
-  return `
-    with matched as materialized (
-      select ${COLUMNS} from search_keys where depth = 0 and words @@ ${WORDS}
-      order by standing limit ${most}
-    )
-    ${mineWhere(kind, reach, `words @@ ${WORDS}`, `(select count(*) from matched) = ${most}`)}
-    union all ${weighed("table matched", CLOSENESS_OF_WANTED[kind])}`;
-}
+const keysByWords = (reach: number): string => `
+  select ${COLUMNS} from search_keys where depth = 0 and words @@ ${WORDS}
+  order by standing limit ${ROWS_PER_REACH * reach}`;
 
 const SHAPES = {
   one: (kind) => `select id, standing, entry, 0, ${shownSql(kind)} from (${allUnder(kind)}) wanted`,
-  few: (kind) =>
-    withLikelyRows(kind, weighed(allUnder(kind), CLOSENESS_OF_WANTED[kind]), LIKELY_TIER),
+  few: (kind) => withLikelyRows(kind, weighed(kind, allUnder(kind)), LIKELY_TIER),
   crowd: (kind, reach, stem) => withLikelyRows(kind, crowdKeys(kind, reach, stem), LIKELY_TIER),
-  words: (kind, reach) => withLikelyRows(kind, keysByWords(kind, reach), "0"),
+  words: (kind, reach) => withLikelyRows(kind, weighed(kind, keysByWords(reach))),
+  myWords: (kind, reach) =>
+    withLikelyRows(kind, mineWhere(kind, reach, `words @@ ${WORDS}`, "true")),
 } satisfies Record<string, (kind: SearchKind, reach: number, stem: number) => string>;
 
 const statements = new Map<string, string>();
@@ -168,17 +166,22 @@ export interface KeysRead {
   isStale: boolean;
 }
 
-/** One statement. `reach` is written into its text, so use few values. */
+/** One statement, or two for words that very many names have. `reach` is written into its text, so use few values. */
 export async function readKeys(
   { database, viewerId, now, shown }: Searcher,
   snapshot: string,
   { kind, lookup, reach }: { kind: SearchKind; lookup: Lookup; reach: number },
 ): Promise<KeysRead> {
-  const [statement, ...params] =
-    "words" in lookup
-      ? [statementFor("words", kind, reach), lookup.words]
-      : planUnder(lookup.branches, kind, reach);
-  const rows = await database.query<KeyRow>(statement, [viewerId, now, snapshot, ...params]);
+  const run = (statement: string, ...params: unknown[]): Promise<KeyRow[]> =>
+    database.query(statement, [viewerId, now, snapshot, ...params]);
+  async function byWords(words: string): Promise<KeyRow[]> {
+    const best = await run(statementFor("words", kind, reach), words);
+    if (best.length < ROWS_PER_REACH * reach) return best;
+    return [...best, ...(await run(statementFor("myWords", kind, reach), words))];
+  }
+  const rows = await ("words" in lookup
+    ? byWords(lookup.words)
+    : run(...planUnder(lookup.branches, kind, reach)));
   const found = rows.filter(({ id }) => id !== null);
   for (const row of found) if (row.shown) shown[kind].set(row.id, row.shown);
   return { rows: found, isStale: found.length < rows.length };

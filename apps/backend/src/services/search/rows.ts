@@ -5,6 +5,8 @@ import type {
   SearchKind,
 } from "@festival/shared/contract/search";
 import { CLOSENESS } from "@festival/shared/names/rank";
+import { sql } from "drizzle-orm";
+import { isoText, textOf } from "../../db/hot-query";
 import { opaque } from "./opaque";
 import type { Searcher } from "./searcher";
 import { closenessToFestival } from "./ties";
@@ -15,8 +17,7 @@ const SHOWS_CONSIDERED = 3;
 
 const isComing = (festival: string): string =>
   `(${festival}.ends_at > ${NOW}) is not false and not ${festival}.cancelled`;
-const isoOf = (instant: string): string =>
-  `to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const isoOf = (instant: string): string => textOf(isoText(sql.raw(instant)));
 
 /** The row whose id is `wanted.id`, as `found`. `offset 0` keeps the lookup on its index. */
 const theOne = (table: string, idType: string): string =>

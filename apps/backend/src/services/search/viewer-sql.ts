@@ -1,12 +1,9 @@
-import type { SQL } from "drizzle-orm";
 import { sql } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
+import { textOf } from "../../db/hot-query";
 import { friendIdsOf, hiddenFrom, seesPlans } from "../friends/visibility";
 import { opaque } from "./opaque";
 
 // The visibility rules as plain text, for prepared statements that take the viewer, then the time.
-
-const textOf = (rule: SQL): string => new PgDialect().sqlToQuery(rule).sql;
 
 export const ME = opaque(1, "uuid");
 export const NOW = opaque(2, "timestamptz");
