@@ -203,10 +203,7 @@ describe("ranking", () => {
       500,
     );
     const [mine] = await addArtists(["Velvet Copper Lantern Society"]);
-    const follow = { userId: me.id, artistId: mine!.id, following: true };
-    await backend.services.db
-      .insert(artistFollows)
-      .values({ ...follow, createdAt: NOW, updatedAt: NOW });
+    await follow(me, mine!);
     expect((await artistNames("lantern velvet copper"))[0]).toBe(mine!.name);
   });
 
