@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
-import { distanceKm, EARTH_RADIUS_KM } from "@festival/shared/geo";
+import { distanceKm, EARTH_RADIUS_KM, type LatLng } from "@festival/shared/geo";
 import { foldName } from "@festival/shared/names/fold";
 import tzLookup from "@photostructure/tz-lookup";
 
@@ -156,6 +156,13 @@ export function nearestCity(lat: number, lng: number): City {
   }
 }
 
+/** Whether any city of that country is within `radiusKm`. */
+export const isNearCountry = ({ lat, lng }: LatLng, country: string, radiusKm: number): boolean =>
+  nearestWithin(lat, lng, radiusKm, country) !== undefined;
+
+/** By the zone map alone, which is coarse near borders but needs no cities loaded. */
+export const roughZoneAt = ({ lat, lng }: LatLng): string => tzLookup(lat, lng);
+
 /** The IANA zone at a point. The zone map is coarse near borders, so a nearby city's own zone comes first. */
 export function zoneAt(lat: number, lng: number): string {
   return nearestWithin(lat, lng, CITY_ZONE_REACH_KM)?.timezone || tzLookup(lat, lng);
@@ -169,7 +176,12 @@ export function citiesWithPopulation(min: number): City[] {
     .sort((a, b) => b.population - a.population);
 }
 
-function nearestWithin(lat: number, lng: number, radiusKm: number): City | undefined {
+function nearestWithin(
+  lat: number,
+  lng: number,
+  radiusKm: number,
+  country?: string,
+): City | undefined {
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180))
     throw new RangeError(`Not a place on Earth: ${lat}, ${lng}`);
   const point = { lat, lng };
@@ -178,7 +190,7 @@ function nearestWithin(lat: number, lng: number, radiusKm: number): City | undef
   for (const key of cellsCovering(lat, lng, radiusKm)) {
     for (const city of citiesByCell().get(key) ?? []) {
       const km = distanceKm(point, city);
-      if (km < nearestKm) {
+      if (km < nearestKm && (!country || city.country === country)) {
         nearest = city;
         nearestKm = km;
       }

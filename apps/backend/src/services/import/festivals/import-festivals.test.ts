@@ -73,6 +73,27 @@ it("fills in the place from a city, and the city from coordinates", async () => 
   ]);
 }, 30_000);
 
+it("skips coordinates that were swapped or lost a minus sign, and keeps those by a border", async () => {
+  const { skipped } = await importText(
+    "festivals",
+    [
+      "name,city,country,lat,lng,timezone",
+      "Orchard,Pilton,GB,51.16,2.59,",
+      "Cerro,Santiago,CL,33.45,70.67,",
+      "Heide,Zeist,NL,5.23,52.09,Europe/Amsterdam",
+      "Puente,Hendaye,FR,43.345,-1.785,",
+      "Pont,Hendaye,FR,43.345,-1.785,Europe/Paris",
+      "Lagon,Nouméa,FR,-22.27,166.45,",
+    ].join("\n"),
+  );
+  expect(skipped.map(({ reason }) => reason)).toEqual([
+    '"Orchard" is at 51.16, 2.59, outside United Kingdom. Should that be 51.16, -2.59?',
+    '"Cerro" is at 33.45, 70.67, outside Chile. Should that be -33.45, -70.67?',
+    '"Heide" is at 5.23, 52.09, outside Netherlands. Should that be 52.09, 5.23?',
+  ]);
+  expect(await all()).toHaveLength(3);
+}, 30_000);
+
 it("keeps a festival's id when its dates are announced, and links its other editions", async () => {
   await run([{ name: "Fernside", genres: "folk" }]);
   const [{ id, seriesId }] = await all();

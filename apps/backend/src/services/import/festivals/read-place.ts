@@ -2,11 +2,10 @@ import { countryName, findCountry } from "@festival/shared/countries";
 import { distanceKm, type LatLng } from "@festival/shared/geo";
 import { isTimezone } from "@festival/shared/time/zone";
 import type { FestivalRow } from "../../catalog/festivals";
-import { findCity, nearestCity, zoneAt } from "../../places/cities";
+import { findCity, isNearCountry, nearestCity, roughZoneAt, zoneAt } from "../../places/cities";
 import { LONGEST_NAME } from "../cells";
 import { memoize } from "../collections";
 import { quote, RowProblem } from "../findings";
-
 import { SAME_FESTIVAL_KM } from "./likeness";
 
 type Place = Pick<FestivalRow, "city" | "country" | "lat" | "lng" | "timezone">;
@@ -67,24 +66,37 @@ function pointIn({ lat, lng, coordinates }: PlaceCells): LatLng | undefined {
   return point.lat === 0 && point.lng === 0 ? undefined : (point as LatLng);
 }
 
-/** Overseas territories and border towns also have another country's city nearest, and are fine. */
-function isInCountryIfSwapped(point: LatLng, country: string): boolean {
-  const swapped = { lat: point.lng, lng: point.lat };
-  if (Math.abs(swapped.lat) > 90) return false;
-  const city = nearestCity(swapped.lat, swapped.lng);
-  return city.country === country && distanceKm(swapped, city) <= SAME_FESTIVAL_KM;
+/** Where the point would be, had its numbers been swapped or a minus sign lost. */
+const slipsOf = ({ lat, lng }: LatLng): LatLng[] =>
+  [
+    { lat: lng, lng: lat },
+    { lat, lng: -lng },
+    { lat: -lat, lng },
+    { lat: -lat, lng: -lng },
+  ].filter((slip) => Math.abs(slip.lat) <= 90);
+
+/** Overseas territories are outside their country too, but no slip leads back into it. */
+function refuseSlip(point: LatLng, country: string): void {
+  const isInCountry = (each: LatLng): boolean => isNearCountry(each, country, SAME_FESTIVAL_KM);
+  const meant = !isInCountry(point) && slipsOf(point).find(isInCountry);
+  if (!meant) return;
+  throw new RowProblem(
+    `is at ${point.lat}, ${point.lng}, outside ${countryName(country)}. Should that be ${meant.lat}, ${meant.lng}?`,
+  );
 }
+
+const suggestsSlip = (point: LatLng, timezone: string): boolean =>
+  roughZoneAt(point) !== timezone && slipsOf(point).some((slip) => roughZoneAt(slip) === timezone);
 
 function around(point: LatLng, given: Partial<Place>): Place {
   const { city, country, timezone } = given;
-  // Loading the city list takes a second, which a complete row need not wait for.
-  if (city && country && timezone) return { ...point, city, country, timezone };
-  const nearest = nearestCity(point.lat, point.lng);
-  if (country && nearest.country !== country && isInCountryIfSwapped(point, country)) {
-    throw new RowProblem(
-      `is at ${point.lat}, ${point.lng}, outside ${countryName(country)}. Are latitude and longitude swapped?`,
-    );
+  if (city && country && timezone) {
+    // Loading the city list takes a second, which a complete row seldom needs to wait for.
+    if (suggestsSlip(point, timezone)) refuseSlip(point, country);
+    return { ...point, city, country, timezone };
   }
+  const nearest = nearestCity(point.lat, point.lng);
+  if (country && nearest.country !== country) refuseSlip(point, country);
   if (distanceKm(point, nearest) > FURTHEST_FROM_CITY_KM) {
     throw new RowProblem(
       `is at ${point.lat}, ${point.lng}, far from any town. Are latitude and longitude swapped?`,
