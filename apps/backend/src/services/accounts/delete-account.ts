@@ -10,11 +10,14 @@ import { endAllSessions } from "./sessions";
 
 /** Removes every row and file of a person's. Most rows go by cascade from theirs. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const files = await transact(services, async (work) => {
+  await transact(services, async (work) => {
     const { db } = work;
     // Holds back an upload or a new friendship that would otherwise be missed.
     await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
-    const ownFiles = await mediaFilesOf(db, userId);
+    const files = await mediaFilesOf(db, userId);
+    work.afterCommit(async ({ media }) => {
+      for (const name of files) await media.remove(name);
+    });
     const friends = await rowsOf<{ friend_id: string }>(db, friendIdsOf(userId));
     const userIds = friends.map((friend) => friend.friend_id);
     work.publish({ kind: "socket", to: { userIds }, event: { type: "friend.removed", userId } });
@@ -26,7 +29,5 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await unindexNames(work, "people", [userId]);
     await endAllSessions(work, userId);
     await db.delete(users).where(eq(users.id, userId));
-    return ownFiles;
   });
-  for (const name of files) await services.media.remove(name);
 }

@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { rowsOf } from "../../db/database";
 import { ownDigests } from "../../db/schema/contacts";
 import type { Work } from "../../services";
+import { friendIdsOf, seesName } from "../friends/visibility";
 import { addNotices } from "../notices/add-notice";
 import { digestOf } from "./digest";
 
@@ -19,9 +20,7 @@ async function tellContactOwners(work: Work, { userId, digest }: OwnDigest): Pro
         join users joiner on joiner.id = ${userId} and joiner.discoverable
           and joiner.created_at > ${toIso(work.nowMs - NEWCOMER_FOR_MS)}
         where digest = ${digest} and owner_id <> joiner.id
-          and not exists (select from friend_links where user_id = joiner.id and friend_id = owner_id)
-          and not exists (select from blocks where (blocker_id, blocked_id)
-            in ((joiner.id, owner_id), (owner_id, joiner.id)))`,
+          and owner_id not in ${friendIdsOf(userId)} and ${seesName(userId, sql`owner_id`)}`,
   );
   await addNotices(
     work,
