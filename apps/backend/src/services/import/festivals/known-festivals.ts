@@ -4,8 +4,8 @@ import type { Db } from "../../../db/database";
 import { festivalSources, festivals } from "../../../db/schema/catalog";
 import { isAmong } from "../../catalog/bulk";
 import type { FestivalRow } from "../../catalog/festivals";
+import { addTo } from "../../collections";
 import { looseKey } from "../cells";
-import { addTo } from "../collections";
 import { nameKeys } from "./likeness";
 import type { FileFestival } from "./read-festivals";
 

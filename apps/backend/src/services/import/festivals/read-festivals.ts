@@ -1,8 +1,8 @@
 import { genresFromText } from "@festival/shared/genres";
 import { distanceKm } from "@festival/shared/geo";
 import { artistsInBilling } from "../../catalog/billing";
+import { addTo, groupBy, memoize } from "../../collections";
 import { cancelledFlag, LONGEST_NAME, listIn, looseKey, requiredText, union } from "../cells";
-import { addTo, groupBy, memoize } from "../collections";
 import type { Row } from "../columns/map-rows";
 import { type Findings, type Position, quote } from "../findings";
 import type { BilledArtist } from "../readers/sheet";

@@ -2,9 +2,9 @@ import { countryName, findCountry } from "@festival/shared/countries";
 import { distanceKm, type LatLng } from "@festival/shared/geo";
 import { isTimezone } from "@festival/shared/time/zone";
 import type { FestivalRow } from "../../catalog/festivals";
+import { memoize } from "../../collections";
 import { findCity, isNearCountry, nearestCity, roughZoneAt, zoneAt } from "../../places/cities";
 import { LONGEST_NAME } from "../cells";
-import { memoize } from "../collections";
 import { quote, RowProblem } from "../findings";
 import { SAME_FESTIVAL_KM } from "./likeness";
 

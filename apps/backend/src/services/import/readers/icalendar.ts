@@ -1,7 +1,7 @@
 import type { ImportKind } from "@festival/shared/contract/imports";
 import { addDays, isTimezone, momentInZone, toIso } from "@festival/shared/time/zone";
 import ICAL from "ical.js";
-import { memoize } from "../collections";
+import { memoize } from "../../collections";
 import { type Reading, type SheetRow, unreadableFile } from "./sheet";
 
 type Component = InstanceType<typeof ICAL.Component>;

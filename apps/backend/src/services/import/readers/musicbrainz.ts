@@ -4,7 +4,7 @@
 import { findCountry } from "@festival/shared/countries";
 import { LIMITS } from "@festival/shared/limits";
 import { z } from "zod";
-import { addTo } from "../collections";
+import { addTo } from "../../collections";
 import type { ImportFile } from "./import-file";
 import { type BilledArtist, type Reading, type SheetRow, tooLarge } from "./sheet";
 

@@ -1,5 +1,5 @@
 import { daysBetween } from "@festival/shared/time/zone";
-import { memoize } from "../collections";
+import { memoize } from "../../collections";
 import { quote, RowProblem } from "../findings";
 import { dayLabel } from "./festival-days";
 import {

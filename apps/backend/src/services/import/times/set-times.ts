@@ -1,7 +1,7 @@
 import type { Festival } from "@festival/shared/contract/catalog";
 import type { ReadingOptions } from "@festival/shared/contract/imports";
 import { DAY_MS, MINUTE_MS, momentInZone } from "@festival/shared/time/zone";
-import { memoize } from "../collections";
+import { memoize } from "../../collections";
 import { quote, RowProblem } from "../findings";
 import { FestivalDays } from "./festival-days";
 import { type DateOrder, inOrder, parseDate, provenOrder } from "./parse-date";

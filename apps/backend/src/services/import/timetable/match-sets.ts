@@ -1,7 +1,7 @@
 import { artistsInBilling, isUnnamed } from "../../catalog/billing";
 import type { SetRow } from "../../catalog/sets";
+import { groupBy } from "../../collections";
 import { looseKey } from "../cells";
-import { groupBy } from "../collections";
 import type { FileSet, Slot } from "./read-sets";
 import type { StoredSlot } from "./stored-slots";
 

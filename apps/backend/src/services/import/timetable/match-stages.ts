@@ -1,5 +1,5 @@
 import type { StageRow } from "../../catalog/stages";
-import { groupBy } from "../collections";
+import { groupBy } from "../../collections";
 import { type FileSet, type Slot, stageKey } from "./read-sets";
 import type { StoredSlot } from "./stored-slots";
 

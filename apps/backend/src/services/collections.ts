@@ -21,3 +21,12 @@ export function memoize<Result>(compute: (text: string) => Result): (text: strin
     return results.get(text)!;
   };
 }
+
+/** Builds the value on first use, and keeps it. */
+export function lazy<T>(build: () => T): () => T {
+  let value: T | undefined;
+  return () => {
+    value ??= build();
+    return value;
+  };
+}
