@@ -46,6 +46,8 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
   const search = useSearch(useAfterPaint(typed), kind);
   const { answer } = search;
   const results = ((answer?.[kind] ?? []) as Found<Kind>[]).filter((each) => only?.(each) ?? true);
+  const isLoading =
+    search.isActive && (!answer || (search.fallback === "slow" && results.length === 0));
 
   function row(found: Found<Kind>) {
     const shared = {
@@ -84,9 +86,9 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
         )}
       </View>
       {!search.isActive && children}
-      {search.isActive && !answer && <SkeletonRows count={4} />}
+      {isLoading && <SkeletonRows count={4} />}
       <SearchedText value={answer?.text ?? ""}>{results.map(row)}</SearchedText>
-      {answer && results.length === 0 && !search.hasMore && (
+      {answer && !isLoading && results.length === 0 && !search.hasMore && (
         <Text role="status" tone="quiet" centered style={styles.nothing}>
           No {kind} match “{answer.text}”.
         </Text>

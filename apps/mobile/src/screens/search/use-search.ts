@@ -1,23 +1,18 @@
-import { type SearchKind, search } from "@festival/shared/contract/search";
+import type { SearchKind } from "@festival/shared/contract/search";
 import { LIMITS } from "@festival/shared/limits";
 import { isSearchable } from "@festival/shared/names/query";
-import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { isUnreachable } from "../../api/errors";
-import { keepOptions } from "../../api/read-cache";
-import { pagedReadKey } from "../../api/read-key";
-import { useApi, useIsReachable } from "../../api/use-api";
+import { useIsReachable } from "../../api/use-api";
 import type { Answer } from "./search-answer";
 import { useOfflineSearch } from "./use-offline-search";
+import { useServerSearch } from "./use-server-search";
 
 const TYPING_PAUSE_MS = 70;
 /** Offline, the server is tried only when typing stops. */
 const OFFLINE_PAUSE_MS = 600;
 /** After this long, what is on the device is shown while the server is still waited for. */
 const PATIENCE_MS = 1500;
-const TIMEOUT_MS = 8000;
-
-type AnswerPage = Answer & { kind: SearchKind | undefined; nextCursor: string | null };
 
 export interface Search {
   /** False under two characters, when nothing is looked for. */
@@ -44,71 +39,33 @@ function useSettled<Value>(value: Value, delayMs: number): Value {
   return settled;
 }
 
-function useServerSearch(text: string, kind: SearchKind | undefined) {
-  const api = useApi();
-  // Each text has its own cache entry, so a late answer can never replace a newer one.
-  return useInfiniteQuery({
-    queryKey: pagedReadKey(search, { query: { q: text, type: kind } }),
-    async queryFn({ pageParam: cursor, signal }): Promise<AnswerPage> {
-      const query = { q: text, type: kind, cursor };
-      const page = await api.call(search, { query }, { signal, timeoutMs: TIMEOUT_MS });
-      return { ...page, text, kind };
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: text !== "",
-    ...keepOptions("never"),
-    staleTime: 0,
-    refetchOnWindowFocus: false,
-    retry: false,
-    // The last answer stays up while the same search is refined, so the list does not flicker.
-    placeholderData(previous: InfiniteData<AnswerPage, string | undefined> | undefined) {
-      const last = previous?.pages[0];
-      const coversKind = last?.kind === kind || (kind && !last?.kind && last?.[kind].length);
-      return coversKind && last?.text[0] === text[0] ? previous : undefined;
-    },
-  });
-}
-
 /** Searches as `typed` changes: on the server, or on the device when the server does not answer. */
 export function useSearch(typed: string, kind?: SearchKind): Search {
   const isActive = isSearchable(typed);
   const text = isActive ? typed.trim().slice(0, LIMITS.searchLength) : "";
   const isReachable = useIsReachable();
   const settled = useSettled(text, isReachable ? TYPING_PAUSE_MS : OFFLINE_PAUSE_MS);
-  const read = useServerSearch(isActive ? settled : "", kind);
-  const { data, error, isPlaceholderData, refetch, fetchNextPage } = read;
+  const served = useServerSearch(isActive ? settled : "", kind);
+  const { isAnswered, error, isMoreFailed, loadMore, retry } = served;
 
-  const isAnswered = data !== undefined && !isPlaceholderData;
+  // Each answer that arrives, even one a few letters behind, starts the wait afresh.
   const isWaiting = isActive && !isAnswered && !error;
-  const isSlow = useSettled(isWaiting, isWaiting ? PATIENCE_MS : 0) && isWaiting;
+  const wait = isWaiting ? (served.answer ?? "first answer") : null;
+  const isSlow = useSettled(wait, isWaiting ? PATIENCE_MS : 0) === wait && isWaiting;
   const wasUnreachable = isUnreachable(error);
   useEffect(() => {
-    if (isReachable && wasUnreachable) refetch();
-  }, [isReachable, wasUnreachable, refetch]);
+    if (isReachable && wasUnreachable) retry();
+  }, [isReachable, wasUnreachable, retry]);
 
   let fallback: Search["fallback"] = null;
   if (!isReachable) fallback = "offline";
-  else if (error && !isAnswered) fallback = "failed";
+  else if (error) fallback = "failed";
   else if (isSlow) fallback = "slow";
   const stored = useOfflineSearch(text, kind, fallback !== null);
 
-  const served = useMemo(() => {
-    const pages = data?.pages;
-    if (!pages?.[0]) return null;
-    return {
-      text: pages[0].text,
-      festivals: pages.flatMap((page) => page.festivals),
-      artists: pages.flatMap((page) => page.artists),
-      people: pages.flatMap((page) => page.people),
-    };
-  }, [data]);
-
-  const hasMore = !fallback && isAnswered && read.hasNextPage;
-  const answer = isActive ? (fallback ? stored : served) : null;
+  const hasMore = !fallback && served.hasMore;
+  const answer = fallback ? stored : served.answer;
   const failure = fallback === "failed" ? error : null;
-  const isMoreFailed = read.isFetchNextPageError;
-  const retry = useCallback(() => void refetch(), [refetch]);
   // The same object until something in it changes, so that the rows are not redrawn.
   return useMemo(
     () => ({
@@ -118,9 +75,9 @@ export function useSearch(typed: string, kind?: SearchKind): Search {
       error: failure,
       hasMore,
       isMoreFailed,
-      loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
+      loadMore: () => void (hasMore && loadMore()),
       retry,
     }),
-    [isActive, answer, fallback, failure, hasMore, isMoreFailed, fetchNextPage, retry],
+    [isActive, answer, fallback, failure, hasMore, isMoreFailed, loadMore, retry],
   );
 }
