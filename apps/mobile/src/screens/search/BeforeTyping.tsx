@@ -1,9 +1,8 @@
-import { listSearchIdeas, type SearchKind } from "@festival/shared/contract/search";
+import type { SearchKind } from "@festival/shared/contract/search";
 import History from "lucide-react-native/icons/clock";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { memo } from "react";
-import { useRead } from "../../api/use-read";
 import { Button } from "../../ui/Button";
 import { Chip, ChipRow } from "../../ui/Chip";
 import { EmptyState } from "../../ui/EmptyState";
@@ -11,29 +10,31 @@ import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
 import { SkeletonRows } from "../../ui/Skeleton";
 import { GroupHeading, ResultList } from "./ResultList";
-import { countOf, NOTHING_FOUND } from "./search-answer";
+import { countOf } from "./search-answer";
+import { useIdeas } from "./use-ideas";
 import type { RecentSearches } from "./use-recent-searches";
 
 const EXAMPLES = ["techno july germany", "jazz france", "metal august"];
-const TITLES = { festivals: "Coming up", artists: "Artists to follow" };
+const TITLES = {
+  festivals: "Coming up",
+  artists: "Artists to follow",
+  people: "People you may know",
+};
 
 interface BeforeTypingProps {
   kind: SearchKind | undefined;
   recent: RecentSearches;
   onSearch(text: string): void;
+  onOpen(words: string): void;
 }
 
 export const BeforeTyping = memo(function BeforeTyping({
   kind,
   recent,
   onSearch,
+  onOpen,
 }: BeforeTypingProps) {
-  const { data, isPending } = useRead(listSearchIdeas);
-  const ideas = {
-    ...NOTHING_FOUND,
-    festivals: (!kind || kind === "festivals" ? data?.festivals : undefined) ?? [],
-    artists: (!kind || kind === "artists" ? data?.artists : undefined) ?? [],
-  };
+  const { ideas, isPending } = useIdeas(kind);
   const isBare = countOf(ideas) === 0 && recent.texts.length === 0;
 
   const clear = (
@@ -85,12 +86,6 @@ export const BeforeTyping = memo(function BeforeTyping({
   );
   const footer = isPending ? <SkeletonRows /> : isBare ? prompt : null;
   return (
-    <ResultList
-      answer={ideas}
-      titles={TITLES}
-      header={header}
-      footer={footer}
-      onOpen={recent.add}
-    />
+    <ResultList answer={ideas} titles={TITLES} header={header} footer={footer} onOpen={onOpen} />
   );
 });

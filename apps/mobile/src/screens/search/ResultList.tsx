@@ -1,4 +1,4 @@
-import { SEARCH_KINDS, type SearchKind } from "@festival/shared/contract/search";
+import type { SearchKind } from "@festival/shared/contract/search";
 import { memo, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { FlatList, Platform, ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { Button } from "../../ui/Button";
@@ -8,6 +8,7 @@ import { SearchedText } from "./Marked";
 import { ArtistResult, FestivalResult, PersonResult } from "./ResultRows";
 import { useSlots } from "./row-slots";
 import type { Answer } from "./search-answer";
+import { sectionOrder } from "./section-order";
 import { useStoredCatalog } from "./use-stored-catalog";
 
 export const KIND_LABELS = {
@@ -102,9 +103,6 @@ export function ResultList({
     automaticallyAdjustKeyboardInsets: true,
     contentContainerStyle: styles.content,
   };
-  // An artist who is searched for by name comes before the festivals that only feature them.
-  const isArtistFirst = answer.festivals[0]?.featuring;
-  const order = isArtistFirst ? (["artists", "festivals", "people"] as const) : SEARCH_KINDS;
   return (
     <SearchedText value={text}>
       {kind ? (
@@ -124,7 +122,7 @@ export function ResultList({
         // Sections are short, and a list's measuring and second render would slow typing.
         <ScrollView ref={sections} scrollEventThrottle={16} {...scrolling}>
           {header}
-          {order.flatMap(section)}
+          {sectionOrder(answer).flatMap(section)}
           {footer}
         </ScrollView>
       )}

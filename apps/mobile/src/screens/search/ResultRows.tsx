@@ -6,11 +6,11 @@ import { Avatar } from "../../ui/Avatar";
 import { ListRow } from "../../ui/ListRow";
 import { FestivalRow } from "../catalog/FestivalRow";
 import { FollowButton } from "../catalog/FollowButton";
-import { countText, datesText, placeText } from "../catalog/festival-text";
+import { countText, datesText, joinFacts, placeText } from "../catalog/festival-text";
 import { FriendButton } from "../people/FriendButton";
 import { PersonRow } from "../people/PersonRow";
 import { Marked, Matched, SearchedText } from "./Marked";
-import { artistText, dotted, labelThatMatched, personText } from "./row-text";
+import { artistText, labelThatMatched, personText } from "./row-text";
 import { SetChips } from "./SetChips";
 import type { StoredCatalog } from "./stored-catalog";
 
@@ -34,7 +34,7 @@ export function FestivalSubtitle({ found }: { found: FoundFestival }) {
     ...aliases,
     ...(venueName ? [venueName] : []),
   ]);
-  const reason = matched === city ? undefined : (matched ?? (featuring && `With ${featuring}`));
+  const reason = matched === city ? undefined : (matched ?? featuring);
   const friends = friendsGoing > 0 && `${countText(friendsGoing, "friend")} going`;
   return (
     <>
@@ -42,6 +42,7 @@ export function FestivalSubtitle({ found }: { found: FoundFestival }) {
       {" · "}
       <Marked label={placeText(found)} text={matched === city ? text : ""} />
       {reason || friends ? "\n" : ""}
+      {reason && !matched ? "With " : ""}
       {reason ? <Marked label={reason} text={text} /> : null}
       {friends ? `${reason ? " · " : ""}${friends}` : ""}
     </>
@@ -65,7 +66,13 @@ export const FestivalResult = memo(function FestivalResult({
 function MatchedAlias({ found: { name, aliases } }: { found: FoundArtist }) {
   const text = use(SearchedText);
   const alias = labelThatMatched(text, name, aliases);
-  return alias ? <Marked label={`Also known as ${alias}\n`} text={text} /> : null;
+  if (!alias) return null;
+  return (
+    <>
+      Also known as <Marked label={alias} text={text} />
+      {"\n"}
+    </>
+  );
 }
 
 export const ArtistResult = memo(function ArtistResult({
@@ -74,7 +81,7 @@ export const ArtistResult = memo(function ArtistResult({
   catalog,
 }: RowProps<FoundArtist> & { catalog: StoredCatalog | undefined }) {
   const { id, name, mbid, genres, aliases, isSample } = found;
-  const about = dotted(isSample && "Sample", artistText(found)) || "No dates announced";
+  const about = joinFacts([isSample && "Sample", artistText(found)]) || "No dates announced";
   return (
     <>
       <ListRow
@@ -98,7 +105,7 @@ export const PersonResult = memo(function PersonResult({ found, onOpen }: RowPro
   const { id, displayName, handle, relationship, friendshipId, isSample } = found;
   const text = use(SearchedText);
   const isByHandle = text.startsWith("@") || labelThatMatched(text, displayName, [handle]);
-  const about = dotted(isSample && "Sample", personText(found));
+  const about = joinFacts([isSample && "Sample", personText(found)]);
   return (
     <PersonRow
       person={found}

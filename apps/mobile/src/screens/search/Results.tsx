@@ -15,6 +15,13 @@ import { countOf } from "./search-answer";
 import { useFilterIdea } from "./use-filter-idea";
 import type { Search } from "./use-search";
 
+const ADVICE = {
+  festivals: "Check the spelling, or tell us of a festival that is missing.",
+  artists: "Check the spelling, or try one word of the name.",
+  people: "Check the spelling, or try their @handle.",
+  handle: "Check the handle, or search for their name instead.",
+};
+
 interface ResultsProps {
   search: Search;
   kind: SearchKind | undefined;
@@ -35,10 +42,10 @@ export const Results = memo(function Results({
   const idea = useFilterIdea(coversFestivals ? answer : null);
   if (!answer) return <SkeletonRows />;
   const { text } = answer;
+  const count = kind ? answer[kind].length : countOf(answer);
   const canSuggest = coversFestivals && !fallback && !text.startsWith("@");
 
   function footer() {
-    if (!answer) return null;
     if (search.isMoreFailed) {
       const action = { label: "Try again", onPress: search.loadMore };
       return (
@@ -46,7 +53,7 @@ export const Results = memo(function Results({
       );
     }
     if (search.hasMore) return <SkeletonRows count={2} />;
-    if (idea || (kind ? answer[kind].length : countOf(answer)) > 0) {
+    if (idea || count > 0) {
       const label = "Missing a festival? Suggest it";
       return canSuggest ? <Button variant="text" label={label} onPress={onSuggest} /> : null;
     }
@@ -66,11 +73,7 @@ export const Results = memo(function Results({
       <EmptyState
         icon={SearchX}
         title={`No ${kind ?? "results"} for “${text}”`}
-        message={
-          canSuggest
-            ? "Try fewer words, or tell us of a festival that is missing."
-            : "Try fewer words."
-        }
+        message={ADVICE[text.startsWith("@") ? "handle" : (kind ?? "festivals")]}
         action={canSuggest ? { label: "Suggest a festival", onPress: onSuggest } : widen}
       />
     );
@@ -84,7 +87,7 @@ export const Results = memo(function Results({
         retry={search.retry}
         style={styles.note}
       />
-      {idea && <FilterIdeaCard {...idea} onOpen={() => onOpen(text)} />}
+      {idea && <FilterIdeaCard {...idea} hasPreview={count === 0} onOpen={() => onOpen(text)} />}
     </>
   );
   return (

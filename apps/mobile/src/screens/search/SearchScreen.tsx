@@ -1,9 +1,10 @@
 import { SEARCH_KINDS, type SearchKind } from "@festival/shared/contract/search";
 import { LIMITS } from "@festival/shared/limits";
 import { isSearchable } from "@festival/shared/names/query";
-import { router, useLocalSearchParams } from "expo-router";
-import { memo, useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import type { BottomTabNavigationProp } from "expo-router/js-tabs";
+import { memo, type RefObject, useCallback, useEffect, useRef, useState } from "react";
+import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
 import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
 import { SearchField } from "../../ui/SearchField";
@@ -29,16 +30,29 @@ const PLACEHOLDERS: Record<SearchKind, string> = {
 
 const showKind = (type: SearchKind | undefined): void => router.setParams({ type });
 
+/** Tapping the Search tab while it is open starts typing. */
+function useFocusOnTabPress(): RefObject<TextInput | null> {
+  const field = useRef<TextInput>(null);
+  const tabs = useNavigation<BottomTabNavigationProp<Record<string, undefined>>>();
+  useEffect(
+    () => tabs.addListener("tabPress", () => tabs.isFocused() && field.current?.focus()),
+    [tabs],
+  );
+  return field;
+}
+
 /** A keystroke redraws only the field. The rest follows once the letter is on screen. */
 export function SearchScreen() {
   const [typed, setTyped] = useState("");
   const { type } = useLocalSearchParams();
   const kind = SEARCH_KINDS.find((each) => each === type);
   const recent = useRecentSearches();
+  const field = useFocusOnTabPress();
 
   const header = (
     <View style={styles.header}>
       <SearchField
+        ref={field}
         label="Search"
         placeholder={kind ? PLACEHOLDERS[kind] : "Festivals, artists and people"}
         value={typed}
@@ -85,18 +99,21 @@ const SearchBody = memo(function SearchBody({ text, kind, recent, onText }: Sear
   const [isSuggesting, setSuggesting] = useState(false);
   const suggest = useCallback(() => setSuggesting(true), []);
   const stopSuggesting = useCallback(() => setSuggesting(false), []);
+  const remember = recent.add;
+  const open = useCallback(
+    (words: string) => {
+      // The tab stays mounted, and its keyboard would follow onto the next screen.
+      Keyboard.dismiss();
+      remember(words);
+    },
+    [remember],
+  );
   return (
     <>
       {search.isActive ? (
-        <Results
-          search={search}
-          kind={kind}
-          onKind={showKind}
-          onOpen={recent.add}
-          onSuggest={suggest}
-        />
+        <Results search={search} kind={kind} onKind={showKind} onOpen={open} onSuggest={suggest} />
       ) : (
-        <BeforeTyping kind={kind} recent={recent} onSearch={onText} />
+        <BeforeTyping kind={kind} recent={recent} onSearch={onText} onOpen={open} />
       )}
       <SuggestFestivalSheet
         open={isSuggesting}

@@ -8,7 +8,8 @@ import { tick } from "../../device/haptics";
 import { useIsClashing, usePick, usePlanActions } from "../../offline/react/use-plans";
 import { Chip, ChipRow } from "../../ui/Chip";
 import { space } from "../../ui/metrics";
-import { dotted, showTimeText } from "./row-text";
+import { joinFacts } from "../catalog/festival-text";
+import { showTimeText } from "./row-text";
 import { comingShows, type StoredCatalog } from "./stored-catalog";
 
 const MOST_SETS = 3;
@@ -20,10 +21,10 @@ export function SetChips({ artist, catalog }: { artist: FoundArtist; catalog: St
   const shows = comingShows(catalog, artist.id, useApi().now()).filter(({ set }) => set);
   const chips = shows.slice(0, MOST_SETS).map((show, place) => {
     const { festival, set } = show;
-    const when = dotted(
+    const when = joinFacts([
       festival.id !== artist.next?.festival.id && festival.name,
       showTimeText(show),
-    );
+    ]);
     return (
       <SetChip
         // The row passes to another artist, chips and all.

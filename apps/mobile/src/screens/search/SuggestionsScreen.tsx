@@ -12,7 +12,7 @@ import { Header } from "../../ui/Header";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { SkeletonRows } from "../../ui/Skeleton";
-import { dotted } from "./row-text";
+import { joinFacts } from "../catalog/festival-text";
 
 /** For editors: the festivals that people could not find. */
 export function SuggestionsScreen() {
@@ -39,8 +39,8 @@ export function SuggestionsScreen() {
         ListEmptyComponent={empty()}
         renderItem={({ item: { id, name, place, details, handle, createdAt } }) => (
           <ListRow
-            title={dotted(name, place)}
-            subtitle={dotted(details, `@${handle}`, formatAge(createdAt, nowMs))}
+            title={joinFacts([name, place])}
+            subtitle={joinFacts([details, `@${handle}`, formatAge(createdAt, nowMs)])}
             trailing={
               <Chip
                 label="Done"

@@ -73,7 +73,8 @@ export function createOfflineSearch(
       featuring: meant && featured.includes(festival) ? meant.name : null,
     });
     const named = (hits: typeof best) => hits.flatMap(({ item }) => item.festival ?? []);
-    const leading = new Set([...named(best), ...featured]);
+    const literal = best.filter(({ match }) => match.typos === 0);
+    const leading = new Set([...named(literal), ...featured, ...named(best)]);
     return {
       leadingFestivals: [...leading].map(describeFestival),
       festivals: [...new Set([...leading, ...named(moreEditions)])].map(describeFestival),

@@ -4,10 +4,7 @@ import { parseQuery } from "@festival/shared/names/query";
 import { spellOut } from "@festival/shared/names/spelling";
 import { festivalDayOf } from "@festival/shared/rules/festival-time";
 import { formatDate, formatTime } from "@festival/shared/time/format";
-import { countText, genresText } from "../catalog/festival-text";
-
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
+import { countText, genresText, joinFacts } from "../catalog/festival-text";
 
 const DAY = "EEE d MMM";
 
@@ -21,8 +18,8 @@ export function showTimeText({ festival, day, set }: NextShow): string {
 export function artistText({ next, genres, festivalCount }: FoundArtist): string {
   if (!next) return genresText(genres, 2);
   const others = festivalCount > 1 && `+${countText(festivalCount - 1, "festival")}`;
-  if (!next.set) return dotted(next.festival.name, showTimeText(next), others);
-  return `${dotted(next.festival.name, others)}\n${dotted(showTimeText(next), next.set.stageName)}`;
+  const when = joinFacts([showTimeText(next), next.set?.stageName]);
+  return joinFacts([joinFacts([next.festival.name, others]), when], "\n");
 }
 
 const STATES = { self: "You", friend: "Friend", incoming: "Wants to be friends" } as const;
@@ -30,7 +27,7 @@ const STATES = { self: "You", friend: "Friend", incoming: "Wants to be friends" 
 export function personText({ relationship, mutualCount, alsoAt }: FoundPerson): string {
   const state = relationship === "none" || relationship === "requested" ? "" : STATES[relationship];
   const mutuals = mutualCount > 0 && countText(mutualCount, "mutual friend");
-  return dotted(state, alsoAt ? `also at ${alsoAt}` : mutuals);
+  return joinFacts([state, alsoAt ? `also at ${alsoAt}` : mutuals]);
 }
 
 /** The other label that explains a result whose own name does not match, such as an alias. */
