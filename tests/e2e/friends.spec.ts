@@ -28,6 +28,7 @@ test("acceptance check 6: a second request says “Request already sent”", asy
   await button(page, "Add a friend").first().click();
   await page.getByLabel("Handle or profile link").fill("mei");
   await expect(button(page, "Add friend: Mei")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Add a friend" })).toBeInViewport({ ratio: 1 });
   await expect(button(page, "Send request")).toHaveCount(0);
   await page.getByLabel("Handle or profile link").fill("@mei");
   await page.keyboard.press("Enter");

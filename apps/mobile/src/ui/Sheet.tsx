@@ -1,6 +1,15 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, type Ref, useEffect, useRef, useState } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { BottomSheet as BottomSheetHandle } from "./gesture-kit";
 import { IconButton } from "./IconButton";
@@ -14,6 +23,11 @@ import { useTheme } from "./use-theme";
 
 const SLIDE = { duration: 220 };
 const HANDLE_HEIGHT = 20;
+
+// A browser scrolls an `overflow: hidden` box to a field that takes focus while the sheet slides in,
+// and the title stays cut off. A detached sheet has no such box, and `clip` cannot be scrolled.
+const IS_WEB = Platform.OS === "web";
+const CLIPPED = { overflow: "clip" as ViewStyle["overflow"] };
 
 interface SheetProps {
   open: boolean;
@@ -108,12 +122,14 @@ function SheetPanel({
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View
-          style={styles.room}
+          style={[styles.room, IS_WEB && CLIPPED]}
           onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
         >
           <BottomSheet
             ref={sheet}
             animationConfigs={SLIDE}
+            detached={IS_WEB}
+            enableOverDrag={!IS_WEB}
             enablePanDownToClose
             enableContentPanningGesture={false}
             accessible={false}
