@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { activeFilters, waysOut } from "./active-filters";
 import { summerMonths } from "./months";
 import { discoverHref, viewFromParams } from "./route-params";
-import { genreToggled } from "./view-edits";
+import { genreToggled, withoutPassedDates } from "./view-edits";
 
 const JANUARY = Date.parse("2027-01-15T12:00:00Z");
 const paramsOf = (href) => Object.fromEntries(new URL(href, "https://app.example").searchParams);
@@ -62,6 +62,21 @@ test("a member narrows its family, and the family takes in its members", () => {
   expect(genreToggled(["electronic", "jazz"], "techno")).toEqual(["jazz", "techno"]);
   expect(genreToggled(["techno"], "house")).toEqual(["techno", "house"]);
   expect(genreToggled(["techno", "house", "jazz"], "electronic")).toEqual(["jazz", "electronic"]);
+});
+
+test("remembered dates that have gone by are dropped, unless past festivals were asked for", () => {
+  const rest = { genres: ["techno"], sort: "friends" };
+  const left = (dates) => withoutPassedDates({ ...rest, ...dates }, JANUARY);
+  expect(left({ months: ["2026-08"] })).toEqual(rest);
+  expect(left({ from: "2026-12-28", to: "2027-01-02" })).toEqual(rest);
+  expect(left({ months: ["2026-12", "2027-01"] })).toEqual({ ...rest, months: ["2027-01"] });
+  for (const dates of [
+    { from: "2026-12-28", to: "2027-02-01" },
+    { from: "2026-12-28" },
+    { months: ["2026-08"], when: "past" },
+  ]) {
+    expect(left(dates)).toEqual({ ...rest, ...dates });
+  }
 });
 
 test("summer is what is left of this one, on either side of the equator", () => {

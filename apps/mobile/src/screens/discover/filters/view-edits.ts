@@ -6,6 +6,8 @@ import {
 } from "@festival/shared/contract/discover";
 import { genreFamily } from "@festival/shared/genres";
 import type { LatLng } from "@festival/shared/geo";
+import { format } from "date-fns/format";
+import { monthAt } from "./months";
 import { type DiscoverView, paramsFromView, viewFromParams } from "./route-params";
 
 export const GROUPS = Object.keys(FILTER_GROUPS) as FilterGroup[];
@@ -22,6 +24,17 @@ export function withGroup(
 }
 
 export const withoutFilters = ({ sort }: DiscoverView): DiscoverView => (sort ? { sort } : {});
+
+/** Among coming festivals, dates that have gone by since they were chosen can match nothing. */
+export function withoutPassedDates(view: DiscoverView, nowMs: number): DiscoverView {
+  if (view.when) return view;
+  const { from, to, months, usualMonths } = view;
+  return withGroup(view, "dates", {
+    usualMonths,
+    months: months?.filter((month) => month >= monthAt(nowMs)),
+    ...(!(to && to < format(nowMs, "yyyy-MM-dd")) && { from, to }),
+  });
+}
 
 export const filterOf = ({ place: _place, sort: _sort, ...filter }: DiscoverView): FestivalFilter =>
   filter;

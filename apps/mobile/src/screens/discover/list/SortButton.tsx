@@ -1,11 +1,11 @@
 import type { FestivalSort } from "@festival/shared/contract/discover";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Icon } from "../../../ui/Icon";
 import { space, TARGET_SIZE } from "../../../ui/metrics";
 import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { countText } from "../../catalog/festival-text";
+import { countText, numberText } from "../../catalog/festival-text";
 import type { DiscoverView } from "../filters/route-params";
 
 const LABELS = {
@@ -14,6 +14,9 @@ const LABELS = {
   friends: "Most friends",
   match: "Best match",
 };
+
+/** On a narrower phone, the word "festivals" would push the button under its heading. */
+const ROOMY_WIDTH = 360;
 
 export const sortLabel = (sort: FestivalSort, { when }: DiscoverView): string =>
   sort === "soonest" && when ? (when === "past" ? "Latest" : "By date") : LABELS[sort];
@@ -27,11 +30,18 @@ export function SortButton({
   total: number;
   onPress(): void;
 }) {
+  const count = countText(total, "festival");
+  const order = sortLabel(view.sort ?? "soonest", view);
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
   return (
-    <Touchable accessibilityHint="Changes the order" onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={`${count} · ${order}`}
+      accessibilityHint="Changes the order"
+      onPress={onPress}
+      style={styles.button}
+    >
       <Text variant="caption" tone="quiet" style={styles.words}>
-        {countText(total, "festival")} ·{" "}
-        <Span tone="plain">{sortLabel(view.sort ?? "soonest", view)}</Span>
+        {isRoomy ? count : numberText(total)} · <Span tone="plain">{order}</Span>
       </Text>
       <Icon icon={ChevronDown} size={14} />
     </Touchable>

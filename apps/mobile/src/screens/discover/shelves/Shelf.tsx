@@ -63,7 +63,7 @@ export function Shelf({ title, items, onSeeAll }: ShelfProps) {
           <Card
             key={festival.id}
             onPress={() => router.push(`/festival/${festival.id}`)}
-            style={{ width }}
+            style={[styles.card, { width }]}
           >
             <HueWash hue={genreHue(festival)} strength={0.3} />
             <Motif name={festival.name} hue={genreHue(festival)} size={MOTIF_POINTS} />
@@ -93,7 +93,8 @@ export function Shelf({ title, items, onSeeAll }: ShelfProps) {
 const styles = StyleSheet.create({
   shelf: { marginBottom: space.sm },
   heading: { minHeight: TARGET_SIZE, marginHorizontal: space.lg },
-  cards: { gap: space.md, paddingHorizontal: space.lg },
+  cards: { minWidth: "100%", gap: space.md, paddingHorizontal: space.lg },
+  card: { flexGrow: 1 },
   tags: { minHeight: 20, flexDirection: "row", gap: space.xs },
   name: { marginTop: space.sm, fontSize: 17, lineHeight: 23 },
   note: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6 },
