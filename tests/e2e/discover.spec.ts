@@ -135,6 +135,9 @@ test("acceptance check 8: following an artist recommends the festival, and it al
   await button(page, "Follow Oda Mint").click();
   await button(page, "Back").click();
   await button(page, "Add 2 sets to my schedule").click();
+  await button(page, "Undo").click();
+  await expect(page.getByRole("radio", { name: "Going" })).not.toBeChecked();
+  await button(page, "Add 2 sets to my schedule").click();
   await expect(page.getByRole("radio", { name: "Going" })).toBeChecked();
   await expect(page.getByText(/Saved for offline/)).toBeVisible();
   await look(page, "festival-timetable");

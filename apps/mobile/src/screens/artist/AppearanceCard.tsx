@@ -8,7 +8,7 @@ import { space } from "../../ui/metrics";
 import { Text } from "../../ui/Text";
 import { FestivalRow } from "../catalog/FestivalRow";
 import { joinFacts } from "../catalog/festival-text";
-import { SetRow } from "../catalog/SetRow";
+import { SetRow } from "../sets/SetRow";
 
 interface AppearanceCardProps {
   appearance: Appearance;

@@ -48,9 +48,7 @@ export const datesAndCityText = (
   festival: FestivalDates & Pick<Festival, "city" | "isSample">,
   nowMs: number,
 ): string =>
-  [datesText(festival, { nowMs }), festival.city, festival.isSample && "Sample"]
-    .filter(Boolean)
-    .join(" · ");
+  joinFacts([datesText(festival, { nowMs }), festival.city, festival.isSample && "Sample"]);
 
 /** "Techno · House" */
 export const genresText = (genres: readonly string[], most = 3): string =>

@@ -5,6 +5,7 @@ import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
 import { useObservable } from "../../lib/use-observable";
 import { useOfflineStore } from "../../offline/react/use-offline-store";
+import { useBadges } from "../../realtime/use-badges";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { EmptyState } from "../../ui/EmptyState";
@@ -13,11 +14,14 @@ import { radius, space } from "../../ui/metrics";
 import { Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/use-theme";
+import { countText } from "../catalog/festival-text";
 
 const FIND_FRIENDS = {
   label: "Find friends",
   onPress: () => router.push("/friends?tab=suggestions"),
 };
+
+const SEE_REQUESTS = { label: "See requests", onPress: () => router.push("/friends?tab=requests") };
 
 const FIND_FESTIVAL = { label: "Find a festival", onPress: () => router.navigate("/") };
 
@@ -25,6 +29,7 @@ const useHasFriends = (): boolean => useObservable(useOfflineStore().friends).le
 
 export function EmptyFeed({ onClearFilters }: { onClearFilters?(): void }) {
   const hasFriends = useHasFriends();
+  const { friendRequests } = useBadges();
   if (onClearFilters) {
     return (
       <EmptyState
@@ -32,6 +37,16 @@ export function EmptyFeed({ onClearFilters }: { onClearFilters?(): void }) {
         title="Nothing like that yet"
         message="No cards in your feed match these filters."
         action={{ label: "Show everything", onPress: onClearFilters }}
+      />
+    );
+  }
+  if (friendRequests > 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        title={`You have ${countText(friendRequests, "friend request")}`}
+        message="Once you accept, you see each other's plans and posts."
+        action={SEE_REQUESTS}
       />
     );
   }

@@ -2,7 +2,7 @@ import { formatDay, formatTimeRange } from "@festival/shared/time/format";
 import { Tag } from "../../ui/Tag";
 import { ArtistRow } from "../catalog/ArtistRow";
 import { genresText, joinFacts } from "../catalog/festival-text";
-import { SetRow } from "../catalog/SetRow";
+import { SetRow } from "../sets/SetRow";
 import { type Act, NO_DAY } from "./lineup-items";
 
 interface ActRowProps {

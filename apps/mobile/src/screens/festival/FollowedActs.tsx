@@ -3,12 +3,12 @@ import { progressOf } from "@festival/shared/rules/sets";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePicks, usePlanActions } from "../../offline/react/use-plans";
+import { usePicks } from "../../offline/react/use-plans";
 import { Button } from "../../ui/Button";
 import { space } from "../../ui/metrics";
-import { showToast } from "../../ui/toast";
 import { countText } from "../catalog/festival-text";
 import { PartHeading } from "../catalog/PartHeading";
+import { useAddSets } from "../sets/use-add-sets";
 import { ActRow } from "./ActRow";
 import type { Act } from "./lineup-items";
 
@@ -22,7 +22,7 @@ interface FollowedActsProps {
 }
 
 export function FollowedActs({ festival, acts, nowMs, onOpenArtists }: FollowedActsProps) {
-  const { pick, unpick } = usePlanActions();
+  const addSets = useAddSets(festival);
   const picked = new Set(usePicks(festival.id).map(({ set }) => set.id));
   const [showsAll, setShowsAll] = useState(false);
   if (acts.length === 0) return null;
@@ -32,13 +32,6 @@ export function FollowedActs({ festival, acts, nowMs, onOpenArtists }: FollowedA
     .flatMap((act) => (act.kind === "set" ? act.set : []))
     .filter((set) => !set.cancelled && !picked.has(set.id) && progressOf(set, nowMs) !== "past")
     .map(({ id }) => id);
-
-  async function addAll() {
-    if (!(await pick(festival.id, toAdd))) return;
-    showToast(`Added ${countText(toAdd.length, "set")} to your schedule`, {
-      action: { label: "Undo", onPress: () => unpick(festival.id, toAdd) },
-    });
-  }
 
   return (
     <View role="group" aria-label="Artists you follow">
@@ -64,7 +57,7 @@ export function FollowedActs({ festival, acts, nowMs, onOpenArtists }: FollowedA
           variant="secondary"
           icon={ListPlus}
           label={`Add ${countText(toAdd.length, "set")} to my schedule`}
-          onPress={addAll}
+          onPress={() => addSets(toAdd, " to your schedule")}
           style={styles.add}
         />
       )}

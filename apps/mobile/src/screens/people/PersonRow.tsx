@@ -2,6 +2,7 @@ import type { Person } from "@festival/shared/contract/people";
 import { router } from "expo-router";
 import type { ComponentProps } from "react";
 import { ListRow } from "../../ui/ListRow";
+import { joinFacts } from "../catalog/festival-text";
 import { PersonAvatar } from "./PersonAvatar";
 
 interface PersonRowProps extends Partial<ComponentProps<typeof ListRow>> {
@@ -16,9 +17,7 @@ export function PersonRow({ person, note, ...row }: PersonRowProps) {
     <ListRow
       leading={<PersonAvatar person={person} />}
       title={person.displayName}
-      subtitle={[`@${person.handle}`, note, person.isSample && "Sample"]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={joinFacts([`@${person.handle}`, note, person.isSample && "Sample"])}
       onPress={() => router.push(`/person/${person.id}`)}
       {...row}
     />

@@ -1,12 +1,10 @@
 import type { Post } from "@festival/shared/contract/posts";
 import { router } from "expo-router";
-import Tent from "lucide-react-native/icons/tent";
 import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import { useOutbox } from "../../offline/outbox/use-outbox";
 import { useAccount } from "../../session/use-account";
-import type { SheetAction } from "../../ui/ActionSheet";
 import { Card } from "../../ui/Card";
 import { confirm } from "../../ui/confirm";
 import { space } from "../../ui/metrics";
@@ -14,6 +12,7 @@ import { Span, Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { BYLINE_AVATAR_SIZE, Byline } from "../people/Byline";
 import { cardStyles } from "../people/card-styles";
+import { openFestivalAction } from "../people/open-festival-action";
 import { PersonAvatar } from "../people/PersonAvatar";
 import { PersonMenu } from "../people/PersonMenu";
 import { firstName } from "../people/people-text";
@@ -49,11 +48,7 @@ export function PostCard({ post, onOwnScreen }: PostCardProps) {
     if (isSure && (await orToast(outbox.deletePost(id)))) onOwnScreen?.onGone();
   }
 
-  const actions: SheetAction[] = [];
-  if (festival) {
-    const onPress = () => router.push(`/festival/${festival.id}`);
-    actions.push({ label: `Open ${festival.name}`, icon: Tent, onPress });
-  }
+  const actions = festival ? [openFestivalAction(festival)] : [];
   if (isMine)
     actions.push({ label: "Delete post", icon: Trash, destructive: true, onPress: remove });
 

@@ -46,7 +46,7 @@ export function RecapCard({ card }: { card: CardOf<"recap"> }) {
           <Span bold>Your recap is ready</Span>
         </Byline>
       ) : (
-        <FriendByline person={person} at={card.at} onPress={open}>
+        <FriendByline person={person} at={card.at} festival={festival} onPress={open}>
           's recap of <Span bold>{festival.name}</Span>
         </FriendByline>
       )}

@@ -1,5 +1,4 @@
 import type { CardOf, PlannedSet } from "@festival/shared/contract/feed";
-import type { FestivalBrief } from "@festival/shared/contract/festival-brief";
 import { progressOf } from "@festival/shared/rules/sets";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
@@ -8,8 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../../../api/use-now";
-import { tick } from "../../../device/haptics";
-import { useAttendance, usePicks, usePlanActions } from "../../../offline/react/use-plans";
+import { usePicks } from "../../../offline/react/use-plans";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
 import { Chip } from "../../../ui/Chip";
@@ -17,12 +15,12 @@ import { Icon } from "../../../ui/Icon";
 import { space } from "../../../ui/metrics";
 import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { showToast } from "../../../ui/toast";
-import { countText, namesText } from "../../catalog/festival-text";
+import { countText, datesText, joinFacts, namesText } from "../../catalog/festival-text";
 import { cardStyles } from "../../people/card-styles";
+import { useAddSets } from "../../sets/use-add-sets";
 import { FriendByline } from "./FriendByline";
 import { MiniTimeline } from "./MiniTimeline";
-import { refitted } from "./mini-timeline";
+import { refitted, withoutOverlaps } from "./set-fits";
 
 export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
   const { person, festival, setCount } = card;
@@ -41,11 +39,26 @@ export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
   const clashCount = card.clashCount + gained("clash");
   const compare = () => router.push(`/festival/${festival.id}/compare?with=${person.id}`);
   const nowMs = useNow();
-  const addable = sets.filter((set) => set.fit === "free" && progressOf(set, nowMs) !== "past");
+  const free = sets.filter((set) => set.fit === "free" && progressOf(set, nowMs) !== "past");
+  // Sets that clash, with mine or with each other, are a choice to make in Compare.
+  const addable = withoutOverlaps(free);
+  const leavesOut = clashCount > 0 || addable.length < free.length;
+  const addSets = useAddSets(festival);
+  const addToMine = () =>
+    addSets(
+      addable.map(({ id }) => id),
+      leavesOut ? ", leaving out the clashes" : "",
+    );
 
   return (
     <Card testID="schedule-card" style={[cardStyles.card, cardStyles.endsWithControls]}>
-      <FriendByline person={person} at={card.at} onPress={compare}>
+      <FriendByline
+        person={person}
+        at={card.at}
+        festival={festival}
+        detail={joinFacts([datesText(festival, { nowMs }), festival.city])}
+        onPress={compare}
+      >
         {` planned ${countText(setCount, "set")} at `}
         <Span bold>{festival.name}</Span>
       </FriendByline>
@@ -58,11 +71,9 @@ export function ScheduleCard({ card }: { card: CardOf<"schedule"> }) {
       </Touchable>
       <View style={styles.actions}>
         <Button variant="text" label="Compare" onPress={compare} />
-        <AddToMine
-          festival={festival}
-          ids={addable.map(({ id }) => id)}
-          hasClashes={clashCount > 0}
-        />
+        {addable.length > 0 && (
+          <Chip icon={Plus} label={`Add ${addable.length} to mine`} onPress={addToMine} />
+        )}
       </View>
     </Card>
   );
@@ -114,35 +125,6 @@ function Fit({ matchCount, clashCount }: { matchCount: number; clashCount: numbe
       )}
     </View>
   );
-}
-
-interface AddToMineProps {
-  festival: FestivalBrief;
-  ids: string[];
-  hasClashes: boolean;
-}
-
-/** Adds every set that fits around mine. Those that clash are a choice to make in Compare. */
-function AddToMine({ festival, ids, hasClashes }: AddToMineProps) {
-  const { pick, unpick, setAttendance } = usePlanActions();
-  const status = useAttendance(festival.id);
-
-  async function undo() {
-    await unpick(festival.id, ids);
-    // A first pick also set Going.
-    if (status !== "going") await setAttendance(festival, status);
-  }
-
-  async function add() {
-    tick();
-    if (!(await pick(festival.id, ids))) return;
-    const leftOut = hasClashes ? ", leaving out the clashes" : "";
-    showToast(`Added ${countText(ids.length, "set")}${leftOut}`, {
-      action: { label: "Undo", onPress: undo },
-    });
-  }
-
-  return ids.length > 0 && <Chip icon={Plus} label={`Add ${ids.length} to mine`} onPress={add} />;
 }
 
 const styles = StyleSheet.create({

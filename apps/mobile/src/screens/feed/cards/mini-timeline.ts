@@ -1,20 +1,10 @@
-import type { FestivalSet } from "@festival/shared/contract/catalog";
 import type { PlannedSet } from "@festival/shared/contract/feed";
 import {
   type FestivalClock,
   festivalDayOf,
   festivalDayStart,
 } from "@festival/shared/rules/festival-time";
-import { clashes } from "@festival/shared/rules/sets";
 import { HOUR_MS, toMs } from "@festival/shared/time/zone";
-
-/** The card's fits are the server's, and my picks on this phone may be newer. */
-export const refitted = (sets: readonly PlannedSet[], mine: readonly FestivalSet[]): PlannedSet[] =>
-  sets.map((set) => {
-    if (mine.some(({ id }) => id === set.id)) return { ...set, fit: "match" };
-    const isClash = mine.some((pick) => clashes(pick, { ...set, cancelled: false }));
-    return { ...set, fit: isClash ? "clash" : "free" };
-  });
 
 export interface TimelineDay {
   day: string;

@@ -22,12 +22,12 @@ import { Tag } from "../../../ui/Tag";
 import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { useTheme } from "../../../ui/use-theme";
+import { MOST_COMPARED } from "../../compare/shared-sets";
 import { FriendStack } from "../../people/FriendStack";
 import { peopleText } from "../../people/people-text";
 import { type Gathering, whereabouts } from "./whereabouts";
 
 const ROWS_AT_FIRST = 2;
-const MOST_COMPARED = 5;
 
 /** Pinned for each downloaded festival that is on. It is worked out here, so it needs no signal. */
 export function NowAndNext({ festivalId }: { festivalId?: string }) {
@@ -59,7 +59,7 @@ function Pinned({ festival, nowMs }: { festival: Festival; nowMs: number }) {
     gatherings
       .slice(0, canFold && !isExpanded ? ROWS_AT_FIRST : undefined)
       .map((gathering) => (
-        <SetRow
+        <GatheringRow
           key={gathering.set.id}
           {...gathering}
           stage={lineup.stageById.get(gathering.set.stageId)!}
@@ -94,13 +94,13 @@ function Pinned({ festival, nowMs }: { festival: Festival; nowMs: number }) {
   );
 }
 
-interface SetRowProps extends Gathering {
+interface GatheringRowProps extends Gathering {
   stage: Stage;
   festival: Festival;
   isLive: boolean;
 }
 
-function SetRow({ set, people, stage, festival, isLive }: SetRowProps) {
+function GatheringRow({ set, people, stage, festival, isLive }: GatheringRowProps) {
   const { fill, text } = useTheme().tint(stage.colorHex);
   const isMine = usePick(set.id) !== null;
   const ids = people.slice(0, MOST_COMPARED).map(({ id }) => id);
