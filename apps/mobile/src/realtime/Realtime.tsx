@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { type Href, router } from "expo-router";
 import { use, useEffect, useRef, useState } from "react";
 import { AppState, Platform } from "react-native";
 import { z } from "zod";
@@ -11,11 +10,11 @@ import { useOfflineStore } from "../offline/react/use-offline-store";
 import { useUserScope } from "../session/use-account";
 import { useSignOutTask } from "../session/use-sign-out-task";
 import { useSettings } from "../settings/use-settings";
-import { showToast } from "../ui/toast";
 import { followEvents } from "./follow-events";
 import { followFriends } from "./follow-friends";
 import { createLocalPushGateway } from "./local-push-gateway";
 import { createSocket } from "./socket";
+import { useNoticeToast } from "./use-notice-toast";
 
 /** With no push service to issue a token, each installation makes up its own. */
 async function deviceToken(): Promise<string> {
@@ -30,6 +29,7 @@ export function Realtime() {
   const { id: userId, api, reads, profile } = useUserScope();
   const store = useOfflineStore();
   const photos = use(SeenPhotosContext)!;
+  const showNotice = useNoticeToast();
   const settings = useSettings();
   const latestSettings = useRef(settings);
   latestSettings.current = settings;
@@ -58,8 +58,7 @@ export function Realtime() {
       followEvents({ socket, api, reads, store }),
       followFriends({ me: profile.get().account, reads, store, photos }),
       gateway.onReceive(({ title, href }, wasShown) => {
-        const action = { label: "View", onPress: () => router.navigate(href as Href) };
-        if (!wasShown) showToast(title, { action });
+        if (!wasShown) showNotice(title, href);
       }),
     ];
     return () => {
@@ -67,7 +66,7 @@ export function Realtime() {
       for (const stop of stops) stop();
       starting.then((stop) => stop());
     };
-  }, [socket, gateway, profile, api, reads, store, photos]);
+  }, [socket, gateway, profile, api, reads, store, photos, showNotice]);
 
   return null;
 }

@@ -9,20 +9,18 @@ import { StyleSheet } from "react-native";
 import { useNow } from "../../api/use-now";
 import type { Lineup } from "../../offline/downloads/lineup";
 import { usePicks } from "../../offline/react/use-plans";
-import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Chip } from "../../ui/Chip";
 import { Header } from "../../ui/Header";
 import { IconButton } from "../../ui/IconButton";
-import { space } from "../../ui/metrics";
 import { Screen } from "../../ui/Screen";
-import { AlertPermissionBanner } from "../sync/AlertPermissionBanner";
 import { DayChips } from "../timeline/DayChips";
 import { festivalDays, openingDay, setsByDay } from "../timeline/days";
 import { FriendPicksAge } from "../timeline/FriendPicksAge";
 import { SetSheet } from "../timeline/SetSheet";
 import { AwaitingSetTimes } from "./AwaitingSetTimes";
 import { DayTimeline } from "./DayTimeline";
+import { FestivalBanner } from "./FestivalBanner";
 import { NoSetsYet } from "./NoSetsYet";
 
 interface FestivalScheduleProps {
@@ -87,10 +85,7 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
           style={days.length > 0 && styles.festival}
         />
       </DayChips>
-      {festival.cancelled && (
-        <Banner tone="danger" message="This festival is cancelled" style={styles.banner} />
-      )}
-      {picks.length > 0 && <AlertPermissionBanner style={styles.banner} />}
+      <FestivalBanner festival={festival} hasPicks={picks.length > 0} nowMs={nowMs} />
       {sets ? (
         <DayTimeline
           key={day}
@@ -126,5 +121,4 @@ export function FestivalSchedule(props: FestivalScheduleProps) {
 
 const styles = StyleSheet.create({
   festival: { maxWidth: 170 },
-  banner: { marginHorizontal: space.lg, marginVertical: space.xs },
 });
