@@ -12,8 +12,10 @@ import { readConfig } from "../config";
 import { openEmbedded } from "../db/embedded";
 import { lockFolder } from "../db/folder-lock";
 import { checkBackupFile, writeBackupFile } from "../services/backup/backup-file";
+import { addSampleWorld } from "../services/world/sample-world";
 import { startTestBackend, type TestUser } from "../testing/backend";
 import { testClient } from "../testing/client";
+import { fingerprintOf } from "../testing/fingerprint";
 import { addFestival } from "../testing/fixtures";
 import { actionsOn, photoParams, uploadPicture } from "../testing/social";
 import { backendForSuite } from "../testing/suite";
@@ -206,6 +208,21 @@ describe.skipIf(process.env.TEST_DATABASE_URL)("backup and restore", () => {
     onTestFinished(() => rename.mockRestore());
     expect(await withEnv(env, "restore", "good.tar.gz", "--replace")).toEqual(refusal("ENOSPC"));
     expectUntouched();
+  });
+
+  it("brings back every row of the sample world, and goes on numbering where it left off", async () => {
+    await addSampleWorld(backend.services, { festivals: 40, artists: 200, people: 20 });
+    await inServer("backup", "world.tar.gz");
+    await withEnv({ DATA_DIR: inCwd("world") }, "restore", "world.tar.gz");
+    const restored = await openEmbedded({ folder: inCwd("world/database") });
+    onTestFinished(() => restored.close());
+
+    const nextIds = (database) =>
+      database.query(`select sequencename, nextval(sequencename::text) from pg_sequences
+        where schemaname = 'public' order by 1`);
+    for (const read of [fingerprintOf, nextIds]) {
+      expect(await read(restored)).toEqual(await read(backend.services.database));
+    }
   });
 
   it.each(["backup", "restore"])("%s points to pg_dump when DATABASE_URL is set", async (name) => {

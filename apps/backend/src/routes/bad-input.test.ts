@@ -3,6 +3,7 @@ import { errorSchema } from "@festival/shared/contract/errors";
 import { LIMITS } from "@festival/shared/limits";
 import fc from "fast-check";
 import { beforeAll, describe, expect, it } from "vitest";
+import { fingerprintOf } from "../testing/fingerprint";
 import { type Fields, goodCalls, type Input, nameOf, shapeOf } from "../testing/good-input";
 import { anyCursor, anyValue, forUrl, valuesAllowedBy } from "../testing/hostile-values";
 import { EFFORT, seeded } from "../testing/seeded";
@@ -14,20 +15,12 @@ const PARTS = ["params", "query", "body"] as const;
 
 const backend = backendForSuite({ now: "2027-07-01T12:00Z" });
 let scene: Awaited<ReturnType<typeof goodCalls>>;
-let fingerprintSql: string;
 
 beforeAll(async () => {
   scene = await goodCalls(backend);
-  const tables = await backend.services.database.query<{ name: string }>(
-    "select tablename as name from pg_tables where schemaname = 'public'",
-  );
-  const digests = tables.map(
-    ({ name }) => `(select sum(hashtext(each::text)) from "${name}" each) as "${name}"`,
-  );
-  fingerprintSql = `select ${digests.join()}`;
 });
 
-const fingerprint = async () => (await backend.services.database.query(fingerprintSql))[0];
+const fingerprint = () => fingerprintOf(backend.services.database);
 
 const pathsIn = (schema: unknown): string[][] =>
   Object.entries(shapeOf(schema)).flatMap(([key, field]) => [

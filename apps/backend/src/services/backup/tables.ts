@@ -25,6 +25,23 @@ const listTables = (db: Db): Promise<Table[]> =>
         from pg_class where relnamespace = 'public'::regnamespace and relkind = 'r' order by 1`,
   );
 
+/** The number before each sequence's next. `pg_sequences` has none for one that was set and not used. */
+async function sequencesOf(db: Db): Promise<Record<string, string>> {
+  const names = await rowsOf<{ name: string }>(
+    db,
+    sql`select sequencename::text as name from pg_sequences where schemaname = 'public' order by 1`,
+  );
+  const sequences: Record<string, string> = {};
+  for (const { name } of names) {
+    const [taken] = await rowsOf<{ value: string }>(
+      db,
+      sql`select last_value - (not is_called)::int as value from ${sql.identifier(name)}`,
+    );
+    if (Number(taken!.value) > 0) sequences[name] = taken!.value;
+  }
+  return sequences;
+}
+
 /** Call it in a transaction. Returns where each sequence stands. */
 export async function copyTables(db: Db, take: Receiver["rows"]): Promise<Record<string, string>> {
   for (const { name, pages } of await listTables(db)) {
@@ -37,12 +54,7 @@ export async function copyTables(db: Db, take: Receiver["rows"]): Promise<Record
       if (piece!.json) await take(name, piece!.json);
     }
   }
-  const sequences = await rowsOf<{ name: string; value: string }>(
-    db,
-    sql`select sequencename::text as name, last_value as value from pg_sequences
-        where schemaname = 'public' and last_value is not null order by 1`,
-  );
-  return Object.fromEntries(sequences.map(({ name, value }) => [name, value]));
+  return sequencesOf(db);
 }
 
 /** The statements that build the schema as it stood at a migration, and those that came later. */
