@@ -119,6 +119,8 @@ test("before typing: recent searches, which can be cleared, and people I may kno
   await field(page).fill("@nobody");
   await expect(page.getByText("No people for “@nobody”")).toBeVisible();
   await inspect(page, "nobody");
+  await field(page).fill("x".repeat(100));
+  await expect(page.getByText("No people for “xxx")).toBeInViewport({ ratio: 1 });
 });
 
 test("a tab loads more as it scrolls, and a page that failed can be tried again", async ({
@@ -167,6 +169,14 @@ test("words that name filters list their festivals, and open Discover in one tap
   await inspect(page, "filters");
   await filters.click();
   await expect(page).toHaveURL(/genres=techno/);
+
+  const undated = { startDate: null, endDate: null, usualMonth: 8 };
+  await addFestival(backend, { name: "Slow Tide", genres: ["techno"], ...undated });
+  await tab(page, "Search").click();
+  await field(page).fill("techno august");
+  await expect(row(page, /Slow Tide/)).toBeVisible();
+  await row(page, /1 usually in August/).click();
+  await expect(page).toHaveURL(/usualMonths=8/);
 });
 
 test("a missing festival is suggested to the editors", async ({ backend, openApp }) => {

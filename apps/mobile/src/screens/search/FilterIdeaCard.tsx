@@ -1,17 +1,14 @@
-import { listFestivals } from "@festival/shared/contract/discover";
-import { SECTION_SIZE } from "@festival/shared/contract/search";
 import { router } from "expo-router";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { StyleSheet } from "react-native";
-import { useIsReachable } from "../../api/use-api";
-import { useRead } from "../../api/use-read";
 import { ListRow } from "../../ui/ListRow";
 import { radius, space } from "../../ui/metrics";
 import { SkeletonRows } from "../../ui/Skeleton";
 import { useTheme } from "../../ui/use-theme";
 import { FestivalRow } from "../catalog/FestivalRow";
-import { countText, joinFacts } from "../catalog/festival-text";
+import { joinFacts } from "../catalog/festival-text";
 import { type DiscoverView, discoverHref } from "../discover/filters/route-params";
+import { useFilterPreview } from "./use-filter-preview";
 
 interface FilterIdeaCardProps {
   view: DiscoverView;
@@ -23,23 +20,17 @@ interface FilterIdeaCardProps {
 
 export function FilterIdeaCard({ view, labels, hasPreview, onOpen }: FilterIdeaCardProps) {
   const { colors } = useTheme();
-  const isReachable = useIsReachable();
-  const { data, isLoading } = useRead(
-    listFestivals,
-    { query: { ...view, limit: SECTION_SIZE } },
-    { enabled: isReachable, keep: "never" },
-  );
-  const count = data && (data.total > 0 ? countText(data.total, "festival") : "None listed yet");
+  const { view: shownView, festivals, summary, isLoading } = useFilterPreview(view);
   const card = (
     <ListRow
       icon={SlidersHorizontal}
       tone="accent"
       title={labels.join(" · ")}
-      subtitle={joinFacts([count, "Open in Discover"])}
+      subtitle={joinFacts([summary, "Open in Discover"])}
       chevron
       onPress={() => {
         onOpen();
-        router.navigate(discoverHref(view));
+        router.navigate(discoverHref(shownView));
       }}
       style={[styles.card, { backgroundColor: colors.accentWash }]}
     />
@@ -49,7 +40,7 @@ export function FilterIdeaCard({ view, labels, hasPreview, onOpen }: FilterIdeaC
     <>
       {card}
       {isLoading && <SkeletonRows count={3} />}
-      {data?.items.map((festival) => (
+      {festivals.map((festival) => (
         <FestivalRow
           key={festival.id}
           festival={festival}

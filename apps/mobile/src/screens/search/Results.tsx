@@ -11,6 +11,7 @@ import { SkeletonRows } from "../../ui/Skeleton";
 import { FallbackNote } from "./FallbackNote";
 import { FilterIdeaCard } from "./FilterIdeaCard";
 import { ResultList } from "./ResultList";
+import { quoted } from "./row-text";
 import { countOf } from "./search-answer";
 import { useFilterIdea } from "./use-filter-idea";
 import type { Search } from "./use-search";
@@ -72,7 +73,7 @@ export const Results = memo(function Results({
     return (
       <EmptyState
         icon={SearchX}
-        title={`No ${kind ?? "results"} for “${text}”`}
+        title={`No ${kind ?? "results"} for ${quoted(text)}`}
         message={ADVICE[text.startsWith("@") ? "handle" : (kind ?? "festivals")]}
         action={canSuggest ? { label: "Suggest a festival", onPress: onSuggest } : widen}
       />

@@ -15,6 +15,7 @@ import { genresText } from "../catalog/festival-text";
 import { FallbackNote } from "./FallbackNote";
 import { Matched, SearchedText } from "./Marked";
 import { FestivalSubtitle } from "./ResultRows";
+import { quoted } from "./row-text";
 import { useAfterPaint } from "./use-after-paint";
 import { useSearch } from "./use-search";
 
@@ -90,7 +91,7 @@ export function SearchPicker<Kind extends "festivals" | "artists">({
       <SearchedText value={answer?.text ?? ""}>{results.map(row)}</SearchedText>
       {answer && !isLoading && results.length === 0 && !search.hasMore && (
         <Text role="status" tone="quiet" centered style={styles.nothing}>
-          No {kind} match “{answer.text}”.
+          No {kind} match {quoted(answer.text)}.
         </Text>
       )}
       {search.hasMore && <Button variant="text" label="Show more" onPress={search.loadMore} />}

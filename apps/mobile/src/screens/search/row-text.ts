@@ -18,8 +18,20 @@ export function showTimeText({ festival, day, set }: NextShow): string {
 export function artistText({ next, genres, festivalCount }: FoundArtist): string {
   if (!next) return genresText(genres, 2);
   const others = festivalCount > 1 && `+${countText(festivalCount - 1, "festival")}`;
-  const when = joinFacts([showTimeText(next), next.set?.stageName]);
-  return joinFacts([joinFacts([next.festival.name, others]), when], "\n");
+  const when = showTimeText(next);
+  const lines = next.set
+    ? [joinFacts([next.festival.name, others]), joinFacts([when, next.set.stageName])]
+    : [next.festival.name, joinFacts([when, others])];
+  return joinFacts(lines, "\n");
+}
+
+const LONGEST_QUOTE = 20;
+
+/** Cut short, since a long run of letters cannot wrap. */
+export function quoted(text: string): string {
+  const characters = [...text];
+  const isLong = characters.length > LONGEST_QUOTE;
+  return `“${isLong ? `${characters.slice(0, LONGEST_QUOTE).join("").trimEnd()}…` : text}”`;
 }
 
 const STATES = { self: "You", friend: "Friend", incoming: "Wants to be friends" } as const;
