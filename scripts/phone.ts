@@ -1,9 +1,9 @@
 // The server and Metro, for a phone on the same network. Arguments go to `expo start`.
-import { reportingOperatorErrors } from "../apps/backend/src/errors";
+import { explainingFailures } from "../apps/backend/src/cli/explain-failure";
 import { start } from "../apps/backend/src/start";
 import { spawnExpo } from "./lib/expo";
 
-await reportingOperatorErrors(async () => {
+await explainingFailures(async () => {
   const { port } = await start(undefined, { HOST: "0.0.0.0" });
   console.log(
     `This opens the server (port ${port}) and Metro to everyone on your network, over plain HTTP.\n` +

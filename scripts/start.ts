@@ -1,5 +1,5 @@
-import { reportingOperatorErrors } from "../apps/backend/src/errors";
+import { explainingFailures } from "../apps/backend/src/cli/explain-failure";
 import { start } from "../apps/backend/src/start";
 import { buildWebApp } from "./lib/web-build";
 
-await reportingOperatorErrors(() => start(buildWebApp()));
+await explainingFailures(() => start(buildWebApp()));

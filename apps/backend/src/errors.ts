@@ -19,14 +19,3 @@ export const invalidField = (field: string, message: string): Refusal =>
 
 /** Something that the operator can put right. Printed without a stack trace. */
 export class OperatorError extends Error {}
-
-/** Runs a program's entry point. */
-export async function reportingOperatorErrors(main: () => Promise<unknown>): Promise<void> {
-  try {
-    await main();
-  } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
-    console.error(error.message);
-    process.exit(1);
-  }
-}

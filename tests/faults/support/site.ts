@@ -18,6 +18,7 @@ interface Conditions {
   /** The system fails any write past this point in a file, as it does on a full disk. */
   fileSizeLimitBytes?: number;
   nodeFlags?: string[];
+  settings?: Record<string, string>;
 }
 
 const MAIN_FILE = fileURLToPath(new URL("../../../apps/backend/src/main.ts", import.meta.url));
@@ -57,12 +58,15 @@ export async function newSite(
   const nobody = testClient(url);
   let people = 0;
 
-  function launch(args: string[], { fileSizeLimitBytes, nodeFlags = [] }: Conditions = {}) {
+  function launch(
+    args: string[],
+    { fileSizeLimitBytes, nodeFlags = [], settings }: Conditions = {},
+  ) {
     const blocks = fileSizeLimitBytes ? fileSizeLimitBytes / ULIMIT_BLOCK_BYTES : "unlimited";
     const flags = ["--import", "tsx", "--import", IGNORE_LIMIT_SIGNAL, ...nodeFlags];
     const command = [process.execPath, ...flags, MAIN_FILE, ...args];
     const child = spawn("sh", ["-c", `ulimit -f ${blocks} && exec "$@"`, "sh", ...command], {
-      env,
+      env: { ...env, ...settings },
     });
     children.push(child);
     const output = { stdout: "", stderr: "" };

@@ -54,7 +54,7 @@ export function formatReport(
     return section(capitalized(action), lines, action === "cancelled" ? Infinity : most);
   });
   const lines = [
-    `${name}: ${report.format}, ${number(report.counts.rows)} rows of ${kind}`,
+    `${name}: ${report.format}, ${number(report.counts.rows)} ${report.counts.rows === 1 ? "row" : "rows"} of ${kind}`,
     ...section("Columns", columnLines(report)),
     ...changes,
     ...section("To check", report.warnings.map(remark), most),

@@ -1,10 +1,9 @@
 // Commands load what they work with when they run, so that help and usage errors come at once.
 import { Command, CommanderError } from "commander";
-import { isTransient, withoutQuery } from "../db/errors";
-import { OperatorError, Refusal } from "../errors";
 import { addAccountCommands } from "./accounts";
 import { addBackupCommands } from "./backup";
 import type { CliContext } from "./context";
+import { explainFailure } from "./explain-failure";
 import { addImportCommands } from "./import";
 import { addSampleCommands } from "./sample";
 
@@ -29,14 +28,7 @@ export async function runCommand(
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    if (isTransient(error)) {
-      const { message, code } = withoutQuery(error) as NodeJS.ErrnoException;
-      const advice = "Check it, and DATABASE_URL if that is set, then run this again.";
-      context.stderr.write(`The database is not available (${message || code}). ${advice}\n`);
-      return 1;
-    }
-    if (!(error instanceof Refusal || error instanceof OperatorError)) throw error;
-    context.stderr.write(`${error.message}\n`);
+    context.stderr.write(`${explainFailure(error)}\n`);
     return 1;
   }
 }

@@ -21,9 +21,14 @@ export const isMissingReference = (error: unknown): boolean => driverError(error
 
 export const isDiskFull = (error: unknown): boolean => driverError(error).code === "53100";
 
-// SQLSTATE classes for connections, deadlocks, resources and shutdown; then the socket's own codes.
-const TRANSIENT_CODE =
-  /^(08...|40...|53...|57P0.|CONNECT(ION)?_\w+|QUEUE_TIMEOUT|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+/** A wrong user or password, no such database, or no right to it. */
+export const isAccessRefused = (error: unknown): boolean =>
+  /^(28...|3D000|42501)$/.test(String(driverError(error).code));
+
+// SQLSTATE classes for connections, deadlocks, resources and shutdown; then the driver's own codes.
+const TRANSIENT_CODE = /^(08...|40...|53...|57P0.|CONNECT(ION)?_\w+|QUEUE_TIMEOUT)$/;
+// A container that has stopped also loses its name and its address.
+const NETWORK_CODE = /^E(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(HOST|NET)UNREACH)$/;
 
 export const isTransient = (error: unknown): boolean =>
-  TRANSIENT_CODE.test(String(driverError(error).code));
+  [TRANSIENT_CODE, NETWORK_CODE].some((codes) => codes.test(String(driverError(error).code)));

@@ -1,5 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, opendir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import {
+  access,
+  constants,
+  mkdir,
+  opendir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import { join } from "node:path";
 
 /** Files by name. Names are made by the server, never taken from a request. */
@@ -18,10 +28,18 @@ function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== "ENOENT") throw error;
 }
 
+const makeFolder = (folder: string) => mkdir(folder, { recursive: true, mode: 0o700 });
+
+/** Throws unless photos can be saved there. */
+export async function prepareMediaFolder(folder: string): Promise<void> {
+  await makeFolder(folder);
+  await access(folder, constants.W_OK);
+}
+
 export function folderMediaStore(folder: string): MediaStore {
   return {
     async save(name, bytes) {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await makeFolder(folder);
       // Renamed into place, so that a crash or a full disk never leaves half a photo.
       const partial = join(folder, randomUUID() + UNFINISHED);
       try {
