@@ -71,6 +71,19 @@ const runAll = (db: Db, statements: string[]): Promise<void> =>
     for (const statement of statements) await tx.execute(sql.raw(statement));
   });
 
+/** Building an index from all its rows is far quicker than adding them one by one. */
+async function withoutPlainIndexes(db: Db, load: () => Promise<void>): Promise<void> {
+  const indexes = await rowsOf<{ name: string; definition: string }>(
+    db,
+    sql`select oid::regclass::text as name, pg_get_indexdef(oid) as definition
+        from pg_class join pg_index on indexrelid = oid
+        where relnamespace = 'public'::regnamespace and not indisunique`,
+  );
+  for (const { name } of indexes) await db.execute(sql.raw(`drop index ${name}`));
+  await load();
+  for (const { definition } of indexes) await db.execute(sql.raw(definition));
+}
+
 /** Wipes a new database, gives it the rows in the schema that they came from, and migrates them. */
 export async function loadTables(
   db: Db,
@@ -83,7 +96,7 @@ export async function loadTables(
   // A migration may have added rows of its own, and the backup has those too.
   await runAll(db, [`truncate ${[...tables.keys()].map((name) => `"${name}"`).join(", ")}`]);
 
-  await fill((name, json) =>
+  const insert: Receiver["rows"] = (name, json) =>
     db.transaction(async (tx) => {
       if (!tables.has(name)) throw new Error(`the backup has rows of an unknown table, ${name}`);
       const table = sql.identifier(name);
@@ -92,10 +105,11 @@ export async function loadTables(
       await tx.execute(sql`set local session_replication_role = replica`);
       await tx.execute(sql`insert into ${table} (${columns}) overriding system value
         select ${columns} from json_populate_recordset(null::${table}, ${json}::text::json)`);
-    }),
-  );
+    });
+  await withoutPlainIndexes(db, () => fill(insert));
   for (const [name, value] of Object.entries(sequences)) {
     await db.execute(sql`select setval(quote_ident(${name}), ${value}::bigint)`);
   }
-  await runAll(db, [...after, "analyze"]);
+  await runAll(db, after);
+  await db.execute(sql`vacuum analyze`);
 }
