@@ -1,11 +1,12 @@
 import type { FestivalSort } from "@festival/shared/contract/discover";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Icon } from "../../../ui/Icon";
 import { space, TARGET_SIZE } from "../../../ui/metrics";
 import { Span, Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { countText, numberText } from "../../catalog/festival-text";
+import { countText } from "../../catalog/festival-text";
 import type { DiscoverView } from "../filters/route-params";
 
 const LABELS = {
@@ -15,7 +16,7 @@ const LABELS = {
   match: "Best match",
 };
 
-/** On a narrower phone, the word "festivals" would push the button under its heading. */
+/** On a narrower phone, the name of the order would push the button under its heading. */
 const ROOMY_WIDTH = 360;
 
 export const sortLabel = (sort: FestivalSort, { when }: DiscoverView): string =>
@@ -41,9 +42,15 @@ export function SortButton({
       style={styles.button}
     >
       <Text variant="caption" tone="quiet" style={styles.words}>
-        {isRoomy ? count : numberText(total)} · <Span tone="plain">{order}</Span>
+        {count}
+        {isRoomy && (
+          <>
+            {" "}
+            · <Span tone="plain">{order}</Span>
+          </>
+        )}
       </Text>
-      <Icon icon={ChevronDown} size={14} />
+      <Icon icon={isRoomy ? ChevronDown : ArrowUpDown} size={14} />
     </Touchable>
   );
 }
