@@ -1,26 +1,19 @@
 import type { ArchivedFestival } from "@festival/shared/contract/archive";
-import { MOST_COMPANIONS } from "@festival/shared/contract/plans";
 import { LIMITS } from "@festival/shared/limits";
-import { foldName } from "@festival/shared/names/fold";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { ArchiveChange } from "../../offline/plans/actions";
-import { useStoredFriends } from "../../offline/react/use-archive";
-import { useFestivalFriends } from "../../offline/react/use-downloads";
 import { usePlanActions } from "../../offline/react/use-plans";
 import { Button } from "../../ui/Button";
-import { Chip, ChipRow } from "../../ui/Chip";
 import { confirmDiscard } from "../../ui/confirm";
 import { space } from "../../ui/metrics";
 import { Sheet } from "../../ui/Sheet";
 import { SwitchRow } from "../../ui/SwitchRow";
-import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
+import { Companions } from "./Companions";
 
 /** One set, or all the sets of a festival. */
 export type ArchiveSelection = ArchivedFestival;
-
-const FRIENDS_SHOWN = 12;
 
 /** Saves only the fields that were touched, so each set keeps the rest of its own. */
 export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
@@ -90,60 +83,6 @@ export function ArchiveSheet(props: ArchiveSelection & { onClosed(): void }) {
         onChange={(companions) => edit({ companions })}
       />
     </Sheet>
-  );
-}
-
-interface CompanionsProps {
-  festivalId: string;
-  chosen: string[];
-  onChange(ids: string[]): void;
-}
-
-/** Friends who were at the festival come first. */
-function Companions({ festivalId, chosen, onChange }: CompanionsProps) {
-  const there = new Set(useFestivalFriends(festivalId).all.map(({ person }) => person.id));
-  const friends = [...useStoredFriends()].sort(
-    (a, b) => Number(there.has(b.id)) - Number(there.has(a.id)),
-  );
-  const [typed, setTyped] = useState("");
-  const sought = foldName(typed);
-  const offered = friends
-    .filter(({ displayName }) => foldName(displayName).includes(sought))
-    .slice(0, FRIENDS_SHOWN);
-  const shown = friends.filter((friend) => chosen.includes(friend.id) || offered.includes(friend));
-  if (friends.length === 0) return null;
-  return (
-    <>
-      {friends.length > FRIENDS_SHOWN ? (
-        <TextField
-          label="Went with"
-          placeholder="Find a friend"
-          value={typed}
-          onChangeText={setTyped}
-          containerStyle={styles.margins}
-        />
-      ) : (
-        <Text variant="label" tone="quiet" style={styles.margins}>
-          Went with
-        </Text>
-      )}
-      <ChipRow wrap style={styles.margins}>
-        {shown.map(({ id, displayName }) => {
-          const isChosen = chosen.includes(id);
-          return (
-            <Chip
-              key={id}
-              label={displayName}
-              selected={isChosen}
-              disabled={!isChosen && chosen.length >= MOST_COMPANIONS}
-              onPress={() =>
-                onChange(isChosen ? chosen.filter((each) => each !== id) : [...chosen, id])
-              }
-            />
-          );
-        })}
-      </ChipRow>
-    </>
   );
 }
 

@@ -1,11 +1,7 @@
-import { getPost, type Post, type Reply } from "@festival/shared/contract/posts";
-import { useQueryClient } from "@tanstack/react-query";
+import type { Reply } from "@festival/shared/contract/posts";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { FlatList, StyleSheet, type TextInput, View } from "react-native";
-import { isNotFound } from "../../api/errors";
-import { useRead } from "../../api/use-read";
-import { changePost, dropPostCard, storedPost } from "../../offline/feed/stored-feed";
 import { useUnsent } from "../../offline/outbox/use-outbox";
 import { useAccount } from "../../session/use-account";
 import { ErrorState } from "../../ui/ErrorState";
@@ -22,25 +18,8 @@ import { peopleText } from "../people/people-text";
 import { PostCard } from "./PostCard";
 import { ReplyField } from "./ReplyField";
 import { ReplyRow } from "./ReplyRow";
+import { usePost } from "./use-post";
 import { useReplyDraft } from "./use-reply-draft";
-
-/** The post with its replies or, until they come and with no signal, as its card had it. */
-function usePost(id: string) {
-  const reads = useQueryClient();
-  const read = useRead(getPost, { params: { id } }, { staleTime: 0 });
-  const { data: detail } = read;
-  const isGone = isNotFound(read.error);
-
-  useEffect(() => {
-    if (isGone) dropPostCard(reads, id);
-    if (!detail) return;
-    const { reacted, reactionCount, replyCount } = detail;
-    changePost(reads, id, () => ({ reacted, reactionCount, replyCount }));
-  }, [reads, id, detail, isGone]);
-
-  const post: Post | undefined = isGone ? undefined : (detail ?? storedPost(reads, id));
-  return { read, detail, post };
-}
 
 export function PostScreen() {
   const { id, write } = useLocalSearchParams<{ id: string; write?: string }>();
