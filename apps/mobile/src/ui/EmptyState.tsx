@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, action, style }: EmptyStatePr
           <Icon icon={icon} size={28} tone="accent" />
         </View>
       )}
-      <Text variant="heading" centered>
+      <Text variant="heading" centered style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
   },
   disc: { padding: 18, borderRadius: radius.pill, marginBottom: space.sm },
+  title: { maxWidth: "100%" },
   message: { maxWidth: 320 },
   action: { marginTop: space.md, paddingHorizontal: space.xl },
 });
