@@ -3,6 +3,7 @@ import {
   type ImportKind,
   type ImportReport,
 } from "@festival/shared/contract/imports";
+import { countOf } from "../services/import/findings";
 
 /** Without --verbose. Skipped rows are always listed in full. */
 const LINES_SHOWN = 20;
@@ -54,7 +55,7 @@ export function formatReport(
     return section(capitalized(action), lines, action === "cancelled" ? Infinity : most);
   });
   const lines = [
-    `${name}: ${report.format}, ${number(report.counts.rows)} ${report.counts.rows === 1 ? "row" : "rows"} of ${kind}`,
+    `${name}: ${report.format}, ${countOf(report.counts.rows, "row")} of ${kind}`,
     ...section("Columns", columnLines(report)),
     ...changes,
     ...section("To check", report.warnings.map(remark), most),
