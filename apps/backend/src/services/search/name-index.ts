@@ -33,9 +33,9 @@ export async function unindexNames(
   kind: SearchKind,
   ids: readonly string[],
 ): Promise<void> {
-  await db.execute(
-    sql`delete from search_keys where id = any(${sql.param(ids)}::text[]) and kind = ${kind}`,
-  );
+  // Shown thousands of ids, the planner would scan the whole table for each batch of an import.
+  const wanted = sql`array(select unnest(${sql.param(ids)}::text[]))`;
+  await db.execute(sql`delete from search_keys where id = any(${wanted}) and kind = ${kind}`);
 }
 
 /**
