@@ -72,6 +72,20 @@ describe("an upload", () => {
       body: { field: "file", message: expect.stringMatching(message) },
     });
   });
+
+  // Last, since it loads the list of cities, which takes 55 MB from the cases above.
+  it("of more rows than the heap holds is refused, and as many as it names are read", async () => {
+    const row = (n) => `Fest ${n},2099-07-04,${47 + (n % 500) / 100},${7 + (n % 700) / 100}`;
+    const csvOf = (rows) => linesOf("name,start,lat,lng", rows, row);
+    const { status, body } = await upload("festivals", csvOf(400_000));
+    expect(status).toBe(413);
+    const rows = Number(/memory for ([\d,]+) rows/.exec(body.message)[1].replace(",", ""));
+    const fitting = { kind: "festivals", dryRun: true, file: new File([csvOf(rows)], "upload") };
+    const { counts } = await server.within(900, () =>
+      server.editor.call(importFile, { body: fitting }),
+    );
+    expect(counts).toMatchObject({ rows, added: rows });
+  });
 });
 
 describe("the CLI", () => {

@@ -3,10 +3,17 @@ import type { ImportKind, ImportReport } from "@festival/shared/contract/imports
 import { invalidField } from "../../errors";
 import type { Services } from "../../services";
 import { changeCatalog } from "../catalog/change";
-import { checkFieldNames, describeColumns, tableOf, usableTables } from "./columns/map-rows";
+import {
+  checkFieldNames,
+  describeColumns,
+  type Table,
+  tableOf,
+  usableTables,
+} from "./columns/map-rows";
 import { importFestivals } from "./festivals/import-festivals";
 import { FileProblem, Findings, type Position } from "./findings";
 import { importArtists } from "./import-artists";
+import { requireMemoryFor } from "./memory";
 import { readFile } from "./readers/read-file";
 import type { Importer, ImportRequest } from "./request";
 import { importTimetable } from "./timetable/import-timetable";
@@ -16,6 +23,8 @@ const IMPORTERS: Record<ImportKind, Importer> = {
   artists: importArtists,
   timetable: importTimetable,
 };
+
+const rowsIn = (tables: Table[]): number => tables.reduce((sum, { rows }) => sum + rows.length, 0);
 
 function countsOf({ changes, unchanged, skipped }: Findings, rows: number): ImportReport["counts"] {
   const tally = { added: 0, changed: 0, moved: 0, cancelled: 0 };
@@ -45,6 +54,7 @@ export async function runImport(services: Services, request: ImportRequest): Pro
   let problem: string | null = null;
   try {
     tables = usableTables(tables, request, findings);
+    requireMemoryFor(kind, rowsIn(tables));
     const compare = await IMPORTERS[kind]({ request, reading, tables, findings });
     await changeCatalog(services, "import", async (change) => {
       onProgress?.("Comparing", 0);
@@ -77,10 +87,7 @@ export async function runImport(services: Services, request: ImportRequest): Pro
     applied: !dryRun && !problem,
     problem,
     columns: shown ? describeColumns(shown) : [],
-    counts: countsOf(
-      findings,
-      tables.reduce((sum, { rows }) => sum + rows.length, 0),
-    ),
+    counts: countsOf(findings, rowsIn(tables)),
     changes: findings.changes,
     skipped: findings.skipped.sort(inFileOrder),
     warnings: findings.warnings.sort(inFileOrder),

@@ -155,11 +155,11 @@ export function mapRows<Kind extends ImportKind>(
       findings.skip(position, problem);
       return [];
     }
-    const values = { ...defaults };
+    const values: Record<string, string> = Object.assign({}, defaults);
     for (const [field, column] of columns) {
       const text = tidy(cells[column] ?? "");
       if (text && (field === main || !NO_VALUE.test(text))) values[field] = text;
     }
-    return { ...position, values: values as Row<Kind>["values"], extras };
+    return { line, sheet: name, values: values as Row<Kind>["values"], extras };
   });
 }

@@ -102,7 +102,7 @@ class FestivalImport {
     const aliases = withAliases(name, [], row.aliases);
     const { source, datesConfirmed } = request;
     const festival = draftFestival(
-      { ...row, ...place, endDate, aliases, source, datesConfirmed, popularity },
+      { source, datesConfirmed, popularity, ...row, ...place, endDate, aliases },
       this.change.work.now,
     );
     const sibling = this.bySeriesKey.get(seriesKey ?? "") ?? matcher.siblingOf(row);

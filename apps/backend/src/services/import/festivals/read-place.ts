@@ -93,7 +93,7 @@ function around(point: LatLng, given: Partial<Place>): Place {
   if (city && country && timezone) {
     // Loading the city list takes a second, which a complete row seldom needs to wait for.
     if (suggestsSlip(point, timezone)) refuseSlip(point, country);
-    return { ...point, city, country, timezone };
+    return { city, country, timezone, ...point };
   }
   const nearest = nearestCity(point.lat, point.lng);
   if (country && nearest.country !== country) refuseSlip(point, country);
@@ -103,10 +103,10 @@ function around(point: LatLng, given: Partial<Place>): Place {
     );
   }
   return {
-    ...point,
     city: city ?? nearest.name,
     country: country ?? nearest.country,
     timezone: timezone ?? zoneAt(point.lat, point.lng),
+    ...point,
   };
 }
 
@@ -154,7 +154,8 @@ export function placeReader(): (cells: PlaceCells) => ReadPlace {
       );
     }
     const point = pointIn(cells);
-    const given = { ...point, city: cells.city?.slice(0, LONGEST_NAME), country, timezone };
+    // An object that starts with a spread gets a shape of its own, at several times the memory.
+    const given = { city: cells.city?.slice(0, LONGEST_NAME), country, timezone, ...point };
     return { given, ...(point ? { place: around(point, given) } : inCity(given)) };
   };
 }

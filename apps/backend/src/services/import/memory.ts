@@ -1,0 +1,23 @@
+import { getHeapStatistics } from "node:v8";
+import type { ImportKind } from "@festival/shared/contract/imports";
+import { tooLarge } from "./readers/sheet";
+
+const MB = 2 ** 20;
+/** The program, the list of cities and a server's indexes. */
+const RESERVED_BYTES = 200 * MB;
+/** Measured at the peak of an import, with a margin. */
+const BYTES_A_ROW: Record<ImportKind, number> = { festivals: 5000, artists: 1700, timetable: 1700 };
+
+/** An import holds all its rows, and a process that runs out of heap dies with every request in it. */
+export function requireMemoryFor(kind: ImportKind, rows: number): void {
+  const neededBytes = rows * BYTES_A_ROW[kind];
+  // However small the heap, an everyday file is tried.
+  const spareBytes = Math.max(getHeapStatistics().heap_size_limit - RESERVED_BYTES, 50 * MB);
+  if (neededBytes <= spareBytes) return;
+  const mostRows = Math.floor(spareBytes / BYTES_A_ROW[kind] / 1000) * 1000;
+  const heapMb = Math.ceil((neededBytes + RESERVED_BYTES) / MB / 100) * 100;
+  throw tooLarge(
+    `There is memory for ${mostRows.toLocaleString("en")} rows at a time. Split the file, or run ` +
+      `with NODE_OPTIONS=--max-old-space-size=${heapMb}.`,
+  );
+}
