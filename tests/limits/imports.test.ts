@@ -73,6 +73,15 @@ describe("an upload", () => {
     });
   });
 
+  it("of few festivals whose lineups would not fit the heap is refused", async () => {
+    const lineup = Array.from({ length: 1000 }, (_, n) => `Act ${n}`).join(";");
+    const csv = linesOf("name,city,lineup", 5000, (n) => `Fest ${n},Paris,${lineup}`);
+    expect(await upload("festivals", csv)).toMatchObject({
+      status: 413,
+      body: { message: expect.stringMatching(/memory for \d{3} rows/) },
+    });
+  });
+
   // Last, since it loads the list of cities, which takes 55 MB from the cases above.
   it("of more rows than the heap holds is refused, and as many as it names are read", async () => {
     const row = (n) => `Fest ${n},2099-07-04,${47 + (n % 500) / 100},${7 + (n % 700) / 100}`;

@@ -14,10 +14,9 @@ export async function deleteAccount(services: Services, userId: string): Promise
     const { db } = work;
     // Holds back an upload or a new friendship that would otherwise be missed.
     await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
-    const files = await mediaFilesOf(db, userId);
-    work.afterCommit(async ({ media }) => {
-      for (const name of files) await media.remove(name);
-    });
+    for (const name of await mediaFilesOf(db, userId)) {
+      work.afterCommit(({ media }) => media.remove(name));
+    }
     const friends = await rowsOf<{ friend_id: string }>(db, friendIdsOf(userId));
     const userIds = friends.map((friend) => friend.friend_id);
     work.publish({ kind: "socket", to: { userIds }, event: { type: "friend.removed", userId } });

@@ -1,7 +1,8 @@
 import { setImmediate } from "node:timers/promises";
 import type { ImportKind, ImportReport } from "@festival/shared/contract/imports";
+import pLimit from "p-limit";
 import { invalidField } from "../../errors";
-import type { Services } from "../../services";
+import { perServer, type Services } from "../../services";
 import { changeCatalog } from "../catalog/change";
 import {
   checkFieldNames,
@@ -38,11 +39,7 @@ function countsOf({ changes, unchanged, skipped }: Findings, rows: number): Impo
   };
 }
 
-/**
- * Reads, maps, checks, compares and applies one file, in one transaction. Throws a Refusal when
- * the file cannot be opened; once it can, the report's `problem` says what stands in the way.
- */
-export async function runImport(services: Services, request: ImportRequest): Promise<ImportReport> {
+async function importFile(services: Services, request: ImportRequest): Promise<ImportReport> {
   const { kind, dryRun = false, onProgress } = request;
   checkFieldNames(request);
   if (request.replace && kind !== "timetable")
@@ -94,3 +91,13 @@ export async function runImport(services: Services, request: ImportRequest): Pro
     notes: findings.notes,
   };
 }
+
+// Each may need all the spare memory.
+const oneAtATime = perServer(() => pLimit(1));
+
+/**
+ * Reads, maps, checks, compares and applies one file, in one transaction. Throws a Refusal when
+ * the file cannot be opened; once it can, the report's `problem` says what stands in the way.
+ */
+export const runImport = (services: Services, request: ImportRequest): Promise<ImportReport> =>
+  oneAtATime(services)(importFile, services, request);

@@ -10,10 +10,11 @@ import {
   type FestivalRow,
   updateFestivals,
 } from "../../catalog/festivals";
-import { withAliases } from "../cells";
+import { listIn, withAliases } from "../cells";
 import { mapRows } from "../columns/map-rows";
 import { countOf, type Findings, quote } from "../findings";
 import { planLineups } from "../lineups";
+import { requireMemoryFor } from "../memory";
 import { popularityAt } from "../popularity";
 import type { Importer, ImportRequest, Plan } from "../request";
 import { KnownFestivals } from "./known-festivals";
@@ -193,6 +194,11 @@ export const importFestivals: Importer = async ({ request, reading, tables, find
   const rows = tables.flatMap((table) =>
     mapRows(table, { ...request, kind: "festivals" }, findings),
   );
+  const booked = rows.reduce(
+    (sum, { values, extras }) => sum + (extras?.lineup ?? listIn(values.lineup)).length,
+    0,
+  );
+  requireMemoryFor("festivals", rows.length, booked);
   const festivals = await readFestivals(rows, request, findings);
   const source = request.source ?? reading.source ?? request.file.name;
   return async (change) => {
