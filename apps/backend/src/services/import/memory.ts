@@ -5,7 +5,7 @@ import { tooLarge } from "./readers/sheet";
 const MB = 2 ** 20;
 /** The program, the list of cities and a server's indexes. */
 const RESERVED_BYTES = 200 * MB;
-/** Measured at the peak of an import, with a margin. */
+/** The peak of an import, with a margin. A set is taken to cost as much as an artist. */
 const BYTES_A_ROW: Record<ImportKind, number> = { festivals: 5000, artists: 1700, timetable: 1700 };
 
 /** An import holds all its rows, and a process that runs out of heap dies with every request in it. */

@@ -27,7 +27,7 @@ export function artistText({ next, genres, festivalCount }: FoundArtist): string
 
 const LONGEST_QUOTE = 20;
 
-/** Cut short, since a long run of letters cannot wrap. */
+/** Cut short, so that a long query does not fill the message that quotes it. */
 export function quoted(text: string): string {
   const characters = [...text];
   const isLong = characters.length > LONGEST_QUOTE;

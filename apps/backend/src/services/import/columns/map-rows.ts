@@ -155,11 +155,12 @@ export function mapRows<Kind extends ImportKind>(
       findings.skip(position, problem);
       return [];
     }
+    // A spread would give each row a shape of its own, at several times the memory.
     const values: Record<string, string> = Object.assign({}, defaults);
     for (const [field, column] of columns) {
       const text = tidy(cells[column] ?? "");
       if (text && (field === main || !NO_VALUE.test(text))) values[field] = text;
     }
-    return { line, sheet: name, values: values as Row<Kind>["values"], extras };
+    return { values: values as Row<Kind>["values"], extras, ...position };
   });
 }
